@@ -1,0 +1,49 @@
+import type {DatabaseAdapter} from '@nozbe/watermelondb';
+import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+
+import {AppDatabase} from '../../src/database/AppDatabase';
+import type {DatabaseAdapterOptions} from '../../src/platform/Adapters';
+import {seedDatabase} from '../datasets/seedDatabase';
+import {getParameter, hasFault} from '../previewParameters';
+
+class PreviewDatabaseAdapter extends LokiJSAdapter {
+  /** Confirms a batch only once it is in IndexedDB, so that an immediate reload loses nothing. */
+  override batch(...[operations, callback]: Parameters<DatabaseAdapter['batch']>): void {
+    super.batch(operations, result => {
+      this.unsafeExecute({loki: loki => loki.saveDatabase(() => callback(result))}, () => undefined);
+    });
+  }
+}
+
+class FaultInjectingAdapter extends PreviewDatabaseAdapter {
+  override batch(...[operations, callback]: Parameters<DatabaseAdapter['batch']>): void {
+    if (hasFault('storage-full')) {
+      callback({error: new Error('database or disk is full (code 13 SQLITE_FULL)')});
+    } else {
+      super.batch(operations, callback);
+    }
+  }
+}
+
+/** Each dataset has its own database, so sample data never mixes with data entered in the plain preview. */
+export async function createBrowserDatabaseAdapter(
+  options: DatabaseAdapterOptions,
+): Promise<DatabaseAdapter> {
+  if (hasFault('database')) throw new Error('Database setup failed: fault=database');
+  const lokiOptions = {
+    ...options,
+    dbName: `paintball-${getParameter('dataset') ?? 'default'}`,
+    useWebWorker: false,
+    useIncrementalIndexedDB: true,
+    extraLokiOptions: {autosave: false},
+  };
+
+  // An adapter serves one Database instance, so seeding uses its own. The marker skips that second load later.
+  const seedKey = [getParameter('theme'), getParameter('scheme')].join();
+  const storedSeedKey = localStorage.getItem(lokiOptions.dbName);
+  if (storedSeedKey !== seedKey) {
+    await seedDatabase(new AppDatabase(new PreviewDatabaseAdapter(lokiOptions)));
+    localStorage.setItem(lokiOptions.dbName, seedKey);
+  }
+  return new FaultInjectingAdapter(lokiOptions);
+}

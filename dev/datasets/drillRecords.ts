@@ -1,0 +1,4 @@
+import type {WriteOperation} from '../../src/database/operations';
+import type {DatasetOptions} from './dataset';
+
+export const prepareDrillRecords: (options: DatasetOptions) => WriteOperation[] = () => [];

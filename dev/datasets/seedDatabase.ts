@@ -1,0 +1,24 @@
+import type {AppDatabase} from '../../src/database/AppDatabase';
+import {prepareInitialRecords} from '../../src/database/openDatabase';
+import {SettingsRepository} from '../../src/database/SettingsRepository';
+import {settingsTable} from '../../src/database/tables/appTables';
+import {getParameter} from '../previewParameters';
+import {prepareDataset} from './prepareDataset';
+
+/** Fills an empty database with the requested dataset, and applies the `theme` and `scheme` parameters. */
+export async function seedDatabase(database: AppDatabase): Promise<void> {
+  if ((await database.countRecords(settingsTable)) === 0) {
+    const size = getParameter('dataset');
+    const datasetOperations = size === 'sample' || size === 'large' ? prepareDataset(size, Date.now()) : [];
+    await database.writeBatch([...prepareInitialRecords(), ...datasetOperations]);
+  }
+
+  const repository = new SettingsRepository(database);
+  const settings = await repository.getSettings();
+  const scheme = getParameter('scheme');
+  await repository.saveSettings({
+    ...settings,
+    themeId: Number(getParameter('theme') ?? settings.themeId),
+    darkMode: scheme === null ? settings.darkMode : scheme === 'dark',
+  });
+}

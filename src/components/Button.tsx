@@ -1,0 +1,63 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+
+import type {ColorName} from '../theme/createColors';
+import {CLOCK_CONTROL_SIZE, MIN_TOUCH_SIZE, radius, spacing} from '../theme/layout';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+import {getContentColor, Touchable, type TouchableProps} from './Touchable';
+
+const SIZES = {
+  small: {minHeight: MIN_TOUCH_SIZE, fontSize: 17, lineHeight: 21},
+  medium: {minHeight: CLOCK_CONTROL_SIZE, fontSize: 20, lineHeight: 24},
+  large: {minHeight: 64, fontSize: 24, lineHeight: 29},
+};
+
+export interface ButtonProps extends Omit<TouchableProps, 'accessibilityLabel' | 'children'> {
+  label: string;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
+  icon?: IconName;
+  /** Defaults to the colour that is legible on `fill`. */
+  color?: ColorName;
+  size?: keyof typeof SIZES;
+}
+
+/** `fill="accent"` marks a screen's primary action. */
+export function Button({
+  label,
+  icon,
+  fill = 'control',
+  color = getContentColor(fill),
+  size = 'medium',
+  style,
+  ...touchableProps
+}: ButtonProps): ReactElement {
+  const {minHeight, ...font} = SIZES[size];
+  return (
+    <Touchable
+      {...touchableProps}
+      accessibilityLabel={touchableProps.accessibilityLabel ?? label}
+      fill={fill}
+      style={[styles.button, {minHeight}, style]}
+    >
+      {icon && <Icon name={icon} color={color} size={font.fontSize + 2} />}
+      <AppText variant="button" color={color} isCentered style={[styles.label, font]}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.small,
+    paddingHorizontal: spacing.gap,
+    paddingVertical: spacing.tiny,
+    borderRadius: radius.button,
+  },
+  label: {flexShrink: 1},
+});

@@ -1,0 +1,77 @@
+import type {ReactElement} from 'react';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+
+import type {ColorName} from '../theme/createColors';
+import {AppText} from './AppText';
+import {type Size, useMeasuredSize} from './useMeasuredSize';
+
+// Metrics of Barlow Condensed Bold with tabular figures, in em.
+const DIGIT_WIDTH = 0.5;
+const COLON_WIDTH = 0.28;
+const DIGIT_HEIGHT = 0.76;
+const LINE_HEIGHT = 1.2;
+const DIGIT_CENTER_FROM_TOP = 0.65;
+
+interface Props {
+  text: string;
+  /** Announced before the text, for example "Game clock". */
+  accessibilityLabel: string;
+  color?: ColorName;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Centres the glyphs rather than the line box, which keeps its full height because phones clip a shorter one. */
+function computeTextLayout(text: string, {width, height}: Size) {
+  const textWidthEm = [...text].reduce(
+    (sum, character) => sum + (character === ':' ? COLON_WIDTH : DIGIT_WIDTH),
+    0,
+  );
+  const fontSize = Math.max(1, Math.floor(Math.min(width / textWidthEm, height / DIGIT_HEIGHT)));
+  const lineHeight = Math.ceil(fontSize * LINE_HEIGHT);
+  return {
+    font: {fontSize, lineHeight},
+    // The frame is wider than the view, so that rounding never truncates the text.
+    frame: {
+      top: height / 2 - fontSize * DIGIT_CENTER_FROM_TOP,
+      left: -fontSize / 4,
+      width: width + fontSize / 2,
+      height: lineHeight,
+    },
+  };
+}
+
+/** Digits at the largest size that fits the view, which fills its parent unless `style` sizes it. */
+export function ClockDigits({text, accessibilityLabel, color, style = styles.fill}: Props): ReactElement {
+  const [size, handleLayout] = useMeasuredSize();
+  const layout = size && computeTextLayout(text, size);
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={`${accessibilityLabel}, ${text}`}
+      onLayout={handleLayout}
+      style={[styles.digits, style]}
+    >
+      {layout && (
+        <View style={[styles.frame, layout.frame]}>
+          <AppText
+            variant="number"
+            color={color}
+            isCentered
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={layout.font}
+          >
+            {text}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  digits: {alignSelf: 'stretch', overflow: 'hidden'},
+  fill: {flex: 1, minHeight: 48},
+  frame: {position: 'absolute'},
+});

@@ -1,0 +1,3 @@
+import type {DrillPreset} from './drillPreset';
+
+export const BUILT_IN_DRILL_PRESETS: readonly DrillPreset[] = [];

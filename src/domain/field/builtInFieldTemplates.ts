@@ -1,0 +1,5 @@
+import type {FieldTemplate} from './fieldLayout';
+
+export function createBuiltInFieldTemplates(): FieldTemplate[] {
+  return [];
+}

@@ -1,0 +1,67 @@
+import {z} from 'zod';
+
+import {idSchema, recordSchema} from '../record';
+
+export const BUNKER_SHAPES = [
+  'snakeBeam',
+  'mediumDorito',
+  'smallDorito',
+  'cake',
+  'can',
+  'tree',
+  'temple',
+  'mayaTemple',
+  'brick',
+  'giantBrick',
+  'wing',
+  'giantWing',
+  'miniW',
+  'giantPlus',
+] as const;
+export type BunkerShape = (typeof BUNKER_SHAPES)[number];
+
+/** `x` runs from the left end (0) to the right end (1), and `y` from one sideline (0) to the other (1). */
+export const coordinateSchema = z.number().min(0).max(1);
+
+const layoutItemSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  /** Id of the item that this one reflects across the centre line; null for a source or an unpaired item. */
+  mirrorOf: idSchema.nullable(),
+});
+
+const bunkerSchema = layoutItemSchema.extend({
+  shape: z.enum(BUNKER_SHAPES),
+  x: coordinateSchema,
+  y: coordinateSchema,
+  rotationDeg: z.number(),
+});
+
+const gapSchema = layoutItemSchema.extend({
+  x1: coordinateSchema,
+  y1: coordinateSchema,
+  x2: coordinateSchema,
+  y2: coordinateSchema,
+});
+
+const zoneSchema = layoutItemSchema.extend({
+  points: z.array(z.tuple([coordinateSchema, coordinateSchema])).min(3),
+});
+
+export const fieldLayoutSchema = z.object({
+  /** Metres from end line to end line. */
+  length: z.number().positive(),
+  /** Metres from sideline to sideline. */
+  width: z.number().positive(),
+  bunkers: z.array(bunkerSchema),
+  gaps: z.array(gapSchema),
+  zones: z.array(zoneSchema),
+});
+
+export const fieldTemplateSchema = recordSchema.extend({name: z.string().min(1), layout: fieldLayoutSchema});
+
+export type Bunker = z.infer<typeof bunkerSchema>;
+export type Gap = z.infer<typeof gapSchema>;
+export type Zone = z.infer<typeof zoneSchema>;
+export type FieldLayout = z.infer<typeof fieldLayoutSchema>;
+export type FieldTemplate = z.infer<typeof fieldTemplateSchema>;

@@ -1,0 +1,49 @@
+import {z} from 'zod';
+
+import {coordinateSchema} from '../field/fieldLayout';
+import {idSchema, recordSchema, timestampSchema} from '../record';
+
+const slotSchema = z.int().min(1).max(5);
+
+export const scoutPointSchema = recordSchema.extend({
+  /** Repeats the game's `eventId`, as the marks do, so that one indexed query per table loads an event. */
+  eventId: idSchema,
+  gameId: idSchema,
+  number: z.int().min(1),
+  /** The end that the scouted team starts from. */
+  side: z.enum(['left', 'right']),
+  result: z.enum(['won', 'lost', 'noPoint']),
+  createdAt: timestampSchema,
+});
+
+const markSchema = recordSchema.extend({eventId: idSchema, pointId: idSchema, slot: slotSchema});
+
+export const playerMarkSchema = markSchema.extend({
+  /** Null for a position in open field. */
+  bunkerId: idSchema.nullable(),
+  x: coordinateSchema,
+  y: coordinateSchema,
+  runAndGun: z.boolean(),
+  secondaryBunkerId: idSchema.nullable(),
+  eliminated: z.boolean(),
+  /** Null unless `eliminated` is true. */
+  elimPhase: z.enum(['break', 'after']).nullable(),
+  elimGapId: idSchema.nullable(),
+});
+
+export const laneMarkSchema = markSchema.extend({
+  /** Id of a bunker or a gap. */
+  targetId: idSchema,
+  outcome: z.enum(['kill', 'none']),
+});
+
+export type ScoutPoint = z.infer<typeof scoutPointSchema>;
+export type PlayerMark = z.infer<typeof playerMarkSchema>;
+export type LaneMark = z.infer<typeof laneMarkSchema>;
+export type FieldSide = ScoutPoint['side'];
+
+/** A point with its marks: the unit that is saved, drawn, analysed and merged. */
+export interface MarkedPoint extends ScoutPoint {
+  players: PlayerMark[];
+  lanes: LaneMark[];
+}

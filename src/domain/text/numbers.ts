@@ -1,0 +1,14 @@
+/** Returns a rounded percentage such as "67%", or "—" when `total` is 0. */
+export function formatPercent(count: number, total: number): string {
+  return total === 0 ? '—' : `${Math.round((count * 100) / total)}%`;
+}
+
+/** Returns "1 point" or "3 points". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Returns NaN unless `text` is a non-negative integer, apart from surrounding spaces. */
+export function parseInteger(text: string): number {
+  return /^\d+$/.test(text.trim()) ? Number(text) : NaN;
+}

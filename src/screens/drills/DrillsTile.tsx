@@ -1,0 +1,3 @@
+export function DrillsTile(): null {
+  return null;
+}

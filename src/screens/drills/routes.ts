@@ -1,0 +1,3 @@
+export type DrillRoutes = Record<never, never>;
+
+export const DRILL_SCREENS = {};

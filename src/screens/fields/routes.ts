@@ -1,0 +1,3 @@
+export type FieldRoutes = Record<never, never>;
+
+export const FIELD_SCREENS = {};

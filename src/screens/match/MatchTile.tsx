@@ -1,0 +1,3 @@
+export function MatchTile(): null {
+  return null;
+}

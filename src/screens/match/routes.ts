@@ -1,0 +1,3 @@
+export type MatchRoutes = Record<never, never>;
+
+export const MATCH_SCREENS = {};

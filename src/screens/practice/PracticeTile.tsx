@@ -1,0 +1,3 @@
+export function PracticeTile(): null {
+  return null;
+}

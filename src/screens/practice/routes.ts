@@ -1,0 +1,3 @@
+export type PracticeRoutes = Record<never, never>;
+
+export const PRACTICE_SCREENS = {};

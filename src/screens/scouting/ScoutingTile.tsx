@@ -1,0 +1,3 @@
+export function ScoutingTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export type ScoutingRoutes = Record<never, never>;
+
+export const SCOUTING_SCREENS = {};

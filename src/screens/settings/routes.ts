@@ -1,0 +1,3 @@
+export type SettingsRoutes = {Settings: undefined};
+
+export const SETTINGS_SCREENS = {Settings: (): null => null};

@@ -1,0 +1,20 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+
+import {App} from '../src/app/App';
+import {createTestAdapters} from './createTestServices';
+
+/** Renders the whole app on Home, and returns its fake adapters with `advanceTime`. Options are those of createTestAdapters. */
+export async function renderApp(options = {}) {
+  const adapters = await createTestAdapters(options);
+  await render(<App adapters={adapters} />);
+  await screen.findByRole('heading', {name: 'Tournament Timer'});
+  return {...adapters, advanceTime: durationMs => act(async () => adapters.clock.advanceTime(durationMs))};
+}
+
+export async function pressControl(name, role = 'button') {
+  await fireEvent.press(await screen.findByRole(role, {name}));
+}
+
+export async function typeText(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
