@@ -1,7 +1,8 @@
 import js from '@eslint/js';
+import {defineConfig} from 'eslint/config';
 import reactHooks from 'eslint-plugin-react-hooks';
 import reactNative from 'eslint-plugin-react-native';
-import {defineConfig} from 'eslint/config';
+import importSort from 'eslint-plugin-simple-import-sort';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
@@ -43,7 +44,15 @@ export default defineConfig(
   js.configs.recommended,
   {files: ['**/*.{ts,tsx}'], extends: [tseslint.configs.strict]},
   {files: ['**/*.{js,mjs}'], languageOptions: {globals: globals.node}},
-  {rules: {eqeqeq: 'error', 'no-nested-ternary': 'error'}},
+  {
+    plugins: {'import-sort': importSort},
+    rules: {
+      'import-sort/imports': 'error',
+      'no-duplicate-imports': 'error',
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+    },
+  },
   {
     files: ['src/**/*.{ts,tsx}', 'dev/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
@@ -77,6 +86,10 @@ export default defineConfig(
           selector:
             'MemberExpression[object.name="Intl"][property.name!=/^(Collator|NumberFormat|DateTimeFormat)$/]',
           message: 'Hermes implements only Intl.Collator, Intl.NumberFormat and Intl.DateTimeFormat.',
+        },
+        {
+          selector: 'MemberExpression[property.name="toSorted"]',
+          message: 'Not every Hermes release has toSorted: sort a copy.',
         },
       ],
     },

@@ -26,7 +26,13 @@ export default defineConfig({
     {name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts'},
     {...screenshotProject, name: 'screenshots-dark'},
     {...screenshotProject, name: 'screenshots-light', use: {defaultParameters: {scheme: 'light'}}},
-    {name: 'benchmark', testDir: 'benchmarks/browser', testMatch: '*.bench.ts', timeout: 600_000},
+    {
+      name: 'benchmark',
+      testDir: 'benchmarks/browser',
+      testMatch: '*.bench.ts',
+      timeout: 600_000,
+      use: {actionTimeout: 180_000},
+    },
   ],
   webServer: {
     command: 'npm run preview',

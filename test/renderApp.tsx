@@ -8,6 +8,8 @@ export async function renderApp(options = {}) {
   const adapters = await createTestAdapters(options);
   await render(<App adapters={adapters} />);
   await screen.findByRole('heading', {name: 'Tournament Timer'});
+  // Lets the queries of the Home tiles resolve.
+  await act(() => new Promise(resolve => setTimeout(resolve)));
   return {...adapters, advanceTime: durationMs => act(async () => adapters.clock.advanceTime(durationMs))};
 }
 

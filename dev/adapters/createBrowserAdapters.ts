@@ -1,13 +1,16 @@
 import type {Adapters, KeepAwake} from '../../src/platform/Adapters';
+import {type Clock, systemClock} from '../../src/platform/Clock';
+import type {CueAudioContext} from '../../src/platform/CueAudioContext';
 import {systemAppLifecycle} from '../../src/platform/systemAppLifecycle';
 import {hasFault} from '../previewParameters';
 import {browserFileAdapters} from './browserFileAdapters';
 import {createBrowserDatabaseAdapter} from './createBrowserDatabaseAdapter';
 import {createPreviewClock} from './createPreviewClock';
+import {createSilentAudioContext} from './createSilentAudioContext';
 
-function createAudioContext(): AudioContext {
+function createAudioContext(clock: Clock): CueAudioContext {
   if (hasFault('audio')) throw new Error('AudioContext creation failed: fault=audio');
-  return new AudioContext();
+  return clock === systemClock ? new AudioContext() : createSilentAudioContext(clock);
 }
 
 function createKeepAwake(): KeepAwake {
@@ -22,11 +25,12 @@ function createKeepAwake(): KeepAwake {
 }
 
 export function createBrowserAdapters(): Adapters {
+  const clock = createPreviewClock();
   return {
     ...browserFileAdapters,
-    createDatabaseAdapter: createBrowserDatabaseAdapter,
-    createAudioContext,
-    clock: createPreviewClock(),
+    createDatabaseAdapter: options => createBrowserDatabaseAdapter(options, clock.getWallTimeMs()),
+    createAudioContext: () => createAudioContext(clock),
+    clock,
     appLifecycle: systemAppLifecycle,
     keepAwake: createKeepAwake(),
   };

@@ -1,10 +1,18 @@
 import type {DatabaseAdapter} from '@nozbe/watermelondb';
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import IncrementalIndexedDBAdapter from 'lokijs/src/incremental-indexeddb-adapter';
 
 import {AppDatabase} from '../../src/database/AppDatabase';
 import type {DatabaseAdapterOptions} from '../../src/platform/Adapters';
 import {seedDatabase} from '../datasets/seedDatabase';
 import {getParameter, hasFault} from '../previewParameters';
+
+class IndexedDbPersistence extends IncrementalIndexedDBAdapter {
+  /** WatermelonDB calls this to set up a database that is still empty. A real delete would race with its first read. */
+  override deleteDatabase(_name: string, callback: (result: {success: boolean}) => void): void {
+    callback({success: true});
+  }
+}
 
 class PreviewDatabaseAdapter extends LokiJSAdapter {
   /** Confirms a batch only once it is in IndexedDB, so that an immediate reload loses nothing. */
@@ -28,6 +36,7 @@ class FaultInjectingAdapter extends PreviewDatabaseAdapter {
 /** Each dataset has its own database, so sample data never mixes with data entered in the plain preview. */
 export async function createBrowserDatabaseAdapter(
   options: DatabaseAdapterOptions,
+  nowMs: number,
 ): Promise<DatabaseAdapter> {
   if (hasFault('database')) throw new Error('Database setup failed: fault=database');
   const lokiOptions = {
@@ -35,14 +44,14 @@ export async function createBrowserDatabaseAdapter(
     dbName: `paintball-${getParameter('dataset') ?? 'default'}`,
     useWebWorker: false,
     useIncrementalIndexedDB: true,
-    extraLokiOptions: {autosave: false},
+    extraLokiOptions: {autosave: false, adapter: new IndexedDbPersistence()},
   };
 
   // An adapter serves one Database instance, so seeding uses its own. The marker skips that second load later.
   const seedKey = [getParameter('theme'), getParameter('scheme')].join();
   const storedSeedKey = localStorage.getItem(lokiOptions.dbName);
   if (storedSeedKey !== seedKey) {
-    await seedDatabase(new AppDatabase(new PreviewDatabaseAdapter(lokiOptions)));
+    await seedDatabase(new AppDatabase(new PreviewDatabaseAdapter(lokiOptions)), nowMs);
     localStorage.setItem(lokiOptions.dbName, seedKey);
   }
   return new FaultInjectingAdapter(lokiOptions);

@@ -6,10 +6,10 @@ import {getParameter} from '../previewParameters';
 import {prepareDataset} from './prepareDataset';
 
 /** Fills an empty database with the requested dataset, and applies the `theme` and `scheme` parameters. */
-export async function seedDatabase(database: AppDatabase): Promise<void> {
+export async function seedDatabase(database: AppDatabase, nowMs: number): Promise<void> {
   if ((await database.countRecords(settingsTable)) === 0) {
     const size = getParameter('dataset');
-    const datasetOperations = size === 'sample' || size === 'large' ? prepareDataset(size, Date.now()) : [];
+    const datasetOperations = size === 'sample' || size === 'large' ? prepareDataset(size, nowMs) : [];
     await database.writeBatch([...prepareInitialRecords(), ...datasetOperations]);
   }
 

@@ -18,7 +18,7 @@ export class AppDriver {
     await this.page.goto(
       `/?${new URLSearchParams({clock: START_TIME.toISOString(), ...this.defaultParameters, ...parameters})}`,
     );
-    await this.page.getByRole('heading').first().waitFor({timeout: 120_000});
+    await this.page.getByRole('heading').first().waitFor();
   }
 
   getControl(name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button') {

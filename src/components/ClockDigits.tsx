@@ -8,14 +8,18 @@ import {type Size, useMeasuredSize} from './useMeasuredSize';
 // Metrics of Barlow Condensed Bold with tabular figures, in em.
 const DIGIT_WIDTH = 0.5;
 const COLON_WIDTH = 0.28;
-const DIGIT_HEIGHT = 0.76;
+const DIGIT_HEIGHT = 0.8;
 const LINE_HEIGHT = 1.2;
 const DIGIT_CENTER_FROM_TOP = 0.65;
 
 interface Props {
   text: string;
+  /** The longest text that the clock shows, so that the digits keep their size from 10:00 to 9:59. */
+  longestText?: string;
   /** Announced before the text, for example "Game clock". */
   accessibilityLabel: string;
+  /** Pass "none" for a number that is not a time. */
+  role?: 'timer' | 'none';
   color?: ColorName;
   style?: StyleProp<ViewStyle>;
 }
@@ -41,13 +45,20 @@ function computeTextLayout(text: string, {width, height}: Size) {
 }
 
 /** Digits at the largest size that fits the view, which fills its parent unless `style` sizes it. */
-export function ClockDigits({text, accessibilityLabel, color, style = styles.fill}: Props): ReactElement {
+export function ClockDigits({
+  text,
+  longestText = '',
+  accessibilityLabel,
+  role = 'timer',
+  color,
+  style = styles.fill,
+}: Props): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
-  const layout = size && computeTextLayout(text, size);
+  const layout = size && computeTextLayout(longestText.length > text.length ? longestText : text, size);
   return (
     <View
       accessible
-      role="timer"
+      role={role}
       aria-label={`${accessibilityLabel}, ${text}`}
       onLayout={handleLayout}
       style={[styles.digits, style]}

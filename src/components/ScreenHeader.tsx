@@ -39,5 +39,5 @@ export function ScreenHeader({title, subtitle, onBack, actions, color}: Props): 
 
 const styles = StyleSheet.create({
   // The negative margin aligns the icons, not their touch areas, with the screen margins.
-  header: {minHeight: 60, marginHorizontal: -spacing.gap},
+  header: {minHeight: 60, paddingBottom: spacing.tiny, marginHorizontal: -spacing.gap},
 });

@@ -43,7 +43,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             accessibilityLabel={option.label}
-            onPress={() => onChange(option.value)}
+            onPress={() => !isSelected && onChange(option.value)}
             style={styles.segment}
           >
             <View

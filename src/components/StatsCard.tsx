@@ -5,6 +5,7 @@ import type {ToneColor} from '../theme/createColors';
 import {spacing} from '../theme/layout';
 import {AppText} from './AppText';
 import {Card} from './Card';
+import {useScreenLayout} from './useScreenLayout';
 
 export interface Stat {
   label: string;
@@ -14,11 +15,12 @@ export interface Stat {
 
 /** A screen's headline figures, side by side. */
 export function StatsCard({stats}: {stats: readonly Stat[]}): ReactElement {
+  const {isNarrow} = useScreenLayout();
   return (
     <Card style={styles.card}>
       {stats.map(({label, value, color}) => (
         <View key={label} accessible aria-label={`${label}, ${value}`} style={styles.stat}>
-          <AppText variant="numberLarge" color={color}>
+          <AppText variant={isNarrow ? 'number' : 'numberLarge'} color={color}>
             {value}
           </AppText>
           <AppText variant="caption" color="secondaryText">

@@ -1,8 +1,6 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import type {SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
-import {useRef} from 'react';
+import Swipeable, {type SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import {spacing} from '../theme/layout';
 import {useAppTheme} from '../theme/useAppTheme';
@@ -35,7 +33,7 @@ export function SwipeToDelete({onDelete, borderRadius, children}: Props): ReactE
       onSwipeableWillOpen={handleOpen}
       containerStyle={{borderRadius}}
       renderRightActions={() => (
-        <View style={[styles.action, {backgroundColor: colors.error}]}>
+        <View style={[styles.action, {borderRadius, backgroundColor: colors.error}]}>
           <Icon name="trash-can-outline" color="onFill" />
         </View>
       )}
@@ -46,5 +44,12 @@ export function SwipeToDelete({onDelete, borderRadius, children}: Props): ReactE
 }
 
 const styles = StyleSheet.create({
-  action: {flex: 1, alignItems: 'flex-end', justifyContent: 'center', paddingRight: spacing.section},
+  // The margin keeps the fill from showing along the row's antialiased edge.
+  action: {
+    flex: 1,
+    margin: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: spacing.section,
+  },
 });

@@ -9,8 +9,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import {radius, spacing} from '../theme/layout';
 import type {ToneColor} from '../theme/createColors';
+import {radius, spacing} from '../theme/layout';
 import {fontFamilies} from '../theme/typography';
 import {useAppTheme} from '../theme/useAppTheme';
 import {AppText, MAX_FONT_SCALE} from './AppText';

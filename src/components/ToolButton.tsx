@@ -9,6 +9,8 @@ import {getContentColor, Touchable} from './Touchable';
 
 export interface ToolButtonProps extends Omit<ButtonProps, 'size'> {
   icon: IconName;
+  /** A second line under the label. */
+  detail?: string;
 }
 
 /** An icon above a short label. Tool buttons share the width of their row. */
@@ -16,6 +18,7 @@ export function ToolButton({
   label,
   accessibilityLabel = label,
   icon,
+  detail,
   fill = 'control',
   color = getContentColor(fill),
   style,
@@ -29,8 +32,15 @@ export function ToolButton({
       style={[styles.button, style]}
     >
       <Icon name={icon} color={color} />
-      <AppText variant="label" color={color} isCentered numberOfLines={2} adjustsFontSizeToFit>
-        {label}
+      <AppText
+        variant="label"
+        color={color}
+        isCentered
+        numberOfLines={2}
+        adjustsFontSizeToFit
+        style={styles.label}
+      >
+        {detail === undefined ? label : `${label}\n${detail}`}
       </AppText>
     </Touchable>
   );
@@ -40,11 +50,12 @@ const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: CLOCK_CONTROL_SIZE,
+    flexBasis: CLOCK_CONTROL_SIZE,
+    minHeight: 64,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
     padding: spacing.tiny,
     borderRadius: radius.control,
   },
+  label: {lineHeight: 16},
 });

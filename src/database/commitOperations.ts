@@ -21,8 +21,9 @@ export async function commitOperations(
 
   try {
     await database.batch(
-      [...operationsByKey].flatMap(([key, operation]) =>
-        prepareModel(database.get(operation.tableName), storedModels.get(key), operation) ?? [],
+      [...operationsByKey].flatMap(
+        ([key, operation]) =>
+          prepareModel(database.get(operation.tableName), storedModels.get(key), operation) ?? [],
       ),
     );
   } catch (error) {

@@ -1,6 +1,19 @@
 import type {AppDatabase} from '../database/AppDatabase';
+import {MatchRepository} from '../database/MatchRepository';
+import {MatchSetupRepository} from '../database/MatchSetupRepository';
+import {MatchStore} from '../stores/match/MatchStore';
 import type {CoreServices} from './createCoreServices';
 
-export type MatchServices = object;
+export interface MatchServices {
+  matchRepository: MatchRepository;
+  matchSetupRepository: MatchSetupRepository;
+  matchStore: MatchStore;
+}
 
-export const createMatchServices: (core: CoreServices, database: AppDatabase) => MatchServices = () => ({});
+export function createMatchServices(core: CoreServices, database: AppDatabase): MatchServices {
+  const repositories = {
+    matchRepository: new MatchRepository(database),
+    matchSetupRepository: new MatchSetupRepository(database),
+  };
+  return {...repositories, matchStore: new MatchStore({...core, ...repositories})};
+}

@@ -6,7 +6,8 @@ const WHITE = '#ffffff';
 const BLACK = '#000000';
 
 /** Each is legible as text on `background`, `card` and `control`, and as a fill under `onFill`. */
-export type ToneColor = 'text' | 'secondaryText' | 'accent' | 'teamA' | 'teamB' | 'live' | 'break' | 'error';
+export type ToneColor =
+  'text' | 'secondaryText' | 'accent' | 'teamA' | 'teamB' | 'live' | 'break' | 'halftime' | 'error';
 
 export type ColorName =
   | ToneColor
@@ -42,6 +43,7 @@ export function createColors(palette: Palette, isDark: boolean): Record<ColorNam
     teamB: createTone(isDark ? '#4da3ff' : '#1463c7'),
     live: createTone(isDark ? '#43d98b' : '#13774a'),
     break: createTone('#ffb52e'),
+    halftime: createTone(isDark ? '#b79cff' : '#6a3fd1'),
     error: createTone(isDark ? '#ff6b63' : '#c8261e'),
     onFill: isDark ? background : WHITE,
     accentControl: mixColors(accent, BLACK, isDark ? 0.12 : 0.2),

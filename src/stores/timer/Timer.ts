@@ -17,6 +17,8 @@ export interface TimerDelegate<Run> {
   isFinished(run: Run, elapsedMs: number): boolean;
   /** Ends or clears the run, because the user starts another timer. */
   interruptRun(): void;
+  /** Set when `wrapWrite` saves the result. Otherwise a finished run stays stored until `commitRun` or `discardRun`. */
+  deletesSnapshotOnFinish?: boolean;
   /** Wraps each write of the snapshot, so that the store can add operations to its batch. */
   wrapWrite?(writeSnapshot: (otherOperations: readonly WriteOperation[]) => Promise<void>): Promise<void>;
 }
@@ -27,7 +29,6 @@ interface TimerSnapshot<Run> {
   elapsedMs: number;
   wallTimeMs: number;
 }
-
 
 export interface TimerDependencies {
   clock: Clock;
@@ -63,7 +64,7 @@ export class Timer<Run> {
       elapsedMs: observable,
       isRunning: computed,
       setRun: action,
- clearRun: action,
+      clearRun: action,
       updateRun: action,
       updateElapsedTime: action,
     });
@@ -128,7 +129,9 @@ export class Timer<Run> {
   saveSnapshot(): void {
     const {clock, saveStore} = this.dependencies;
     const writeSnapshot = (otherOperations: readonly WriteOperation[]): Promise<void> => {
-      if (this.run === null) return this.drafts.deleteDraft(otherOperations);
+      if (this.run === null || (this.delegate.deletesSnapshotOnFinish && !this.isRunning)) {
+        return this.drafts.deleteDraft(otherOperations);
+      }
       const snapshot = {run: this.run, elapsedMs: this.readElapsedMs(), wallTimeMs: clock.getWallTimeMs()};
       return this.drafts.saveDraft(snapshot, otherOperations);
     };
@@ -141,8 +144,8 @@ export class Timer<Run> {
 
   /** The elapsed time keeps counting, because the scheduler uses it to await the end of the last cue. */
   private clearRun(): void {
- this.run = null;
-}
+    this.run = null;
+  }
 
   private setRun(run: Run, elapsedMs: number): void {
     this.startTimeMs = this.dependencies.sleepAwareClock.readTimeMs() - elapsedMs;

@@ -1,0 +1,5 @@
+export interface ClockLayoutProps {
+  onLock: () => void;
+  onAdjust: () => void;
+  onChangePoint: () => void;
+}

@@ -1,0 +1,51 @@
+import {observer} from 'mobx-react-lite';
+import {StyleSheet} from 'react-native';
+
+import {AppText} from '../../../components/AppText';
+import {TouchableCard} from '../../../components/Card';
+import {layoutStyles} from '../../../components/layoutStyles';
+import {getMatch} from '../../../domain/match/deckState';
+import {formatDuration} from '../../../domain/time/duration';
+import {CLOCK_CONTROL_SIZE, spacing} from '../../../theme/layout';
+import {getTeamColor} from '../teamColors';
+import {useMatchValue} from '../useMatchValue';
+
+export const LastPointRow = observer(function LastPointRow({onPress}: {onPress: () => void}) {
+  const {point, teamNames} = useMatchValue(({setup, deck}) => ({
+    point: getMatch(deck, deck.lastPointIndex).points.at(-1),
+    teamNames: setup.teamNames[deck.lastPointIndex],
+  }));
+  if (!point) return null;
+
+  const winnerName = point.winner ? teamNames[point.winner] : 'nobody';
+  return (
+    <TouchableCard
+      accessibilityLabel="Change"
+      accessibilityHint={`Point to ${winnerName}`}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <AppText numberOfLines={2} style={layoutStyles.fill}>
+        Point to{' '}
+        <AppText variant="bodyStrong" color={getTeamColor(point.winner)}>
+          {winnerName}
+        </AppText>{' '}
+        in {formatDuration(point.durationMs)}
+      </AppText>
+      <AppText variant="button" color="accent" style={styles.action}>
+        Change
+      </AppText>
+    </TouchableCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: CLOCK_CONTROL_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    paddingVertical: spacing.tiny,
+  },
+  action: {fontSize: 17},
+});

@@ -1,0 +1,128 @@
+import {screen} from '@testing-library/react-native';
+
+import {pressControl, renderApp} from '../../../../test/renderApp';
+
+async function startMatch(elapsedMs, modeName = 'X-Ball') {
+  const app = await renderApp();
+  await pressControl('Set up');
+  await pressControl(modeName, 'radio');
+  await pressControl('Start match');
+  await app.advanceTime(elapsedMs);
+  return app;
+}
+
+it.each([
+  [0, 'Countdown, 10'],
+  [9960, 'Countdown, 1'],
+  [10_000, 'Game clock, 20:00'],
+  [11_000, 'Game clock, 19:59'],
+])('%i ms after the start shows "%s"', async (elapsedMs, name) => {
+  await startMatch(elapsedMs);
+
+  expect(screen.getByRole('timer', {name})).toBeOnTheScreen();
+});
+
+it('plays beeps at 3, 2 and 1 and the horn at 0', async () => {
+  const {audioDevice} = await startMatch(11_000);
+
+  expect(audioDevice.listPlayedSounds()).toEqual([
+    {sound: 'beep', timeMs: 7000},
+    {sound: 'beep', timeMs: 8000},
+    {sound: 'beep', timeMs: 9000},
+    {sound: 'startHorn', timeMs: 10_000},
+  ]);
+});
+
+it('counts two taps 150 ms apart as one point', async () => {
+  const app = await startMatch(55_000, 'Big Game: Domination');
+
+  await pressControl('Point A');
+  await app.advanceTime(150);
+  await pressControl('Point A');
+
+  expect(screen.getByLabelText('Team A 1, Team B 0')).toBeOnTheScreen();
+});
+
+it.each(['Timeout A', 'Go to 10 seconds', 'Undo Point A', 'Change'])(
+  'ignores "%s" 150 ms after "Point A"',
+  async name => {
+    const app = await startMatch(55_000);
+
+    await pressControl('Point A');
+    await app.advanceTime(150);
+    await pressControl(name);
+
+    expect(screen.getByRole('timer', {name: 'Next horn, 1:00'})).toBeOnTheScreen();
+  },
+);
+
+it('catches the clock up after Undo', async () => {
+  const app = await startMatch(55_000);
+  await pressControl('Point A');
+  await app.advanceTime(5000);
+
+  await pressControl('Undo Point A');
+
+  expect(screen.getByRole('timer', {name: 'Game clock, 19:10'})).toBeOnTheScreen();
+});
+
+it('asks before an Undo that would expire the clock', async () => {
+  const app = await startMatch(605_000);
+  await pressControl('Point A');
+  await app.advanceTime(10_000);
+
+  await pressControl('Undo Point A');
+
+  expect(await screen.findByRole('button', {name: 'Undo anyway'})).toBeOnTheScreen();
+});
+
+it('changes the last point during the countdown', async () => {
+  const app = await startMatch(55_000);
+  await pressControl('Point A');
+  await app.advanceTime(52_000);
+
+  await pressControl('Change');
+  await app.advanceTime(1000);
+  await pressControl('Team B');
+
+  expect(screen.getByLabelText('Team A 0, Team B 1')).toBeOnTheScreen();
+});
+
+it('applies the clock steps of Adjust', async () => {
+  const app = await startMatch(55_000);
+
+  await pressControl('Adjust');
+  await pressControl('Add 10 seconds');
+  await pressControl('Add 10 seconds');
+  await app.advanceTime(1000);
+  await pressControl('Apply');
+
+  expect(screen.getByRole('timer', {name: 'Game clock, 19:34'})).toBeOnTheScreen();
+});
+
+it('asks before "Reset Point" in Big Game', async () => {
+  await startMatch(55_000, 'Big Game: Domination');
+
+  await pressControl('Reset Point');
+
+  expect(await screen.findByText('Reset this point?')).toBeOnTheScreen();
+});
+
+it('flashes at a beep while muted', async () => {
+  const app = await startMatch(1000);
+
+  await pressControl('Mute');
+  await app.advanceTime(6050);
+
+  expect(screen.getByTestId('cue-flash')).toBeOnTheScreen();
+});
+
+it('asks before a second match interrupts the running one', async () => {
+  await startMatch(55_000);
+  await pressControl('Back');
+  await pressControl('Set up');
+
+  await pressControl('Start match');
+
+  expect(await screen.findByText('A match is running')).toBeOnTheScreen();
+});

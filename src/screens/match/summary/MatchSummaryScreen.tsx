@@ -1,0 +1,69 @@
+import {observer} from 'mobx-react-lite';
+import {type ReactElement, useEffect} from 'react';
+
+import {Button} from '../../../components/Button';
+import {layoutStyles} from '../../../components/layoutStyles';
+import {Row} from '../../../components/Row';
+import {Screen} from '../../../components/Screen';
+import type {MatchRecord} from '../../../domain/match/matchRecord';
+import {createRematchSetup} from '../../../domain/match/matchSetup';
+import {useServices} from '../../../services/ServicesContext';
+import {QueryView} from '../../common/QueryView';
+import {useQuery} from '../../common/useQuery';
+import type {ScreenProps} from '../../routes';
+import {useMatchDeletion} from '../useMatchDeletion';
+import {useMatchStart} from '../useMatchStart';
+import {SummaryBody, SummaryHeader} from './SummaryBody';
+
+/** The summary of a stored match. */
+export const MatchSummaryScreen = observer(function MatchSummaryScreen({
+  navigation,
+  route,
+}: ScreenProps<'MatchSummary'>) {
+  const {matchId} = route.params;
+  const {matchRepository, matchStore} = useServices();
+  const query = useQuery(() => matchRepository.observeMatch(matchId), [matchRepository, matchId]);
+  // A match of the current run is read from the store, because its save may have failed.
+  const matchIndex = matchStore.findMatchIndex(matchId);
+  const match = matchIndex === null ? query.value : matchStore.finishedMatches[matchIndex];
+
+  useEffect(() => {
+    // The match was deleted, or "Change" has reopened it.
+    if (match === null) navigation.goBack();
+  }, [match, navigation]);
+
+  return (
+    <Screen
+      backdropColor={match?.winner ? `team${match.winner}` : 'accent'}
+      header={<SummaryHeader match={match} />}
+      footer={query.value && <RecordActions record={query.value} />}
+    >
+      <QueryView query={query}>
+        {() => match && <SummaryBody match={match} changeableMatchIndex={matchIndex} />}
+      </QueryView>
+    </Screen>
+  );
+});
+
+function RecordActions({record}: {record: MatchRecord}): ReactElement {
+  const startMatch = useMatchStart();
+  const deleteMatch = useMatchDeletion();
+  return (
+    <Row align="stretch">
+      <Button
+        label="Delete"
+        icon="trash-can-outline"
+        color="error"
+        onPress={() => deleteMatch(record)}
+        style={layoutStyles.fill}
+      />
+      <Button
+        label="Rematch"
+        icon="play"
+        fill="accent"
+        onPress={() => startMatch(createRematchSetup(record))}
+        style={layoutStyles.fill}
+      />
+    </Row>
+  );
+}
