@@ -1,3 +1,5 @@
-export type ScoutingRoutes = Record<never, never>;
+import {ScoutingScreen} from './ScoutingScreen';
 
-export const SCOUTING_SCREENS = {};
+export type ScoutingRoutes = {Scouting: undefined};
+
+export const SCOUTING_SCREENS = {Scouting: ScoutingScreen};
