@@ -1,3 +1,9 @@
-export type BackupRoutes = Record<never, never>;
+import {BackupScreen} from './BackupScreen';
 
-export const BACKUP_SCREENS = {};
+export type BackupRoutes = {
+  Backup: undefined;
+};
+
+export const BACKUP_SCREENS = {
+  Backup: BackupScreen,
+};
