@@ -1,3 +1,5 @@
+import {SettingsScreen} from './SettingsScreen';
+
 export type SettingsRoutes = {Settings: undefined};
 
-export const SETTINGS_SCREENS = {Settings: (): null => null};
+export const SETTINGS_SCREENS = {Settings: SettingsScreen};
