@@ -2,6 +2,7 @@ import type {Page} from '@playwright/test';
 
 const START_TIME = new Date('2027-03-13T15:00:00-05:00');
 const FRAME_MS = 16;
+const FLING_TIMEOUT_MS = 150;
 
 /** Drives the preview as a user does. */
 export class AppDriver {
@@ -62,6 +63,8 @@ export class AppDriver {
       await session.send('Input.dispatchTouchEvent', {type: 'touchMove', touchPoints: [position]});
       await this.page.waitForTimeout(FRAME_MS);
     }
+    // Chromium treats a release in motion as a fling, and would spend the next tap on stopping it.
+    await this.page.waitForTimeout(FLING_TIMEOUT_MS);
     await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
     await session.detach();
   }

@@ -22,7 +22,7 @@ export function SwipeToDelete({onDelete, borderRadius, children}: Props): ReactE
 
   function handleOpen(): void {
     // The row stays mounted when the delete fails or the list recycles it.
-    swipeableRef.current?.reset();
+    swipeableRef.current?.close();
     onDelete();
   }
 

@@ -37,6 +37,8 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     disposeServices(services);
     throw error;
   }
+  // The next launch tries again, so a failure needs no message.
+  adapters.fileSharer.clearCache().catch(() => undefined);
   return services;
 }
 

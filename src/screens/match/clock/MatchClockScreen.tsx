@@ -4,6 +4,7 @@ import {type ReactElement, useEffect, useState} from 'react';
 import {useScreenLayout} from '../../../components/useScreenLayout';
 import type {MatchIndex} from '../../../domain/match/matchSetup';
 import {useServices} from '../../../services/ServicesContext';
+import type {ScreenProps} from '../../routes';
 import {ChangePointSheet} from '../ChangePointSheet';
 import {FreshSummary} from '../summary/FreshSummary';
 import {useMatchValue} from '../useMatchValue';
@@ -14,12 +15,17 @@ import {LandscapeLayout} from './LandscapeLayout';
 import {PortraitLayout} from './PortraitLayout';
 import {TouchLock} from './TouchLock';
 
-export const MatchClockScreen = observer(function MatchClockScreen() {
+export const MatchClockScreen = observer(function MatchClockScreen({navigation}: ScreenProps<'MatchClock'>) {
   const {matchStore} = useServices();
+  const {status} = matchStore;
   useEffect(() => () => matchStore.closeSummary(), [matchStore]);
+  useEffect(() => {
+    // Deleting a match of the finished run closes its summary.
+    if (status === 'idle') navigation.popToTop();
+  }, [navigation, status]);
 
-  if (matchStore.status === 'idle') return null;
-  return matchStore.status === 'ended' ? <FreshSummary /> : <RunningClock />;
+  if (status === 'idle') return null;
+  return status === 'ended' ? <FreshSummary /> : <RunningClock />;
 });
 
 const RunningClock = observer(function RunningClock() {
