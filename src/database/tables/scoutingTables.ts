@@ -50,3 +50,12 @@ export const laneMarksTable = defineTable<LaneMark>('laneMarks', {
   targetId: {type: 'string'},
   outcome: {type: 'string'},
 });
+
+export const SCOUTING_TABLES = [
+  eventsTable,
+  teamsTable,
+  gamesTable,
+  scoutPointsTable,
+  playerMarksTable,
+  laneMarksTable,
+];

@@ -3,7 +3,9 @@ import {z} from 'zod';
 import {coordinateSchema} from '../field/fieldLayout';
 import {idSchema, recordSchema, timestampSchema} from '../record';
 
-const slotSchema = z.int().min(1).max(5);
+export const MAX_PLAYER_COUNT = 5;
+
+const slotSchema = z.int().min(1).max(MAX_PLAYER_COUNT);
 
 export const scoutPointSchema = recordSchema.extend({
   /** Repeats the game's `eventId`, as the marks do, so that one indexed query per table loads an event. */
@@ -41,6 +43,18 @@ export type ScoutPoint = z.infer<typeof scoutPointSchema>;
 export type PlayerMark = z.infer<typeof playerMarkSchema>;
 export type LaneMark = z.infer<typeof laneMarkSchema>;
 export type FieldSide = ScoutPoint['side'];
+export type PointResult = ScoutPoint['result'];
+
+type RecordKey = 'id' | 'updatedAt' | 'eventId' | 'pointId';
+export type Player = Omit<PlayerMark, RecordKey>;
+export type Lane = Omit<LaneMark, RecordKey>;
+
+/** The drawable part of a point, saved or not. */
+export interface PointMarks {
+  side: FieldSide;
+  players: readonly Player[];
+  lanes: readonly Lane[];
+}
 
 /** A point with its marks: the unit that is saved, drawn, analysed and merged. */
 export interface MarkedPoint extends ScoutPoint {
