@@ -1,6 +1,11 @@
 import type {AppDatabase} from '../database/AppDatabase';
+import {FieldRepository} from '../database/FieldRepository';
 import type {CoreServices} from './createCoreServices';
 
-export type FieldServices = object;
+export interface FieldServices {
+  fieldRepository: FieldRepository;
+}
 
-export const createFieldServices: (core: CoreServices, database: AppDatabase) => FieldServices = () => ({});
+export function createFieldServices(_core: CoreServices, database: AppDatabase): FieldServices {
+  return {fieldRepository: new FieldRepository(database)};
+}

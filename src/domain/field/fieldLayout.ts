@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {idSchema, recordSchema} from '../record';
+import type {Point} from './geometry';
 
 export const BUNKER_SHAPES = [
   'snakeBeam',
@@ -65,3 +66,28 @@ export type Gap = z.infer<typeof gapSchema>;
 export type Zone = z.infer<typeof zoneSchema>;
 export type FieldLayout = z.infer<typeof fieldLayoutSchema>;
 export type FieldTemplate = z.infer<typeof fieldTemplateSchema>;
+export type LayoutItem = Bunker | Gap | Zone;
+export type FieldSize = Pick<FieldLayout, 'length' | 'width'>;
+export type FieldEnd = 'left' | 'right';
+/** A point in field coordinates: `x` and `y` are 0-1, as in `coordinateSchema`. */
+export type FieldPosition = Point;
+
+export function isBunker(item: LayoutItem): item is Bunker {
+  return 'shape' in item;
+}
+
+export function isGap(item: LayoutItem): item is Gap {
+  return 'x1' in item;
+}
+
+export function isZone(item: LayoutItem): item is Zone {
+  return 'points' in item;
+}
+
+export function listItems(layout: FieldLayout): LayoutItem[] {
+  return [...layout.bunkers, ...layout.gaps, ...layout.zones];
+}
+
+export function findItem(layout: FieldLayout, itemId: string | null): LayoutItem | null {
+  return listItems(layout).find(item => item.id === itemId) ?? null;
+}

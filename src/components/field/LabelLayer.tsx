@@ -1,0 +1,62 @@
+import {memo} from 'react';
+import {StyleSheet, Text, View} from 'react-native';
+
+import {type LabelOptions, placeFieldLabels} from '../../domain/field/fieldLabels';
+import type {FieldLayout} from '../../domain/field/fieldLayout';
+import type {Rect} from '../../domain/field/geometry';
+import type {FieldProjection} from '../../domain/field/projection';
+import {clampToRange} from '../../domain/range';
+import {fontFamilies} from '../../theme/typography';
+import {useAppTheme} from '../../theme/useAppTheme';
+import {layoutStyles} from '../layoutStyles';
+
+const FONT_SIZE_METRES = 1.08;
+const FONT_SIZE_RANGE_PT = {min: 9, max: 13};
+
+interface LabelProps extends Rect {
+  text: string;
+  fontSize: number;
+}
+
+const Label = memo(function Label({text, fontSize, x, y, width, height}: LabelProps) {
+  const {fieldColors} = useAppTheme();
+  const colorStyle = {color: fieldColors.label, textShadowColor: fieldColors.turf};
+  return (
+    <Text
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={[styles.label, colorStyle, {left: x, top: y, width, fontSize, lineHeight: height}]}
+    >
+      {text}
+    </Text>
+  );
+});
+
+interface Props extends LabelOptions {
+  layout: FieldLayout;
+  projection: FieldProjection;
+}
+
+/** Labels are React Native text, because SVG text loses its font in a captured image. */
+export const LabelLayer = memo(function LabelLayer({layout, projection, ...options}: Props) {
+  const fontSize =
+    options.fontSize ?? clampToRange(projection.pointsPerMetre * FONT_SIZE_METRES, FONT_SIZE_RANGE_PT);
+  return (
+    <View aria-hidden style={layoutStyles.overlay}>
+      {placeFieldLabels(layout, projection, {...options, fontSize}).map(({id, text, bounds}) => (
+        <Label key={id} text={text} fontSize={fontSize} {...bounds} />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  label: {
+    position: 'absolute',
+    fontFamily: fontFamilies.condensedSemiBold,
+    includeFontPadding: false,
+    textAlign: 'center',
+    textShadowOffset: {width: 0, height: 0},
+    textShadowRadius: 2,
+  },
+});

@@ -1,0 +1,34 @@
+import {memo} from 'react';
+import {Path} from 'react-native-svg';
+
+import type {Zone} from '../../domain/field/fieldLayout';
+import {listVertices} from '../../domain/field/itemGeometry';
+import type {FieldProjection} from '../../domain/field/projection';
+import {useAppTheme} from '../../theme/useAppTheme';
+import {formatOutline, getLineWidth} from './svgPaths';
+
+interface Props {
+  zones: readonly Zone[];
+  projection: FieldProjection;
+}
+
+/** Tints each zone. A mirror has the colour of its source. */
+export const ZoneLayer = memo(function ZoneLayer({zones, projection}: Props) {
+  const {fieldColors} = useAppTheme();
+  const sourceIds = [...new Set(zones.map(zone => zone.mirrorOf ?? zone.id))];
+  return zones.map(zone => {
+    const color = fieldColors.zones[sourceIds.indexOf(zone.mirrorOf ?? zone.id) % fieldColors.zones.length];
+    return (
+      <Path
+        key={zone.id}
+        d={formatOutline(projection, listVertices(zone))}
+        fill={color}
+        fillOpacity={0.13}
+        stroke={color}
+        strokeOpacity={0.7}
+        strokeWidth={getLineWidth(projection)}
+        strokeLinejoin="round"
+      />
+    );
+  });
+});

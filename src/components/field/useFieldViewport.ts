@@ -1,0 +1,75 @@
+import {useLayoutEffect, useMemo, useState} from 'react';
+import type {LayoutChangeEvent} from 'react-native';
+import {type SharedValue, useSharedValue} from 'react-native-reanimated';
+
+import type {FieldSize} from '../../domain/field/fieldLayout';
+import {getStartPosition} from '../../domain/field/fieldSize';
+import {
+  createProjection,
+  type FieldOrientation,
+  type FieldProjection,
+  toViewPoint,
+  transformProjection,
+  type ViewTransform,
+} from '../../domain/field/projection';
+import {useMeasuredSize} from '../useMeasuredSize';
+import {clampTransform, MIN_ZOOM, type ViewBounds, zoomTransform} from './viewTransform';
+
+const INITIAL_TRANSFORM: ViewTransform = {zoom: MIN_ZOOM, x: 0, y: 0};
+/** Keeps the projection invertible until the frame has an area. */
+const UNMEASURED_FRAME_SIZE = {width: 320, height: 400};
+
+export interface FieldViewport {
+  /** From field coordinates to the frame's points at `transform`. It does not change during a gesture. */
+  projection: FieldProjection;
+  /** The whole field at zoom 1. */
+  baseProjection: FieldProjection;
+  bounds: ViewBounds;
+  isMeasured: boolean;
+  /** The zoom and pan that React has rendered. */
+  transform: ViewTransform;
+  /** The zoom and pan on screen, which a gesture changes on the UI thread. */
+  liveTransform: SharedValue<ViewTransform>;
+  commitTransform: (transform: ViewTransform) => void;
+  multiplyZoom: (factor: number) => void;
+  handleLayout: (event: LayoutChangeEvent) => void;
+}
+
+/** The zoom and pan state that an InteractiveField and its ZoomButtons share. */
+export function useFieldViewport(
+  {length, width}: FieldSize,
+  {nearEnd, isHorizontal}: FieldOrientation,
+): FieldViewport {
+  const [measuredSize, handleLayout] = useMeasuredSize();
+  const [requestedTransform, commitTransform] = useState(INITIAL_TRANSFORM);
+  const isMeasured = measuredSize !== null && measuredSize.height > 0;
+  const frameSize = isMeasured ? measuredSize : UNMEASURED_FRAME_SIZE;
+
+  const view = useMemo(() => {
+    const limits = {maxWidth: frameSize.width, maxHeight: frameSize.height};
+    const baseProjection = createProjection({length, width}, {...limits, nearEnd, isHorizontal});
+    const bounds = {frameSize, contentSize: baseProjection.viewSize};
+    const transform = clampTransform(requestedTransform, bounds);
+    return {
+      baseProjection,
+      bounds,
+      transform,
+      projection: transformProjection(baseProjection, transform, frameSize),
+    };
+  }, [length, width, nearEnd, isHorizontal, frameSize, requestedTransform]);
+
+  const liveTransform = useSharedValue(view.transform);
+  useLayoutEffect(() => liveTransform.set(view.transform), [liveTransform, view.transform]);
+
+  const multiplyZoom = (factor: number): void => {
+    const {projection, transform, bounds} = view;
+    // Most input goes to the near half, so the first step zooms towards the near start station.
+    const focus =
+      transform.zoom === MIN_ZOOM
+        ? toViewPoint(projection, getStartPosition(projection.nearEnd))
+        : {x: frameSize.width / 2, y: frameSize.height / 2};
+    commitTransform(zoomTransform(transform, factor, focus, bounds));
+  };
+
+  return {...view, isMeasured, liveTransform, commitTransform, multiplyZoom, handleLayout};
+}

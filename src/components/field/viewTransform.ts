@@ -1,0 +1,46 @@
+import type {Point, Size} from '../../domain/field/geometry';
+import type {ViewTransform} from '../../domain/field/projection';
+
+export const MIN_ZOOM = 1;
+export const MAX_ZOOM = 4;
+
+export interface ViewBounds {
+  frameSize: Size;
+  /** Size of the field at zoom 1. */
+  contentSize: Size;
+}
+
+/** Centres content that is smaller than the frame. Larger content leaves no empty margin. */
+function clampOffset(offset: number, frameExtent: number, contentExtent: number): number {
+  'worklet';
+  const freeExtent = frameExtent - contentExtent;
+  return freeExtent >= 0 ? freeExtent / 2 : Math.min(0, Math.max(freeExtent, offset));
+}
+
+export function clampTransform(
+  {zoom, x, y}: ViewTransform,
+  {frameSize, contentSize}: ViewBounds,
+): ViewTransform {
+  'worklet';
+  return {
+    zoom,
+    x: clampOffset(x, frameSize.width, contentSize.width * zoom),
+    y: clampOffset(y, frameSize.height, contentSize.height * zoom),
+  };
+}
+
+/** Multiplies the zoom by `factor`, and keeps the content under `focus` in place as far as `bounds` allow. */
+export function zoomTransform(
+  transform: ViewTransform,
+  factor: number,
+  focus: Point,
+  bounds: ViewBounds,
+): ViewTransform {
+  'worklet';
+  const zoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, transform.zoom * factor));
+  const ratio = zoom / transform.zoom;
+  return clampTransform(
+    {zoom, x: focus.x - (focus.x - transform.x) * ratio, y: focus.y - (focus.y - transform.y) * ratio},
+    bounds,
+  );
+}

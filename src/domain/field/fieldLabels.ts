@@ -1,0 +1,67 @@
+import {type FieldLayout, isBunker, isZone, type LayoutItem, listItems} from './fieldLayout';
+import {getBounds, getCircleBounds, isPointInRect, type Rect} from './geometry';
+import {getItemCentre, getItemOutline} from './itemGeometry';
+import {type PlacedLabel, placeLabels} from './labelPlacement';
+import {isInFarHalf} from './mirroring';
+import {type FieldProjection, toViewPoint} from './projection';
+
+/** From this ratio of points per metre to font size there is room to name gaps and the far half too. */
+const MIN_DETAIL_RATIO = 1.15;
+const POINT_ANCHOR_RADIUS_PT = 3;
+
+export interface LabelOptions {
+  /** Bunkers, gaps and zones that are labelled first, in this order, in either half. */
+  priorityIds?: readonly string[];
+  /** Omits every label that is not in `priorityIds`. */
+  isPriorityOnly?: boolean;
+  /** Boxes in view points that no label covers. An item under an obstacle is labelled beside that obstacle. */
+  obstacles?: readonly Rect[];
+  /** Defaults to a size that follows the projection's scale. */
+  fontSize?: number;
+}
+
+function getViewBounds(projection: FieldProjection, item: LayoutItem): Rect {
+  return isBunker(item)
+    ? getBounds(getItemOutline(projection.fieldSize, item).map(vertex => toViewPoint(projection, vertex)))
+    : getCircleBounds(toViewPoint(projection, getItemCentre(item)), POINT_ANCHOR_RADIUS_PT);
+}
+
+function mergeRects(rects: readonly Rect[]): Rect {
+  return getBounds(rects.flatMap(rect => [rect, {x: rect.x + rect.width, y: rect.y + rect.height}]));
+}
+
+/** Chooses and places the names of the items in view: priority items, then near bunkers, then the rest if the scale allows. */
+export function placeFieldLabels(
+  layout: FieldLayout,
+  projection: FieldProjection,
+  {priorityIds = [], isPriorityOnly = false, obstacles = [], fontSize}: LabelOptions & {fontSize: number},
+): PlacedLabel[] {
+  const {viewSize, nearEnd, pointsPerMetre} = projection;
+  const isDetailed = pointsPerMetre / fontSize >= MIN_DETAIL_RATIO;
+
+  /** Lower ranks are placed first. Infinity omits the label. */
+  const getRank = (item: LayoutItem): number => {
+    if (priorityIds.includes(item.id)) return priorityIds.indexOf(item.id);
+    if (isPriorityOnly || isZone(item)) return Infinity;
+    if (isBunker(item) && !isInFarHalf(layout, item, nearEnd)) return priorityIds.length;
+    return isDetailed ? priorityIds.length + 1 : Infinity;
+  };
+
+  const entries = listItems(layout).map(item => ({
+    item,
+    rank: getRank(item),
+    centre: toViewPoint(projection, getItemCentre(item)),
+    bounds: getViewBounds(projection, item),
+  }));
+  const requests = entries
+    .filter(({rank, centre}) => rank < Infinity && isPointInRect(centre, {x: 0, y: 0, ...viewSize}))
+    .sort((first, second) => first.rank - second.rank)
+    .map(({item, rank, centre, bounds}) => ({
+      id: item.id,
+      text: item.name,
+      anchor: mergeRects([bounds, ...obstacles.filter(obstacle => isPointInRect(centre, obstacle))]),
+      isPriority: rank < priorityIds.length,
+    }));
+  const softObstacles = entries.filter(({item}) => isBunker(item)).map(({bounds}) => bounds);
+  return placeLabels(requests, {viewSize, fontSize, obstacles, softObstacles});
+}

@@ -1,0 +1,62 @@
+import {
+  type FieldEnd,
+  type FieldLayout,
+  type FieldPosition,
+  type FieldSize,
+  isBunker,
+  type LayoutItem,
+  listItems,
+} from './fieldLayout';
+import {getItemOutline, listVertices, setVertices} from './itemGeometry';
+
+export const CENTRE_LINE_X = 0.5;
+
+/** "centre" is on or across the centre line. */
+export type FieldHalf = FieldEnd | 'centre';
+
+export function getOppositeEnd(end: FieldEnd): FieldEnd {
+  return end === 'left' ? 'right' : 'left';
+}
+
+/** Reflects `position` across the centre line. */
+export function reflectPosition({x, y}: FieldPosition): FieldPosition {
+  return {x: 1 - x, y};
+}
+
+/** Returns `item` reflected across the centre line, with the same id, name and link. */
+export function reflectItem<Item extends LayoutItem>(item: Item): Item {
+  const reflected = setVertices(item, listVertices(item).map(reflectPosition));
+  return isBunker(item) ? {...reflected, rotationDeg: (540 - item.rotationDeg) % 360} : reflected;
+}
+
+export function createMirror<Item extends LayoutItem>(source: Item, mirrorId: string): Item {
+  return {...reflectItem(source), id: mirrorId, mirrorOf: source.id};
+}
+
+/** An item that only borders on the centre line belongs to its half. */
+export function getItemHalf(size: FieldSize, item: LayoutItem): FieldHalf {
+  const outline = getItemOutline(size, item);
+  const isInLeftHalf = outline.some(({x}) => x < CENTRE_LINE_X);
+  const isInRightHalf = outline.some(({x}) => x > CENTRE_LINE_X);
+  if (isInLeftHalf === isInRightHalf) return 'centre';
+  return isInLeftHalf ? 'left' : 'right';
+}
+
+/** Returns whether `item` is in the opposing half for a team that starts from `nearEnd`. */
+export function isInFarHalf(size: FieldSize, item: LayoutItem, nearEnd: FieldEnd): boolean {
+  return getItemHalf(size, item) === getOppositeEnd(nearEnd);
+}
+
+/** Returns "Snake 1", or "Snake 1 (far)" for an item in the half opposite `nearEnd`. */
+export function formatItemName(size: FieldSize, item: LayoutItem, nearEnd: FieldEnd): string {
+  return isInFarHalf(size, item, nearEnd) ? `${item.name} (far)` : item.name;
+}
+
+/** Maps the id of each paired bunker, gap and zone to its counterpart's, in both directions. Unpaired items are absent. */
+export function createMirrorIdMap(layout: FieldLayout): Map<string, string> {
+  const mirrorIds = new Map<string, string>();
+  for (const {id, mirrorOf} of listItems(layout)) {
+    if (mirrorOf !== null) mirrorIds.set(id, mirrorOf).set(mirrorOf, id);
+  }
+  return mirrorIds;
+}
