@@ -4,22 +4,29 @@ import {AudioContext, AudioManager} from 'react-native-audio-api';
 
 import type {Adapters} from '../Adapters';
 import {systemClock} from '../Clock';
-import type {FileAdapters} from '../FileAdapters';
 import {systemAppLifecycle} from '../systemAppLifecycle';
+import {filePicker} from './filePicker';
+import {fileSharer} from './fileSharer';
+import {imageCapture} from './imageCapture';
+import {imagePicker} from './imagePicker';
 
-export const nativeAdapters: Omit<Adapters, keyof FileAdapters> = {
+// "playback" ignores the silent switch, and "mixWithOthers" leaves the user's music playing.
+// iOS applies the options asynchronously, so they are set at launch, well before the first context resumes.
+AudioManager.setAudioSessionOptions({
+  iosCategory: 'playback',
+  iosMode: 'default',
+  iosOptions: ['mixWithOthers'],
+});
+
+export const nativeAdapters: Adapters = {
   // JSI mode needs manual linking on Android.
   createDatabaseAdapter: async options => new SQLiteAdapter({...options, dbName: 'paintball', jsi: false}),
-  createAudioContext() {
-    // "playback" ignores the silent switch, and "mixWithOthers" leaves the user's music playing.
-    AudioManager.setAudioSessionOptions({
-      iosCategory: 'playback',
-      iosMode: 'default',
-      iosOptions: ['mixWithOthers'],
-    });
-    return new AudioContext();
-  },
+  createAudioContext: () => new AudioContext(),
   clock: systemClock,
   appLifecycle: systemAppLifecycle,
   keepAwake: {setEnabled: isEnabled => (isEnabled ? activateKeepAwake() : deactivateKeepAwake())},
+  imageCapture,
+  imagePicker,
+  fileSharer,
+  filePicker,
 };
