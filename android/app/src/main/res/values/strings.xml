@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">PaintballTimer</string>
+    <string name="app_name">Paintball Timer</string>
 </resources>

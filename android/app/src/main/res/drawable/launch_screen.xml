@@ -1,0 +1,10 @@
+<?xml version="1.0" encoding="utf-8"?>
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/launch_background" />
+    <!-- 288 dp is the icon size of the system splash screen. -->
+    <item
+        android:width="288dp"
+        android:height="288dp"
+        android:drawable="@drawable/launch_logo"
+        android:gravity="center" />
+</layer-list>

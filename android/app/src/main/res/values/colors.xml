@@ -1,0 +1,3 @@
+<resources>
+    <color name="launch_background">#0b0e11</color>
+</resources>
