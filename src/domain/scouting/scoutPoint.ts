@@ -61,3 +61,18 @@ export interface MarkedPoint extends ScoutPoint {
   players: PlayerMark[];
   lanes: LaneMark[];
 }
+
+/** Turns `marks` into records that belong to `point` and share its `updatedAt`. */
+export function createMarkedPoint(
+  point: Omit<ScoutPoint, 'side'>,
+  {side, players, lanes}: PointMarks,
+  createId: () => string,
+): MarkedPoint {
+  const owner = {eventId: point.eventId, pointId: point.id, updatedAt: point.updatedAt};
+  return {
+    ...point,
+    side,
+    players: players.map(player => ({...player, ...owner, id: createId()})),
+    lanes: lanes.map(lane => ({...lane, ...owner, id: createId()})),
+  };
+}

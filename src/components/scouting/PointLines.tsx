@@ -1,0 +1,69 @@
+import {Fragment, type ReactElement} from 'react';
+import {Path} from 'react-native-svg';
+
+import {type FieldLayout, findItem} from '../../domain/field/fieldLayout';
+import {getStartPosition} from '../../domain/field/fieldSize';
+import {listVertices} from '../../domain/field/itemGeometry';
+import {type FieldProjection, toViewPoint} from '../../domain/field/projection';
+import {findItemPoint, getPlayerPosition, type Marker} from '../../domain/scouting/markers';
+import type {Lane} from '../../domain/scouting/scoutPoint';
+import {useAppTheme} from '../../theme/useAppTheme';
+import {formatOutline} from '../field/svgPaths';
+import {BreakPath, LaneLine, SecondaryArrow} from './MarkShapes';
+
+/** The share of a player's sideways distance that the break path covers along the end line. */
+const BREAK_PATH_CURVATURE = 0.8;
+
+export function getStrokeWidth(marker: Marker): number {
+  return marker.radius / 4.6;
+}
+
+interface Props {
+  layout: FieldLayout;
+  /** Its `nearEnd` is the end that the players start from. */
+  projection: FieldProjection;
+  markers: readonly Marker[];
+  lanes: readonly Lane[];
+}
+
+/** The SVG part of a point: break paths, lanes, secondaries and the gaps that caused eliminations. */
+export function PointLines({layout, projection, markers, lanes}: Props): ReactElement[] {
+  const {fieldColors} = useAppTheme();
+  const station = getStartPosition(projection.nearEnd);
+
+  return markers.map(marker => {
+    const {player, centre} = marker;
+    const strokeWidth = getStrokeWidth(marker);
+    const controlY = station.y + (getPlayerPosition(layout, player).y - station.y) * BREAK_PATH_CURVATURE;
+    const secondaryEnd = findItemPoint(layout, projection, player.secondaryBunkerId);
+    const eliminationGap = findItem(layout, player.elimGapId);
+    return (
+      <Fragment key={player.slot}>
+        <BreakPath
+          start={toViewPoint(projection, station)}
+          control={toViewPoint(projection, {x: station.x, y: controlY})}
+          end={centre}
+          strokeWidth={strokeWidth}
+          isRunAndGun={player.runAndGun}
+        />
+        {eliminationGap && (
+          <Path
+            d={formatOutline(projection, listVertices(eliminationGap))}
+            stroke={fieldColors.danger}
+            strokeWidth={1.4 * strokeWidth}
+            strokeLinecap="round"
+          />
+        )}
+        {lanes.map(({slot, targetId, outcome}, index) => {
+          const end = slot === player.slot && findItemPoint(layout, projection, targetId);
+          return (
+            end && (
+              <LaneLine key={index} start={centre} end={end} strokeWidth={strokeWidth} outcome={outcome} />
+            )
+          );
+        })}
+        {secondaryEnd && <SecondaryArrow start={centre} end={secondaryEnd} strokeWidth={strokeWidth} />}
+      </Fragment>
+    );
+  });
+}
