@@ -1,0 +1,76 @@
+import {
+  type FieldEnd,
+  type FieldLayout,
+  type FieldPosition,
+  type LayoutItem,
+  listItems,
+} from '../field/fieldLayout';
+import {listZonesAt} from '../field/hitTesting';
+import {getItemCentre} from '../field/itemGeometry';
+import {createMirrorIdMap, formatItemName, getItemHalf, isInFarHalf} from '../field/mirroring';
+import type {Subject} from './statistic';
+
+/** A bunker, gap or zone as the scouted team sees it. A source and its mirror resolve to one object. */
+export interface ResolvedItem extends Subject {
+  /** The item to draw, on a field whose near end is the left one. */
+  item: LayoutItem;
+  isFar: boolean;
+  /** Distance from the team's own end line, 0-1. */
+  depth: number;
+}
+
+/** Looks items up for a team that starts from one end. */
+export interface ItemResolver {
+  /** Returns null for a null or unknown id. */
+  findItem: (itemId: string | null) => ResolvedItem | null;
+  /** Returns the zone of the bunker with `bunkerId`, or of `position` for a player in open field. */
+  findZone: (bunkerId: string | null, position: FieldPosition) => ResolvedItem | null;
+}
+
+function resolveItem(layout: FieldLayout, item: LayoutItem, nearEnd: FieldEnd): ResolvedItem {
+  const {x} = getItemCentre(item);
+  return {
+    key: `${item.id}/${nearEnd}`,
+    label: formatItemName(layout, item, nearEnd),
+    item,
+    isFar: isInFarHalf(layout, item, nearEnd),
+    depth: nearEnd === 'left' ? x : 1 - x,
+  };
+}
+
+function createItemResolver(layout: FieldLayout, itemsById: Map<string | null, ResolvedItem>): ItemResolver {
+  const findItem = (itemId: string | null): ResolvedItem | null => itemsById.get(itemId) ?? null;
+
+  function findZoneAt(position: FieldPosition): ResolvedItem | null {
+    const zones = listZonesAt(layout, position).map(zone => findItem(zone.id));
+    // A position on the centre line is in a zone and in its mirror. It counts for the near one.
+    return zones.find(zone => !zone?.isFar) ?? zones[0] ?? null;
+  }
+
+  const zonesByBunkerId = new Map<string | null, ResolvedItem | null>(
+    layout.bunkers.map(bunker => [bunker.id, findZoneAt(bunker)]),
+  );
+  return {
+    findItem,
+    findZone(bunkerId, position) {
+      const bunkerZone = zonesByBunkerId.get(bunkerId);
+      return bunkerZone === undefined ? findZoneAt(position) : bunkerZone;
+    },
+  };
+}
+
+/** From the right end, an item resolves to its mirror, so that both ends share one row. */
+export function resolveLayout(layout: FieldLayout): Record<FieldEnd, ItemResolver> {
+  const items = listItems(layout);
+  const mirrorIds = createMirrorIdMap(layout);
+  const leftItems = new Map(items.map(item => [item.id, resolveItem(layout, item, 'left')]));
+
+  function resolveFromRight(item: LayoutItem): ResolvedItem {
+    const counterpartId = mirrorIds.get(item.id) ?? (getItemHalf(layout, item) === 'centre' ? item.id : null);
+    // An unpaired item off the centre line is near from one end and far from the other: two rows.
+    return (counterpartId !== null && leftItems.get(counterpartId)) || resolveItem(layout, item, 'right');
+  }
+
+  const rightItems = new Map(items.map(item => [item.id, resolveFromRight(item)]));
+  return {left: createItemResolver(layout, leftItems), right: createItemResolver(layout, rightItems)};
+}

@@ -1,0 +1,58 @@
+// Lengths are in layout points, and depend only on the number of diagrams or rows.
+import type {Size} from '../field/geometry';
+
+const PIXELS_PER_POINT = 2;
+
+export const IMAGE_MARGIN = 24;
+export const IMAGE_GAP = 16;
+export const IMAGE_HEADER_HEIGHT = 96;
+/** The content width of every image with one column. */
+export const SINGLE_COLUMN_WIDTH = 492;
+
+/** Chat apps reduce an image to about 1,600 px. With more diagrams, their labels would fall below 14 px. */
+export const MAX_DIAGRAMS_PER_IMAGE = 6;
+const GRID_COLUMN_WIDTH = 340;
+/** Height ÷ width of a tournament field. A field of other proportions is fitted into the same box. */
+const DIAGRAM_ASPECT_RATIO = 1.25;
+export const DIAGRAM_HEADER_HEIGHT = 54;
+export const LEGEND_HEIGHT = 40;
+
+export const REPORT_DIAGRAM_SIZE: Size = {width: SINGLE_COLUMN_WIDTH, height: 360};
+export const REPORT_CAPTION_HEIGHT = 54;
+export const REPORT_ROW_HEIGHT = 64;
+
+export const MAX_MATCH_ROWS_PER_IMAGE = 18;
+export const SCOREBOARD_HEIGHT = 244;
+export const MATCH_ROW_HEIGHT = 40;
+
+export function getPixelSize({width, height}: Size): Size {
+  return {width: width * PIXELS_PER_POINT, height: height * PIXELS_PER_POINT};
+}
+
+/** Adds the margins and the header to content whose sections are stacked with a gap above each. */
+function getImageSize(contentWidth: number, sectionHeights: readonly number[]): Size {
+  const contentHeight = sectionHeights.reduce((sum, height) => sum + IMAGE_GAP + height, IMAGE_HEADER_HEIGHT);
+  return {width: contentWidth + 2 * IMAGE_MARGIN, height: contentHeight + 2 * IMAGE_MARGIN};
+}
+
+/** `diagramCount` is 1 to MAX_DIAGRAMS_PER_IMAGE. */
+export function getGridLayout(diagramCount: number): {imageSize: Size; diagramSize: Size} {
+  const rowCount = diagramCount <= 3 ? 1 : 2;
+  const columnCount = Math.ceil(diagramCount / rowCount);
+  const width = columnCount === 1 ? SINGLE_COLUMN_WIDTH : GRID_COLUMN_WIDTH;
+  const height = width * DIAGRAM_ASPECT_RATIO;
+  const rowHeights = Array.from({length: rowCount}, () => DIAGRAM_HEADER_HEIGHT + height);
+  return {
+    diagramSize: {width, height},
+    imageSize: getImageSize(columnCount * (width + IMAGE_GAP) - IMAGE_GAP, [...rowHeights, LEGEND_HEIGHT]),
+  };
+}
+
+export function getReportImageSize(rowCount: number): Size {
+  const breakoutHeight = REPORT_CAPTION_HEIGHT + REPORT_DIAGRAM_SIZE.height;
+  return getImageSize(SINGLE_COLUMN_WIDTH, [breakoutHeight, rowCount * REPORT_ROW_HEIGHT]);
+}
+
+export function getMatchImageSize(rowCount: number): Size {
+  return getImageSize(SINGLE_COLUMN_WIDTH, [SCOREBOARD_HEIGHT, rowCount * MATCH_ROW_HEIGHT]);
+}
