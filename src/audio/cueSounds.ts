@@ -19,6 +19,7 @@ export interface SoundDefinition {
 // Phone speakers are loudest between 500 Hz and 4 kHz. Six harmonics of a 520-660 Hz fundamental fill that band.
 const HORN_HARMONICS = [1, 0.9, 0.85, 0.7, 0.6, 0.45];
 const BUZZER_HARMONICS = [1, 0.2, 0.8, 0.2, 0.6, 0.1, 0.4];
+const CHIME_HARMONICS = [1, 0.6, 0.35, 0.2];
 
 export const CUE_SOUNDS: Record<CueSound, SoundDefinition> = {
   click: {
@@ -68,6 +69,53 @@ export const CUE_SOUNDS: Record<CueSound, SoundDefinition> = {
       {frequencyHz: 523, startMs: 720, durationMs: 1000},
     ],
     releaseMs: 70,
+    peak: 0.7,
+  },
+  // The two tones beat at 40 Hz, which gives the trill of a pea whistle.
+  whistle: {
+    harmonics: [1, 0.12],
+    tones: [
+      {frequencyHz: 2750, startMs: 0, durationMs: 650},
+      {frequencyHz: 2790, startMs: 0, durationMs: 650},
+    ],
+    releaseMs: 60,
+    peak: 0.7,
+  },
+  // A bell's partials are inharmonic, so each is a tone of its own.
+  bell: {
+    harmonics: [1],
+    tones: [
+      {frequencyHz: 880, startMs: 0, durationMs: 950},
+      {frequencyHz: 2110, startMs: 0, durationMs: 800},
+      {frequencyHz: 3320, startMs: 0, durationMs: 500},
+    ],
+    releaseMs: 900,
+    peak: 0.7,
+  },
+  buzzer: {
+    harmonics: BUZZER_HARMONICS,
+    tones: [{frequencyHz: 500, startMs: 0, durationMs: 700}],
+    releaseMs: 30,
+    peak: 0.7,
+  },
+  rest: {
+    harmonics: CHIME_HARMONICS,
+    tones: [
+      {frequencyHz: 784, startMs: 0, durationMs: 220},
+      {frequencyHz: 523, startMs: 240, durationMs: 450},
+    ],
+    releaseMs: 120,
+    peak: 0.7,
+  },
+  drillEnd: {
+    harmonics: CHIME_HARMONICS,
+    tones: [
+      {frequencyHz: 523, startMs: 0, durationMs: 170},
+      {frequencyHz: 659, startMs: 180, durationMs: 170},
+      {frequencyHz: 784, startMs: 360, durationMs: 170},
+      {frequencyHz: 1047, startMs: 540, durationMs: 700},
+    ],
+    releaseMs: 80,
     peak: 0.7,
   },
 };

@@ -1,6 +1,17 @@
 import {SECOND_MS} from '../time/duration';
 
-export type CueSound = 'click' | 'beep' | 'warning' | 'startHorn' | 'pointEnd' | 'matchEnd';
+export type CueSound =
+  | 'click'
+  | 'beep'
+  | 'warning'
+  | 'startHorn'
+  | 'pointEnd'
+  | 'matchEnd'
+  | 'whistle'
+  | 'bell'
+  | 'buzzer'
+  | 'rest'
+  | 'drillEnd';
 
 export interface Cue {
   sound: CueSound;
