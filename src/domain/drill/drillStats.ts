@@ -1,5 +1,6 @@
 import {addDays} from 'date-fns/addDays';
 import {parseISO} from 'date-fns/parseISO';
+import {startOfDay} from 'date-fns/startOfDay';
 import {startOfISOWeek} from 'date-fns/startOfISOWeek';
 
 import {groupBy} from '../groupBy';
@@ -17,7 +18,8 @@ export interface DrillTotals {
 }
 
 export interface PresetTotals extends DrillTotals {
-  presetId: string;
+  /** The id of the preset. */
+  id: string;
   /** The name in the preset's latest session. */
   presetName: string;
 }
@@ -40,12 +42,21 @@ export function computeDrillTotals(sessions: readonly DrillSession[]): DrillTota
 /** Returns the totals of each preset, longest first. `sessions` are newest first. */
 export function listPresetTotals(sessions: readonly DrillSession[]): PresetTotals[] {
   return [...groupBy(sessions, session => session.presetId)]
-    .map(([presetId, presetSessions]) => ({
+    .map(([id, presetSessions]) => ({
       ...computeDrillTotals(presetSessions),
-      presetId,
+      id,
       presetName: presetSessions[0]?.presetName ?? '',
     }))
     .sort((first, second) => second.totalMs - first.totalMs);
+}
+
+/** Groups `sessions`, which are newest first, by the time of their local midnight, which is computed once per day. */
+export function groupSessionsByDay(sessions: readonly DrillSession[]): Map<number, DrillSession[]> {
+  let dayStartMs = Infinity;
+  return groupBy(sessions, ({createdAt}) => {
+    if (createdAt < dayStartMs) dayStartMs = startOfDay(createdAt).getTime();
+    return dayStartMs;
+  });
 }
 
 export function formatAverageRating({ratingSum, sessionCount}: DrillTotals): string {

@@ -1,7 +1,7 @@
 import {SECOND_MS} from '../time/duration';
 import type {DrillConfig} from './drillPreset';
 
-const PREP_S = 10;
+export const PREP_S = 10;
 
 export type IntervalPhase = 'prep' | 'work' | 'rest';
 

@@ -8,7 +8,7 @@ const MAX_RECENT_TAG_COUNT = 12;
 
 export interface Breakout {
   /** Equal for the same tags in any slot order, letter case and spacing. */
-  key: string;
+  id: string;
   /** The tags as typed for the latest point. */
   label: string;
   points: PracticePoint[];
@@ -30,12 +30,12 @@ export function listBreakouts(points: readonly PracticePoint[]): Breakout[] {
     return tagKey;
   }
 
-  const pointsByKey = groupBy(points.filter(hasTags), point =>
+  const pointsById = groupBy(points.filter(hasTags), point =>
     point.breakoutTags.map(getTagKey).sort().join('\n'),
   );
-  return [...pointsByKey]
-    .map(([key, breakoutPoints]) => ({
-      key,
+  return [...pointsById]
+    .map(([id, breakoutPoints]) => ({
+      id,
       label: joinLabels(breakoutPoints[0]?.breakoutTags ?? []),
       points: breakoutPoints,
       stats: computePracticeStats(breakoutPoints),

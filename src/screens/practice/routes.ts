@@ -1,3 +1,12 @@
-export type PracticeRoutes = Record<never, never>;
+import {PracticeClockScreen} from './clock/PracticeClockScreen';
+import {PracticeHistoryScreen} from './history/PracticeHistoryScreen';
 
-export const PRACTICE_SCREENS = {};
+export type PracticeRoutes = {
+  PracticeClock: undefined;
+  PracticeHistory: undefined;
+};
+
+export const PRACTICE_SCREENS = {
+  PracticeClock: PracticeClockScreen,
+  PracticeHistory: PracticeHistoryScreen,
+};

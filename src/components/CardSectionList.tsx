@@ -1,0 +1,73 @@
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {type ReactElement, useEffect, useMemo, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '../theme/layout';
+import {CardSlice} from './CardSlice';
+
+export interface CardSection<Item> {
+  items: readonly Item[];
+  /** Called only while the section's first row is on screen. */
+  renderHeading: () => ReactElement;
+}
+
+interface ListRow<Item> {
+  section: CardSection<Item>;
+  item: Item;
+}
+
+interface Props<Item> {
+  /** Scrolls with the list. */
+  header: ReactElement;
+  sections: readonly CardSection<Item>[];
+  /** The list scrolls to its top when this value changes. */
+  scrollResetKey?: string;
+  renderItem: (item: Item) => ReactElement;
+}
+
+/** A virtualized list in which each section is one card under its heading. */
+export function CardSectionList<Item extends {id: string}>({
+  header,
+  sections,
+  scrollResetKey,
+  renderItem,
+}: Props<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<ListRow<Item>>>(null);
+  const rows = useMemo(
+    () => sections.flatMap(section => section.items.map(item => ({section, item}))),
+    [sections],
+  );
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({animated: false});
+  }, [scrollResetKey]);
+
+  function renderRow({section, item}: ListRow<Item>): ReactElement {
+    const isFirst = item === section.items[0];
+    const isLast = item === section.items.at(-1);
+    return (
+      <View style={isLast && styles.lastRow}>
+        {isFirst && section.renderHeading()}
+        <CardSlice isFirst={isFirst} isLast={isLast}>
+          {renderItem(item)}
+        </CardSlice>
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      keyExtractor={row => row.item.id}
+      renderItem={({item: row}) => renderRow(row)}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      maintainVisibleContentPosition={{disabled: true}}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {gap: spacing.gap, paddingBottom: spacing.small},
+  lastRow: {paddingBottom: spacing.gap},
+});

@@ -1,0 +1,108 @@
+import {FlashList} from '@shopify/flash-list';
+import {observer} from 'mobx-react-lite';
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Button} from '../../../components/Button';
+import {EmptyState} from '../../../components/EmptyState';
+import {HistoryLink} from '../../../components/HistoryLink';
+import {IconPicture} from '../../../components/IconPicture';
+import {Screen} from '../../../components/Screen';
+import {ScreenHeader} from '../../../components/ScreenHeader';
+import {SectionHeader} from '../../../components/SectionHeader';
+import {BUILT_IN_DRILL_PRESETS} from '../../../domain/drill/builtInDrillPresets';
+import type {DrillPreset} from '../../../domain/drill/drillPreset';
+import {useServices} from '../../../services/ServicesContext';
+import {spacing} from '../../../theme/layout';
+import {QueryView} from '../../common/QueryView';
+import {useQuery} from '../../common/useQuery';
+import {useSave} from '../../common/useSave';
+import {type ScreenProps, useAppNavigation} from '../../routes';
+import {PresetCard} from './PresetCard';
+import {PresetMenuSheet} from './PresetMenuSheet';
+import {useDrillStart} from './useDrillStart';
+
+export function DrillPresetsScreen({navigation}: ScreenProps<'DrillPresets'>): ReactElement {
+  const {drillPresetRepository} = useServices();
+  const query = useQuery(() => drillPresetRepository.observePresets(), [drillPresetRepository]);
+  const historyLink = <HistoryLink onPress={() => navigation.navigate('DrillHistory')} />;
+  return (
+    <Screen
+      isScrollable={false}
+      header={<ScreenHeader title="Drills" onBack={navigation.goBack} actions={historyLink} />}
+      footer={<PresetsFooter />}
+    >
+      <QueryView query={query}>
+        {presets => (presets.length === 0 ? <NoPresets /> : <PresetList presets={presets} />)}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const PresetsFooter = observer(function PresetsFooter() {
+  const {status} = useServices().drillStore;
+  const navigation = useAppNavigation();
+  return (
+    <>
+      {status !== 'idle' && (
+        <Button
+          label={status === 'running' ? 'Return to drill' : 'Save your last drill'}
+          icon="timer-outline"
+          fill="accent"
+          onPress={() => navigation.navigate('DrillRunner')}
+        />
+      )}
+      <Button label="New drill" icon="plus" onPress={() => navigation.navigate('DrillEditor', {})} />
+    </>
+  );
+});
+
+function PresetList({presets}: {presets: DrillPreset[]}): ReactElement {
+  const startDrill = useDrillStart();
+  const [menuPreset, setMenuPreset] = useState<DrillPreset | null>(null);
+
+  function renderPreset({item: preset, index}: {item: DrillPreset; index: number}): ReactElement {
+    const isFirstOfGroup = presets[index - 1]?.builtIn !== preset.builtIn;
+    return (
+      <View style={styles.item}>
+        {isFirstOfGroup && <SectionHeader title={preset.builtIn ? 'Built-in drills' : 'Your drills'} />}
+        <PresetCard
+          preset={preset}
+          onStart={() => startDrill(preset)}
+          onMenuPress={() => setMenuPreset(preset)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={presets}
+        keyExtractor={preset => preset.id}
+        renderItem={renderPreset}
+        maintainVisibleContentPosition={{disabled: true}}
+      />
+      {menuPreset && <PresetMenuSheet preset={menuPreset} onClose={() => setMenuPreset(null)} />}
+    </>
+  );
+}
+
+function NoPresets(): ReactElement {
+  const {drillPresetRepository} = useServices();
+  const restorePresets = useSave(() => drillPresetRepository.savePresets(BUILT_IN_DRILL_PRESETS));
+  return (
+    <>
+      <EmptyState
+        picture={<IconPicture icon="metronome" />}
+        title="No drills"
+        message="Build your own from work, rest and rounds, or bring back the built-in ones."
+      />
+      <Button label="Restore built-in drills" icon="restore" fill="accent" onPress={restorePresets} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {gap: spacing.small, paddingBottom: spacing.gap},
+});

@@ -1,0 +1,52 @@
+import type {ReactElement} from 'react';
+
+import {FormCard} from '../../../components/FormCard';
+import {MenuRow} from '../../../components/MenuRow';
+import {Sheet, SheetContent} from '../../../components/Sheet';
+import type {DrillPreset} from '../../../domain/drill/drillPreset';
+import {useServices} from '../../../services/ServicesContext';
+import {useSave} from '../../common/useSave';
+import {useAppNavigation} from '../../routes';
+
+export function PresetMenuSheet({preset, onClose}: {preset: DrillPreset; onClose: () => void}): ReactElement {
+  const {drillPresetRepository, confirmationStore} = useServices();
+  const navigation = useAppNavigation();
+
+  const deletePreset = useSave(async () => {
+    await drillPresetRepository.deletePreset(preset.id);
+    onClose();
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirmationStore.requestConfirmation({
+      title: 'Delete this drill?',
+      message: `“${preset.name}” is removed from the list. Its sessions stay in your history.`,
+      confirmLabel: 'Delete drill',
+      isDestructive: true,
+    });
+    if (isConfirmed) await deletePreset();
+  }
+
+  function openEditor(isCopy: boolean): void {
+    onClose();
+    navigation.navigate('DrillEditor', {presetId: preset.id, isCopy});
+  }
+
+  return (
+    <Sheet onDismiss={onClose}>
+      <SheetContent title={preset.name} onClose={onClose}>
+        <FormCard>
+          <MenuRow label="Edit" icon="pencil-outline" onPress={() => openEditor(false)} />
+          <MenuRow label="Duplicate" icon="content-copy" onPress={() => openEditor(true)} />
+          <MenuRow
+            label="Delete"
+            icon="trash-can-outline"
+            color="error"
+            trailing={null}
+            onPress={confirmDeletion}
+          />
+        </FormCard>
+      </SheetContent>
+    </Sheet>
+  );
+}

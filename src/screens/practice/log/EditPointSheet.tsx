@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+
+import {Button} from '../../../components/Button';
+import type {PointEntry, PracticePoint} from '../../../domain/practice/practicePoint';
+import {formatDuration} from '../../../domain/time/duration';
+import {useServices} from '../../../services/ServicesContext';
+import {usePointDeletion} from '../usePointDeletion';
+import {PointSheet} from './PointSheet';
+import {useDraftGuard} from './useDraftGuard';
+
+export function EditPointSheet({point, onClose}: {point: PracticePoint; onClose: () => void}): ReactElement {
+  const {practiceRepository, clock, tapGuard} = useServices();
+  const {markEdited, guardDiscard} = useDraftGuard();
+  const deletePoint = tapGuard.guardHandler(usePointDeletion(onClose));
+
+  async function savePoint(entry: PointEntry): Promise<void> {
+    await practiceRepository.savePoint({...point, ...entry, updatedAt: clock.getWallTimeMs()});
+    onClose();
+  }
+
+  return (
+    <PointSheet
+      title={`Edit point · ${formatDuration(point.durationMs)}`}
+      initialDraft={point}
+      secondaryButton={
+        <Button label="Delete" icon="trash-can-outline" color="error" onPress={() => deletePoint(point)} />
+      }
+      onEdit={markEdited}
+      onSave={savePoint}
+      onDismiss={guardDiscard(onClose)}
+    />
+  );
+}
