@@ -67,6 +67,8 @@ export type Zone = z.infer<typeof zoneSchema>;
 export type FieldLayout = z.infer<typeof fieldLayoutSchema>;
 export type FieldTemplate = z.infer<typeof fieldTemplateSchema>;
 export type LayoutItem = Bunker | Gap | Zone;
+export type ItemKind = 'bunker' | 'gap' | 'zone';
+export type NamedLayout = Pick<FieldTemplate, 'name' | 'layout'>;
 export type FieldSize = Pick<FieldLayout, 'length' | 'width'>;
 export type FieldEnd = 'left' | 'right';
 /** A point in field coordinates: `x` and `y` are 0-1, as in `coordinateSchema`. */
@@ -90,4 +92,9 @@ export function listItems(layout: FieldLayout): LayoutItem[] {
 
 export function findItem(layout: FieldLayout, itemId: string | null): LayoutItem | null {
   return listItems(layout).find(item => item.id === itemId) ?? null;
+}
+
+export function getItemKind(item: LayoutItem): ItemKind {
+  if (isBunker(item)) return 'bunker';
+  return isGap(item) ? 'gap' : 'zone';
 }

@@ -13,6 +13,10 @@ export interface Size {
 /** `x` and `y` are the top left corner. */
 export type Rect = Point & Size;
 
+export function subtractPoints(first: Point, second: Point): Point {
+  return {x: first.x - second.x, y: first.y - second.y};
+}
+
 export function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }

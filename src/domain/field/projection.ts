@@ -98,6 +98,16 @@ export function toFieldPosition(projection: FieldProjection, point: Point): Fiel
   });
 }
 
+/** Returns `HIT_RADIUS_PT` in metres. */
+export function getHitRadius(projection: FieldProjection): number {
+  return HIT_RADIUS_PT / projection.pointsPerMetre;
+}
+
 export function toFieldTouch(projection: FieldProjection, point: Point): FieldTouch {
-  return {position: toFieldPosition(projection, point), hitRadius: HIT_RADIUS_PT / projection.pointsPerMetre};
+  return {position: toFieldPosition(projection, point), hitRadius: getHitRadius(projection)};
+}
+
+/** Returns the clockwise angle from the view's x axis to the field's. */
+export function getViewRotationDeg({matrix: [a, b]}: FieldProjection): number {
+  return (Math.atan2(b, a) * 180) / Math.PI;
 }

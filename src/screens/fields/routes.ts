@@ -1,3 +1,8 @@
-export type FieldRoutes = Record<never, never>;
+import {FieldEditorScreen} from './FieldEditorScreen';
 
-export const FIELD_SCREENS = {};
+export type FieldRoutes = {
+  /** An id that no template has yet starts a new field. */
+  FieldEditor: {templateId: string};
+};
+
+export const FIELD_SCREENS = {FieldEditor: FieldEditorScreen};

@@ -1,0 +1,96 @@
+import {clampToRange} from '../range';
+import {SHAPE_SPECS} from './bunkerShapes';
+import {
+  type Bunker,
+  type BunkerShape,
+  type FieldLayout,
+  type FieldPosition,
+  type FieldSize,
+  type Gap,
+  isBunker,
+  isGap,
+  type LayoutItem,
+  type Zone,
+} from './fieldLayout';
+import {clampToField, METRES_PER_FOOT, toMetres} from './fieldSize';
+import {getBounds, getDistance, getPolygonArea, type Point} from './geometry';
+import {listVertices, setVertices} from './itemGeometry';
+import {createBunkerName, createNumberedName} from './itemNames';
+import {CENTRE_LINE_X} from './mirroring';
+
+const CENTRE_SNAP_METRES = 2.5 * METRES_PER_FOOT;
+const MIN_GAP_LENGTH_METRES = 0.3;
+const MIN_ZONE_AREA_SQUARE_METRES = 0.5;
+
+/** Moves a position that is close to the centre line onto it. */
+export function snapToCentreLine(size: FieldSize, {x, y}: FieldPosition): FieldPosition {
+  return {x: Math.abs(x - CENTRE_LINE_X) * size.length <= CENTRE_SNAP_METRES ? CENTRE_LINE_X : x, y};
+}
+
+/** A bunker points at the opposing end. On the centre line, a pointed one turns infield so that the layout stays symmetric. */
+function getDefaultRotation(shape: BunkerShape, {x, y}: FieldPosition): number {
+  const isPointed = ['triangle', 'wedge'].includes(SHAPE_SPECS[shape].kind);
+  if (x === CENTRE_LINE_X && isPointed) return y < 0.5 ? 90 : 270;
+  return x > CENTRE_LINE_X ? 180 : 0;
+}
+
+export function createBunker(
+  layout: FieldLayout,
+  id: string,
+  shape: BunkerShape,
+  position: FieldPosition,
+): Bunker {
+  const centre = snapToCentreLine(layout, position);
+  const name = createBunkerName(layout, shape, centre);
+  return {id, name, mirrorOf: null, shape, ...centre, rotationDeg: getDefaultRotation(shape, centre)};
+}
+
+export function createGap(layout: FieldLayout, id: string, start: FieldPosition, end: FieldPosition): Gap {
+  const name = createNumberedName('Gap', layout.gaps);
+  return {id, name, mirrorOf: null, x1: start.x, y1: start.y, x2: end.x, y2: end.y};
+}
+
+export function createZone(layout: FieldLayout, id: string, corners: readonly FieldPosition[]): Zone {
+  return {
+    id,
+    name: createNumberedName('Zone', layout.zones),
+    mirrorOf: null,
+    points: corners.map(({x, y}) => [x, y]),
+  };
+}
+
+/** Moves `item` by `offset` in field coordinates, as far as all its vertices stay on the field. */
+export function translateItem(size: FieldSize, item: LayoutItem, offset: Point): LayoutItem {
+  const vertices = listVertices(item);
+  const bounds = getBounds(vertices);
+  const offsetX = clampToRange(offset.x, {min: -bounds.x, max: 1 - bounds.x - bounds.width});
+  const offsetY = clampToRange(offset.y, {min: -bounds.y, max: 1 - bounds.y - bounds.height});
+  // Rounding can still leave a sum just outside 0-1, which the schema would reject.
+  const movedVertices = vertices.map(({x, y}) => clampToField({x: x + offsetX, y: y + offsetY}));
+  return setVertices(
+    item,
+    isBunker(item) ? movedVertices.map(vertex => snapToCentreLine(size, vertex)) : movedVertices,
+  );
+}
+
+export function moveVertex(item: LayoutItem, vertexIndex: number, position: FieldPosition): LayoutItem {
+  return setVertices(
+    item,
+    listVertices(item).map((vertex, index) => (index === vertexIndex ? position : vertex)),
+  );
+}
+
+/** Normalizes `rotationDeg` to 0-359. */
+export function setRotation(bunker: Bunker, rotationDeg: number): Bunker {
+  return {...bunker, rotationDeg: ((rotationDeg % 360) + 360) % 360};
+}
+
+/** Returns whether `item` is a gap with almost no length or a zone with almost no area. */
+export function isDegenerate(size: FieldSize, item: LayoutItem): boolean {
+  const vertices = listVertices(item).map(vertex => toMetres(size, vertex));
+  const [first, second] = vertices;
+  if (!first || !second) return false;
+  return isGap(item)
+    ? getDistance(first, second) < MIN_GAP_LENGTH_METRES
+    : getPolygonArea(vertices) < MIN_ZONE_AREA_SQUARE_METRES;
+}

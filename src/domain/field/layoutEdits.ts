@@ -1,0 +1,87 @@
+import {type FieldLayout, findItem, isBunker, isGap, isZone, type LayoutItem, listItems} from './fieldLayout';
+import {TOURNAMENT_FIELD_SIZE} from './fieldSize';
+import {createNumberedName} from './itemNames';
+import {createMirror, getItemHalf, reflectItem} from './mirroring';
+
+export interface MirrorOptions {
+  isMirrorOn: boolean;
+  /** Id for a mirror, should the edit create one. */
+  newMirrorId: string;
+}
+
+export const EMPTY_LAYOUT: FieldLayout = {...TOURNAMENT_FIELD_SIZE, bunkers: [], gaps: [], zones: []};
+
+function setItems(layout: FieldLayout, items: readonly LayoutItem[]): FieldLayout {
+  return {...layout, bunkers: items.filter(isBunker), gaps: items.filter(isGap), zones: items.filter(isZone)};
+}
+
+/** Replaces the items that have the ids of `items`, in place, and appends the others. */
+function upsertItems(layout: FieldLayout, items: readonly LayoutItem[]): FieldLayout {
+  const itemsById = new Map([...listItems(layout), ...items].map(item => [item.id, item]));
+  return setItems(layout, [...itemsById.values()]);
+}
+
+function removeItem(layout: FieldLayout, itemId: string): FieldLayout {
+  return setItems(
+    layout,
+    listItems(layout).filter(item => item.id !== itemId),
+  );
+}
+
+/** Returns the mirror of `item`, or its source if it is a mirror. */
+export function findCounterpart(layout: FieldLayout, item: LayoutItem): LayoutItem | null {
+  return listItems(layout).find(other => other.mirrorOf === item.id || other.id === item.mirrorOf) ?? null;
+}
+
+/** Unlinked items cannot share a name, so `item` gets a new one unless the edit renamed it. */
+function unlinkPair(layout: FieldLayout, item: LayoutItem, counterpart: LayoutItem): FieldLayout {
+  const baseName = item.name.replace(/ \d+$/, '');
+  const name =
+    item.name === counterpart.name ? createNumberedName(baseName, listItems(layout), 2) : item.name;
+  return upsertItems(layout, [
+    {...item, name, mirrorOf: null},
+    {...counterpart, mirrorOf: null},
+  ]);
+}
+
+/**
+ * Adds `item`, or replaces the item that has its id. With `isMirrorOn`, its counterpart follows: it is created when
+ * `item` is added to a half or leaves the centre line, and removed when `item` reaches that line.
+ * Without it, an edit unlinks the pair.
+ */
+export function putItem(
+  layout: FieldLayout,
+  item: LayoutItem,
+  {isMirrorOn, newMirrorId}: MirrorOptions,
+): FieldLayout {
+  const counterpart = findCounterpart(layout, item);
+  const isOnCentreLine = getItemHalf(layout, item) === 'centre';
+
+  if (!counterpart) {
+    const previousItem = findItem(layout, item.id);
+    const wasInHalf = previousItem !== null && getItemHalf(layout, previousItem) !== 'centre';
+    const needsMirror = isMirrorOn && !isOnCentreLine && !wasInHalf;
+    return upsertItems(layout, needsMirror ? [item, createMirror(item, newMirrorId)] : [item]);
+  }
+  if (!isMirrorOn) return unlinkPair(layout, item, counterpart);
+  if (isOnCentreLine) return upsertItems(removeItem(layout, counterpart.id), [{...item, mirrorOf: null}]);
+  return upsertItems(layout, [
+    item,
+    {...reflectItem(item), id: counterpart.id, mirrorOf: counterpart.mirrorOf},
+  ]);
+}
+
+/** Deletes `item`, and its counterpart too if `isMirrorOn` is true. */
+export function deleteItem(layout: FieldLayout, item: LayoutItem, isMirrorOn: boolean): FieldLayout {
+  const counterpart = findCounterpart(layout, item);
+  const remainingLayout = removeItem(layout, item.id);
+  if (!counterpart) return remainingLayout;
+  return isMirrorOn
+    ? removeItem(remainingLayout, counterpart.id)
+    : upsertItems(remainingLayout, [{...counterpart, mirrorOf: null}]);
+}
+
+export function hasAllItems(layout: FieldLayout, itemIds: ReadonlySet<string>): boolean {
+  const layoutIds = new Set(listItems(layout).map(item => item.id));
+  return [...itemIds].every(itemId => layoutIds.has(itemId));
+}

@@ -1,0 +1,111 @@
+import {type ReactElement, useRef, useState} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {Button} from '../../components/Button';
+import {Chip} from '../../components/Chip';
+import {Row} from '../../components/Row';
+import {Sheet, SheetContent} from '../../components/Sheet';
+import {TextField} from '../../components/TextField';
+import {useServices} from '../../services/ServicesContext';
+import {useSave} from './useSave';
+
+const MAX_NAME_LENGTH = 40;
+
+interface Props {
+  title: string;
+  initialName: string;
+  /** Names that one tap submits. */
+  suggestions?: readonly string[];
+  /** Receives the trimmed, non-empty name. If it rejects, the sheet stays open under the save banner. */
+  onSubmit: (name: string) => void | Promise<void>;
+  onClose: () => void;
+}
+
+/** Edits one name, and asks before it discards typed text. */
+export function NameSheet(props: Props): ReactElement {
+  const {confirmationStore} = useServices();
+  const typedNameRef = useRef(props.initialName);
+
+  async function requestClose(): Promise<void> {
+    const canClose =
+      ['', props.initialName].includes(typedNameRef.current.trim()) ||
+      (await confirmationStore.requestConfirmation({
+        title: 'Discard changes?',
+        message: 'The name you typed will be lost.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (canClose) props.onClose();
+  }
+
+  return (
+    <Sheet onDismiss={requestClose}>
+      <NameForm {...props} onType={name => (typedNameRef.current = name)} onRequestClose={requestClose} />
+    </Sheet>
+  );
+}
+
+interface FormProps extends Props {
+  onType: (name: string) => void;
+  onRequestClose: () => void;
+}
+
+function NameForm({
+  title,
+  initialName,
+  suggestions = [],
+  onSubmit,
+  onClose,
+  onType,
+  onRequestClose,
+}: FormProps): ReactElement {
+  const [name, setName] = useState(initialName);
+  const [error, setError] = useState<string>();
+
+  const submitName = useSave(async (suggestion?: string) => {
+    const submittedName = suggestion ?? name.trim();
+    if (submittedName === '') return setError('Enter a name.');
+    if (submittedName !== initialName) await onSubmit(submittedName);
+    onClose();
+  });
+
+  function changeName(text: string): void {
+    setName(text);
+    setError(undefined);
+    onType(text);
+  }
+
+  return (
+    <SheetContent
+      title={title}
+      onClose={onRequestClose}
+      footer={<Button label="Done" fill="accent" onPress={submitName} />}
+    >
+      <TextField
+        label="Name"
+        value={name}
+        onChangeText={changeName}
+        onSubmitEditing={() => submitName()}
+        error={error}
+        maxLength={Math.max(MAX_NAME_LENGTH, initialName.length)}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+        selectTextOnFocus
+        autoFocus
+      />
+      {suggestions.length > 0 && (
+        <Row style={styles.suggestions}>
+          {suggestions.map(suggestion => (
+            <Chip key={suggestion} label={suggestion} onPress={() => submitName(suggestion)} />
+          ))}
+        </Row>
+      )}
+    </SheetContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestions: {flexWrap: 'wrap'},
+});

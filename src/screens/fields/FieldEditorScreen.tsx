@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+
+import {getTemplateDraftId} from '../../database/FieldRepository';
+import {createNumberedName} from '../../domain/field/itemNames';
+import {EMPTY_LAYOUT} from '../../domain/field/layoutEdits';
+import {useServices} from '../../services/ServicesContext';
+import {useQuery} from '../common/useQuery';
+import type {ScreenProps} from '../routes';
+import {FieldEditor} from './editor/FieldEditor';
+import {PendingEditor} from './editor/PendingEditor';
+
+export function FieldEditorScreen({route}: ScreenProps<'FieldEditor'>): ReactElement {
+  const {templateId} = route.params;
+  const {fieldRepository, clock} = useServices();
+  const query = useQuery(() => fieldRepository.observeTemplates(), [fieldRepository]);
+  if (query.status !== 'ready') return <PendingEditor query={query} />;
+
+  const template = query.value.find(({id}) => id === templateId);
+  return (
+    <FieldEditor
+      key={templateId}
+      draftId={getTemplateDraftId(templateId)}
+      initialField={template ?? {name: createNumberedName('Field', query.value), layout: EMPTY_LAYOUT}}
+      isNameEditable
+      onSave={({name, layout}, deleteDraftOperation) =>
+        fieldRepository.saveTemplate({id: templateId, updatedAt: clock.getWallTimeMs(), name, layout}, [
+          deleteDraftOperation,
+        ])
+      }
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import {observer} from 'mobx-react-lite';
+import {useCallback, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Chip} from '../../../components/Chip';
+import {InteractiveField} from '../../../components/field/InteractiveField';
+import type {FieldViewport} from '../../../components/field/useFieldViewport';
+import {layoutStyles} from '../../../components/layoutStyles';
+import {isZone} from '../../../domain/field/fieldLayout';
+import type {FieldTouch} from '../../../domain/field/hitTesting';
+import {startEditorDrag} from '../../../stores/field/editorDrags';
+import {handleEditorTap} from '../../../stores/field/editorTaps';
+import {spacing} from '../../../theme/layout';
+import {EditorOverlay} from './EditorOverlay';
+import type {EditorProps} from './EditorProps';
+import {PictureUnderlay} from './PictureUnderlay';
+import {listHandleBounds} from './SelectionMarks';
+import {usePicturePicker} from './usePicturePicker';
+
+export const EditorCanvas = observer(function EditorCanvas({
+  editor,
+  viewport,
+}: EditorProps & {viewport: FieldViewport}) {
+  const {layout, tool, picture, selectedItem, duplicateItems} = editor;
+  const {projection} = viewport;
+  const pickPicture = usePicturePicker(editor);
+  const handleTap = useCallback((touch: FieldTouch) => handleEditorTap(editor, touch), [editor]);
+  const isZoneInFocus = tool === 'zone' || (selectedItem !== null && isZone(selectedItem));
+
+  const labels = useMemo(() => {
+    const priorityItems = [
+      ...(selectedItem ? [selectedItem] : []),
+      ...duplicateItems,
+      ...(isZoneInFocus ? layout.zones : []),
+      ...(tool === 'gap' ? layout.gaps : []),
+    ];
+    return {
+      priorityIds: priorityItems.map(item => item.id),
+      isPriorityOnly: isZoneInFocus || tool === 'gap',
+      obstacles: selectedItem ? listHandleBounds(projection, selectedItem) : [],
+    };
+  }, [layout, tool, selectedItem, duplicateItems, isZoneInFocus, projection]);
+
+  return (
+    <View style={layoutStyles.fill}>
+      <InteractiveField
+        viewport={viewport}
+        layout={layout}
+        labels={labels}
+        isFarHalfDimmed={editor.isMirrorOn}
+        showsZones={isZoneInFocus}
+        underlay={picture && <PictureUnderlay picture={picture} projection={projection} />}
+        onTap={handleTap}
+        onDragStart={touch => startEditorDrag(editor, touch)}
+      >
+        <EditorOverlay editor={editor} projection={projection} />
+      </InteractiveField>
+      {tool === 'bunker' && layout.bunkers.length === 0 && !picture && (
+        <View style={styles.traceButton}>
+          <Chip label="Trace a picture" icon="image-outline" onPress={pickPicture} />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  traceButton: {position: 'absolute', top: spacing.small, right: spacing.small},
+});

@@ -1,0 +1,5 @@
+import type {FieldEditorStore} from '../../../stores/field/FieldEditorStore';
+
+export interface EditorProps {
+  editor: FieldEditorStore;
+}
