@@ -7,8 +7,11 @@ import {computeAnalytics} from './computeAnalytics';
 import {type Finding, listFindings} from './findings';
 import type {BreakoutStatistic} from './pointStatistics';
 import {resolveEvent} from './resolveEvent';
+import {formatPointShare, formatWinRate} from './statisticFormats';
 
 const MIN_RELIABLE_POINT_COUNT = 5;
+
+export const NO_FINDINGS_MESSAGE = 'No clear habits yet. Scout more points to find them.';
 
 export interface ScoutingReport {
   event: ScoutingEvent;
@@ -19,6 +22,8 @@ export interface ScoutingReport {
   sampleWarning: string | null;
   /** The most common breakout. Null if no point has a player. */
   breakout: BreakoutStatistic | null;
+  /** Such as "7 of 24 points · Won 71% (5/7)". */
+  breakoutSummary: string;
   findings: Finding[];
 }
 
@@ -30,13 +35,17 @@ export function buildScoutingReport(data: EventData, teamId: string): ScoutingRe
   if (!team || points.length === 0) return null;
 
   const pointCount = formatCount(points.length, 'point');
+  const [breakout = null] = analytics.breakouts;
   return {
     event: data.event,
     team,
     summary: joinLabels([pointCount, formatResults(points)]),
     sampleWarning:
       points.length < MIN_RELIABLE_POINT_COUNT ? `Small sample: only ${pointCount} scouted` : null,
-    breakout: analytics.breakouts[0] ?? null,
+    breakout,
+    breakoutSummary: breakout
+      ? joinLabels([formatPointShare(breakout), formatWinRate(breakout.winRate)])
+      : 'No players placed yet',
     findings: listFindings(analytics),
   };
 }

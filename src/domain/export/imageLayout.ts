@@ -11,15 +11,17 @@ export const SINGLE_COLUMN_WIDTH = 492;
 
 /** Chat apps reduce an image to about 1,600 px. With more diagrams, their labels would fall below 14 px. */
 export const MAX_DIAGRAMS_PER_IMAGE = 6;
+const MAX_COLUMN_COUNT = 3;
 const GRID_COLUMN_WIDTH = 340;
 /** Height ÷ width of a tournament field. A field of other proportions is fitted into the same box. */
 const DIAGRAM_ASPECT_RATIO = 1.25;
 export const DIAGRAM_HEADER_HEIGHT = 54;
-export const LEGEND_HEIGHT = 40;
+const LEGEND_HEIGHT = 20;
+const TWO_LINE_LEGEND_HEIGHT = 46;
 
-export const REPORT_DIAGRAM_SIZE: Size = {width: SINGLE_COLUMN_WIDTH, height: 360};
+export const REPORT_DIAGRAM_SIZE: Size = {width: SINGLE_COLUMN_WIDTH, height: 345};
 export const REPORT_CAPTION_HEIGHT = 54;
-export const REPORT_ROW_HEIGHT = 64;
+export const REPORT_ROW_HEIGHT = 58;
 
 export const MAX_MATCH_ROWS_PER_IMAGE = 18;
 export const SCOREBOARD_HEIGHT = 244;
@@ -35,16 +37,24 @@ function getImageSize(contentWidth: number, sectionHeights: readonly number[]): 
   return {width: contentWidth + 2 * IMAGE_MARGIN, height: contentHeight + 2 * IMAGE_MARGIN};
 }
 
+interface GridLayout {
+  columnCount: number;
+  diagramSize: Size;
+  imageSize: Size;
+}
+
 /** `diagramCount` is 1 to MAX_DIAGRAMS_PER_IMAGE. */
-export function getGridLayout(diagramCount: number): {imageSize: Size; diagramSize: Size} {
-  const rowCount = diagramCount <= 3 ? 1 : 2;
+export function getGridLayout(diagramCount: number): GridLayout {
+  const rowCount = Math.ceil(diagramCount / MAX_COLUMN_COUNT);
   const columnCount = Math.ceil(diagramCount / rowCount);
   const width = columnCount === 1 ? SINGLE_COLUMN_WIDTH : GRID_COLUMN_WIDTH;
   const height = width * DIAGRAM_ASPECT_RATIO;
   const rowHeights = Array.from({length: rowCount}, () => DIAGRAM_HEADER_HEIGHT + height);
+  const legendHeight = columnCount < MAX_COLUMN_COUNT ? TWO_LINE_LEGEND_HEIGHT : LEGEND_HEIGHT;
   return {
+    columnCount,
     diagramSize: {width, height},
-    imageSize: getImageSize(columnCount * (width + IMAGE_GAP) - IMAGE_GAP, [...rowHeights, LEGEND_HEIGHT]),
+    imageSize: getImageSize(columnCount * (width + IMAGE_GAP) - IMAGE_GAP, [...rowHeights, legendHeight]),
   };
 }
 
