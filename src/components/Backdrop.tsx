@@ -1,47 +1,40 @@
-import {memo, useId} from 'react';
-import {StyleSheet, View} from 'react-native';
-import Svg, {Circle, Defs, RadialGradient, Rect, Stop} from 'react-native-svg';
+import {memo, useContext, useMemo} from 'react';
+import {useWindowDimensions, View} from 'react-native';
 
+import {createBackdropColors} from '../theme/backdropColors';
 import type {ToneColor} from '../theme/createColors';
 import {useAppTheme} from '../theme/useAppTheme';
+import {BackdropMotionContext} from './backgrounds/BackdropMotionContext';
+import {Glow} from './backgrounds/Glow';
+import {Pattern} from './backgrounds/Pattern';
+import {layoutStyles} from './layoutStyles';
 
-const SIZE = 420;
-const STREAM_COUNT = 7;
-const BALLS_PER_STREAM = 14;
+const GLOW_RADIUS = 440;
+/** The share of the window's height that lies above the digits of a clock screen. */
+const PATTERN_HEIGHT_RATIO = 0.24;
 
-const BALLS = Array.from({length: STREAM_COUNT * BALLS_PER_STREAM}, (_, index) => {
-  const streamIndex = index % STREAM_COUNT;
-  const progress = Math.floor(index / STREAM_COUNT) / BALLS_PER_STREAM;
-  return {
-    cx: SIZE + 40 - streamIndex * 42 - progress * 150,
-    cy: progress * 290 + streamIndex * 5,
-    r: 1.3 + (index % 3) * 0.4,
-    opacity: 0.2 * (1 - progress),
-  };
-});
+interface Props {
+  color: ToneColor;
+  /** The height of the pattern and the radius of the glow, for a backdrop that is smaller than a screen. */
+  size?: number;
+  isStatic?: boolean;
+}
 
-/** A glow with paint streams in the top right corner of a screen. */
-export const Backdrop = memo(function Backdrop({color}: {color: ToneColor}) {
-  const {colors} = useAppTheme();
-  const gradientId = useId();
+/** The theme's pattern over a glow, in the top right corner of its parent. */
+export const Backdrop = memo(function Backdrop({color, size, isStatic}: Props) {
+  const theme = useAppTheme();
+  const {height: windowHeight} = useWindowDimensions();
+  const isMotionEnabled = useContext(BackdropMotionContext);
+  const {glow, pattern} = useMemo(() => createBackdropColors(theme, color), [theme, color]);
   return (
-    <View aria-hidden style={styles.backdrop}>
-      <Svg width={SIZE} height={SIZE}>
-        <Defs>
-          <RadialGradient id={gradientId} cx={SIZE - 30} cy={30} r={SIZE - 30} gradientUnits="userSpaceOnUse">
-            <Stop offset={0} stopColor={colors[color]} stopOpacity={0.2} />
-            <Stop offset={1} stopColor={colors[color]} stopOpacity={0} />
-          </RadialGradient>
-        </Defs>
-        <Rect width={SIZE} height={SIZE} fill={`url(#${gradientId})`} />
-        {BALLS.map((ball, index) => (
-          <Circle key={index} {...ball} fill={colors[color]} />
-        ))}
-      </Svg>
+    <View aria-hidden style={layoutStyles.overlay}>
+      <Glow color={glow} radius={size ?? GLOW_RADIUS} />
+      <Pattern
+        name={theme.palette.pattern}
+        color={pattern}
+        height={size ?? windowHeight * PATTERN_HEIGHT_RATIO}
+        isAnimated={isMotionEnabled && !isStatic}
+      />
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  backdrop: {position: 'absolute', top: 0, right: 0, pointerEvents: 'none'},
 });

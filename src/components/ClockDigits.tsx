@@ -1,7 +1,9 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
-import type {ColorName} from '../theme/createColors';
+import {createClockColor} from '../theme/backdropColors';
+import {type ColorName, isToneColor} from '../theme/createColors';
+import {useAppTheme} from '../theme/useAppTheme';
 import {AppText} from './AppText';
 import {type Size, useMeasuredSize} from './useMeasuredSize';
 
@@ -20,6 +22,7 @@ interface Props {
   accessibilityLabel: string;
   /** Pass "none" for a number that is not a time. */
   role?: 'timer' | 'none';
+  /** A timer in a tone colour is adjusted to a contrast of 7:1. */
   color?: ColorName;
   style?: StyleProp<ViewStyle>;
 }
@@ -50,9 +53,14 @@ export function ClockDigits({
   longestText = '',
   accessibilityLabel,
   role = 'timer',
-  color,
+  color = 'text',
   style = styles.fill,
 }: Props): ReactElement {
+  const theme = useAppTheme();
+  const digitColor = useMemo(
+    () => (role === 'timer' && isToneColor(color) ? createClockColor(theme, color) : theme.colors[color]),
+    [theme, role, color],
+  );
   const [size, handleLayout] = useMeasuredSize();
   const layout = size && computeTextLayout(longestText.length > text.length ? longestText : text, size);
   return (
@@ -67,11 +75,10 @@ export function ClockDigits({
         <View style={[styles.frame, layout.frame]}>
           <AppText
             variant="number"
-            color={color}
             isCentered
             allowFontScaling={false}
             numberOfLines={1}
-            style={layout.font}
+            style={[layout.font, {color: digitColor}]}
           >
             {text}
           </AppText>

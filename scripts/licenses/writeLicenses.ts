@@ -1,0 +1,5 @@
+import {writeFileSync} from 'node:fs';
+
+import {collectLicenses} from './collectLicenses';
+
+writeFileSync('src/screens/settings/about/licenses.json', `${JSON.stringify(collectLicenses(), null, 2)}\n`);

@@ -1,0 +1,57 @@
+import {observer} from 'mobx-react-lite';
+import {useCallback, useDeferredValue} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {SectionHeader} from '../../components/SectionHeader';
+import {useServices} from '../../services/ServicesContext';
+import {MAX_CONTENT_WIDTH} from '../../theme/layout';
+import {PALETTES} from '../../theme/palettes';
+import {ThemeTile} from './ThemeTile';
+
+const MIN_COLUMN_WIDTH = 100;
+const CELL_PADDING = 5;
+/** Divisors of the theme count, so that the last row is full. */
+const COLUMN_COUNTS = [5, 3];
+const MIN_COLUMN_COUNT = 2;
+
+function useColumnCount(): number {
+  const {width, fontScale} = useWindowDimensions();
+  const maxColumnCount = Math.min(width, MAX_CONTENT_WIDTH) / (MIN_COLUMN_WIDTH * fontScale);
+  return COLUMN_COUNTS.find(count => count <= maxColumnCount) ?? MIN_COLUMN_COUNT;
+}
+
+export const ThemeGallery = observer(function ThemeGallery() {
+  const {settingsStore} = useServices();
+  const {themeId, darkMode} = settingsStore.settings;
+  // The switch answers first, and the 30 previews follow in a render that a tap can interrupt.
+  const isDark = useDeferredValue(darkMode);
+  // Slightly under an equal share, so that rounding never wraps a row early. Cells grow to fill the rest.
+  const cellWidth = `${99 / useColumnCount()}%` as const;
+  const selectTheme = useCallback(
+    (id: number) => settingsStore.updateSettings({themeId: id}),
+    [settingsStore],
+  );
+
+  return (
+    <>
+      <SectionHeader title="Theme" detail={`${PALETTES.length} themes`} />
+      <View role="radiogroup" aria-label="Theme" style={styles.grid}>
+        {PALETTES.map(palette => (
+          <View key={palette.id} style={[styles.cell, {width: cellWidth}]}>
+            <ThemeTile
+              palette={palette}
+              isDark={isDark}
+              isSelected={palette.id === themeId}
+              onSelect={selectTheme}
+            />
+          </View>
+        ))}
+      </View>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING, marginTop: -CELL_PADDING},
+  cell: {flexGrow: 1, padding: CELL_PADDING},
+});

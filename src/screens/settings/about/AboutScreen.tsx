@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {version} from '../../../../package.json';
+import {AppText} from '../../../components/AppText';
+import {FormCard} from '../../../components/FormCard';
+import {IconPicture} from '../../../components/IconPicture';
+import {MenuRow} from '../../../components/MenuRow';
+import {Screen} from '../../../components/Screen';
+import {ScreenHeader} from '../../../components/ScreenHeader';
+import {SectionHeader} from '../../../components/SectionHeader';
+import type {ScreenProps} from '../../routes';
+import licenses from './licenses.json';
+import {PrivacyStatement} from './PrivacyStatement';
+
+export function AboutScreen({navigation}: ScreenProps<'About'>): ReactElement {
+  return (
+    <Screen backdropColor="accent" header={<ScreenHeader title="About" onBack={navigation.goBack} />}>
+      <AppIdentity />
+      <SectionHeader title="Privacy" />
+      <PrivacyStatement />
+      <FormCard>
+        <MenuRow
+          icon="scale-balance"
+          label="Licences"
+          description={`${licenses.fonts.length} fonts and ${licenses.libraries.length} open-source libraries`}
+          onPress={() => navigation.navigate('Licenses')}
+        />
+      </FormCard>
+    </Screen>
+  );
+}
+
+function AppIdentity(): ReactElement {
+  return (
+    <View style={styles.identity}>
+      <IconPicture icon="timer-outline" />
+      <AppText variant="overline" color="accent">
+        Paintball
+      </AppText>
+      <AppText variant="headline" isCentered>
+        Tournament Timer
+      </AppText>
+      <AppText color="secondaryText" selectable>{`Version ${version}`}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {alignItems: 'center'},
+});
