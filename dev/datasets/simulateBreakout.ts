@@ -1,4 +1,5 @@
-import type {Bunker, FieldLayout, Gap} from '../../src/domain/field/fieldLayout';
+import type {FieldLayout} from '../../src/domain/field/fieldLayout';
+import {createPlayerInBunker, getItemByName} from '../../src/domain/scouting/examplePoint';
 import type {Lane, Player, PointMarks} from '../../src/domain/scouting/scoutPoint';
 
 /** Five bunker names that every built-in template has, from the dorito side to the snake side. */
@@ -48,12 +49,6 @@ const SECONDARY_RATE = 0.3;
 const LANE_RATE = 0.7;
 const LATE_ELIMINATION_RATE = 0.08;
 
-function getItem<Item extends Bunker | Gap>(items: readonly Item[], name: string, isMirror = false): Item {
-  const item = items.find(other => other.name === name && (other.mirrorOf !== null) === isMirror);
-  if (!item) throw new RangeError(`The layout has no item named "${name}" with isMirror=${isMirror}`);
-  return item;
-}
-
 /** Returns the marks of one point from the left end of a built-in layout. */
 export function simulateBreakout(
   layout: FieldLayout,
@@ -66,24 +61,20 @@ export function simulateBreakout(
     const profile = BUNKER_PROFILES[name];
     if (!profile) throw new RangeError(`BUNKER_PROFILES has no entry for "${name}"`);
     const {breakEliminationRate, runAndGunRate = 0, gapName, secondaryName, lane} = profile;
-    const {id, x, y} = getItem(layout.bunkers, name);
     const slot = index + 1;
     const isOutOnBreak = getRandom() < breakEliminationRate;
     const laterPhase = getRandom() < LATE_ELIMINATION_RATE ? 'after' : null;
     const hasSecondary = !isOutOnBreak && getRandom() < SECONDARY_RATE;
     players.push({
-      slot,
-      bunkerId: id,
-      x,
-      y,
+      ...createPlayerInBunker(layout, slot, name),
       runAndGun: getRandom() < runAndGunRate,
-      secondaryBunkerId: hasSecondary && secondaryName ? getItem(layout.bunkers, secondaryName).id : null,
+      secondaryBunkerId: hasSecondary && secondaryName ? getItemByName(layout, secondaryName).id : null,
       eliminated: isOutOnBreak || laterPhase !== null,
       elimPhase: isOutOnBreak ? 'break' : laterPhase,
-      elimGapId: isOutOnBreak && gapName ? getItem(layout.gaps, gapName).id : null,
+      elimGapId: isOutOnBreak && gapName ? getItemByName(layout, gapName).id : null,
     });
     if (lane && getRandom() < LANE_RATE) {
-      const target = getItem([...layout.gaps, ...layout.bunkers], lane.targetName, true);
+      const target = getItemByName(layout, `${lane.targetName} (far)`);
       lanes.push({slot, targetId: target.id, outcome: getRandom() < lane.killRate ? 'kill' : 'none'});
     }
   });

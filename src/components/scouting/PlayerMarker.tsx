@@ -1,13 +1,21 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
+import Animated, {ZoomIn} from 'react-native-reanimated';
 
 import type {Marker} from '../../domain/scouting/markers';
 import {radius as cornerRadius} from '../../theme/layout';
 import {fontFamilies} from '../../theme/typography';
 import {useAppTheme} from '../../theme/useAppTheme';
 
+const ENTERING_ANIMATION = ZoomIn.duration(120);
+
 /** A numbered disc. An eliminated player's is hollow and has a badge. Position it inside a FieldDiagram. */
-export function PlayerMarker({player, centre, radius}: Marker): ReactElement {
+export const PlayerMarker = memo(function PlayerMarker({
+  player,
+  centre,
+  radius,
+  isAnimated,
+}: Marker & {isAnimated?: boolean}) {
   const {colors, fieldColors} = useAppTheme();
   const boxStyle = {left: centre.x - radius, top: centre.y - radius, width: 2 * radius, height: 2 * radius};
   const discStyle = {
@@ -21,7 +29,11 @@ export function PlayerMarker({player, centre, radius}: Marker): ReactElement {
     color: player.eliminated ? fieldColors.danger : colors.onFill,
   };
   return (
-    <View aria-hidden style={[styles.box, boxStyle]}>
+    <Animated.View
+      aria-hidden
+      entering={isAnimated ? ENTERING_ANIMATION : undefined}
+      style={[styles.box, boxStyle]}
+    >
       <View style={[styles.circle, StyleSheet.absoluteFill, discStyle]}>
         <Text allowFontScaling={false} style={[styles.number, numberStyle]}>
           {player.slot}
@@ -32,9 +44,9 @@ export function PlayerMarker({player, centre, radius}: Marker): ReactElement {
           <EliminationBadge size={1.05 * radius} isOnBreak={player.elimPhase === 'break'} />
         </View>
       )}
-    </View>
+    </Animated.View>
   );
-}
+});
 
 /** A cross in a circle: filled for an elimination on the break, outlined for a later one. */
 export function EliminationBadge({size, isOnBreak}: {size: number; isOnBreak: boolean}): ReactElement {

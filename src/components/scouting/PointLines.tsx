@@ -13,10 +13,7 @@ import {BreakPath, LaneLine, SecondaryArrow} from './MarkShapes';
 
 /** The share of a player's sideways distance that the break path covers along the end line. */
 const BREAK_PATH_CURVATURE = 0.8;
-
-export function getStrokeWidth(marker: Marker): number {
-  return marker.radius / 4.6;
-}
+const STROKE_WIDTH_PER_MARKER_RADIUS = 0.22;
 
 interface Props {
   layout: FieldLayout;
@@ -31,9 +28,8 @@ export function PointLines({layout, projection, markers, lanes}: Props): ReactEl
   const {fieldColors} = useAppTheme();
   const station = getStartPosition(projection.nearEnd);
 
-  return markers.map(marker => {
-    const {player, centre} = marker;
-    const strokeWidth = getStrokeWidth(marker);
+  return markers.map(({player, centre, radius}) => {
+    const strokeWidth = radius * STROKE_WIDTH_PER_MARKER_RADIUS;
     const controlY = station.y + (getPlayerPosition(layout, player).y - station.y) * BREAK_PATH_CURVATURE;
     const secondaryEnd = findItemPoint(layout, projection, player.secondaryBunkerId);
     const eliminationGap = findItem(layout, player.elimGapId);

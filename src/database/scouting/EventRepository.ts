@@ -2,11 +2,12 @@ import {Q} from '@nozbe/watermelondb';
 import type {Observable} from 'rxjs';
 
 import {groupBy} from '../../domain/groupBy';
-import type {EventData, EventOverview, EventSummary} from '../../domain/scouting/eventData';
+import type {EventData, EventOverview, EventSummary, LatestEvent} from '../../domain/scouting/eventData';
 import type {Game, ScoutingEvent, Team} from '../../domain/scouting/scoutingEvent';
-import type {MarkedPoint} from '../../domain/scouting/scoutPoint';
 import type {AppDatabase} from '../AppDatabase';
 import {prepareDelete, prepareSave, type WriteOperation} from '../operations';
+import {draftsTable} from '../tables/appTables';
+import {pointChoicesTable} from '../tables/backupTables';
 import {
   eventsTable,
   gamesTable,
@@ -18,6 +19,10 @@ import type {PointDraftRepository} from './PointDraftRepository';
 import {attachMarks, prepareDeleteMatching, prepareDeletePoints} from './pointQueries';
 
 const NEWEST_EVENT_FIRST = [Q.sortBy('date', Q.desc), Q.sortBy('updatedAt', Q.desc)];
+
+export function getLayoutDraftId(eventId: string): string {
+  return `eventLayout.${eventId}`;
+}
 
 /** Stores events with their teams and games. Each delete cascades in one batch. */
 export class EventRepository {
@@ -39,7 +44,7 @@ export class EventRepository {
   }
 
   /** Emits the newest event with its latest point. It reads one event, one point and that point's marks. */
-  observeLatestEvent(): Observable<(EventSummary & {latestPoint: MarkedPoint | null}) | null> {
+  observeLatestEvent(): Observable<LatestEvent | null> {
     return this.observeScoutingTables(async () => {
       const [event] = await this.listEvents(Q.take(1));
       if (!event) return null;
@@ -69,8 +74,9 @@ export class EventRepository {
     });
   }
 
-  saveEvent(event: ScoutingEvent): Promise<void> {
-    return this.database.writeBatch([prepareSave(eventsTable, event)]);
+  /** Commits `otherOperations` in the same batch. */
+  saveEvent(event: ScoutingEvent, otherOperations: readonly WriteOperation[] = []): Promise<void> {
+    return this.database.writeBatch([prepareSave(eventsTable, event), ...otherOperations]);
   }
 
   saveTeam(team: Team): Promise<void> {
@@ -86,7 +92,8 @@ export class EventRepository {
     const clause = Q.where('eventId', eventId);
     return this.database.writeBatch(async () => [
       prepareDelete(eventsTable, eventId),
-      ...(await prepareDeleteMatching(this.database, [teamsTable], clause)),
+      prepareDelete(draftsTable, getLayoutDraftId(eventId)),
+      ...(await prepareDeleteMatching(this.database, [teamsTable, pointChoicesTable], clause)),
       ...(await this.prepareDeleteGames(clause)),
     ]);
   }

@@ -1,5 +1,5 @@
 import type {Game, Team} from './scoutingEvent';
-import type {PointMarks, PointResult} from './scoutPoint';
+import type {FieldSide, MarkedPoint, PointMarks, PointResult} from './scoutPoint';
 
 /** Everything that a scout enters for one point. */
 export interface PointEntry extends PointMarks {
@@ -21,4 +21,16 @@ export interface PointDraft extends PointAddress {
 export interface PointDraftSummary extends PointDraft {
   team: Team;
   game: Game;
+}
+
+export function createEmptyEntry(side: FieldSide): PointEntry {
+  return {side, result: null, players: [], lanes: []};
+}
+
+export function isEntryEmpty({players, result}: PointEntry): boolean {
+  return players.length === 0 && result === null;
+}
+
+export function toEntry({side, result, players, lanes}: MarkedPoint): PointEntry {
+  return {side, result, players, lanes};
 }

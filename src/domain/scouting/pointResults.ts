@@ -16,3 +16,9 @@ export function formatResults(points: readonly ScoutPoint[]): string {
   const {won, lost, noPoint} = countResults(points);
   return joinLabels([`${won} won`, `${lost} lost`, noPoint > 0 && formatCount(noPoint, 'no point')]);
 }
+
+/** Returns won and lost points as "2–1". */
+export function formatScore(points: readonly ScoutPoint[]): string {
+  const {won, lost} = countResults(points);
+  return `${won}–${lost}`;
+}

@@ -1,16 +1,72 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useCallback} from 'react';
+import {StyleSheet, View} from 'react-native';
 
-import {HomeTile} from '../home/HomeTile';
+import {AppText} from '../../components/AppText';
+import {TouchableCard} from '../../components/Card';
+import {FieldThumbnail} from '../../components/field/FieldThumbnail';
+import {Icon} from '../../components/Icon';
+import {ExampleDiagram} from '../../components/scouting/ExampleDiagram';
+import {PointDiagram} from '../../components/scouting/PointDiagram';
+import {useScreenLayout} from '../../components/useScreenLayout';
+import type {Size} from '../../domain/field/geometry';
+import {formatEventCounts, type LatestEvent} from '../../domain/scouting/eventData';
+import {useServices} from '../../services/ServicesContext';
+import {spacing} from '../../theme/layout';
 import {useAppNavigation} from '../routes';
+import {UnsavedPoints} from './UnsavedPoints';
+import {useFocusedQuery} from './useFocusedQuery';
+
+const PICTURE_SIZE = {width: 144, height: 180};
+const SHORT_PICTURE_SIZE = {width: 96, height: 120};
 
 export function ScoutingTile(): ReactElement {
+  const {eventRepository} = useServices();
   const navigation = useAppNavigation();
+  const pictureSize = useScreenLayout().isShort ? SHORT_PICTURE_SIZE : PICTURE_SIZE;
+  const query = useFocusedQuery(useCallback(() => eventRepository.observeLatestEvent(), [eventRepository]));
+  const latest = query.value ?? null;
+  const caption = latest ? formatEventCounts(latest) : 'Log every breakout, point by point';
+
   return (
-    <HomeTile
-      title="Scouting"
-      icon="binoculars"
-      caption="Map a field and log every breakout"
-      onPress={() => navigation.navigate('Scouting')}
-    />
+    <>
+      <UnsavedPoints />
+      <TouchableCard
+        accessibilityLabel="Scouting"
+        accessibilityHint={caption}
+        onPress={() => navigation.navigate('Scouting')}
+        style={styles.tile}
+      >
+        <View style={styles.textColumn}>
+          <Icon name="binoculars" size={28} color="accent" />
+          <View>
+            <AppText variant="title">Scouting</AppText>
+            {latest && (
+              <AppText variant="bodyStrong" numberOfLines={2}>
+                {latest.event.name}
+              </AppText>
+            )}
+            <AppText variant="caption" color="secondaryText">
+              {query.status === 'loading' ? ' ' : caption}
+            </AppText>
+          </View>
+        </View>
+        <View style={[styles.picture, pictureSize]}>
+          {query.status !== 'loading' && <TilePicture latest={latest} {...pictureSize} />}
+        </View>
+      </TouchableCard>
+    </>
   );
 }
+
+function TilePicture({latest, width, height}: Size & {latest: LatestEvent | null}): ReactElement {
+  if (!latest) return <ExampleDiagram width={width} />;
+  const {layout} = latest.event;
+  if (!latest.latestPoint) return <FieldThumbnail layout={layout} maxWidth={width} maxHeight={height} />;
+  return <PointDiagram layout={layout} marks={latest.latestPoint} width={width} maxHeight={height} />;
+}
+
+const styles = StyleSheet.create({
+  tile: {flexDirection: 'row', gap: spacing.gap},
+  textColumn: {flex: 1, justifyContent: 'space-between', gap: spacing.gap},
+  picture: {alignSelf: 'center', alignItems: 'flex-end', justifyContent: 'center'},
+});

@@ -1,0 +1,32 @@
+import {useRef} from 'react';
+
+import {useServices} from '../../services/ServicesContext';
+
+interface SheetDiscardGuard {
+  /** The form inside the sheet reports whether it holds typed text. */
+  setEdited: (isEdited: boolean) => void;
+  /** Calls `onClose`, after a confirmation if the form is edited. */
+  requestClose: () => Promise<void>;
+}
+
+export function useSheetDiscardGuard(onClose: () => void): SheetDiscardGuard {
+  const {confirmationStore} = useServices();
+  const isEditedRef = useRef(false);
+  return {
+    setEdited(isEdited) {
+      isEditedRef.current = isEdited;
+    },
+    async requestClose() {
+      const canClose =
+        !isEditedRef.current ||
+        (await confirmationStore.requestConfirmation({
+          title: 'Discard changes?',
+          message: 'What you typed will be lost.',
+          confirmLabel: 'Discard',
+          cancelLabel: 'Keep editing',
+          isDestructive: true,
+        }));
+      if (canClose) onClose();
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import {observer} from 'mobx-react-lite';
+import {useCallback} from 'react';
+
+import {InteractiveField} from '../../../components/field/InteractiveField';
+import {MIN_ZOOM} from '../../../components/field/viewTransform';
+import {PlayerMarker} from '../../../components/scouting/PlayerMarker';
+import {createLabelOptions} from '../../../components/scouting/pointLabels';
+import {PointLines} from '../../../components/scouting/PointLines';
+import type {FieldDrag, FieldTouch} from '../../../domain/field/hitTesting';
+import {placeMarkers} from '../../../domain/scouting/markers';
+import type {BoardViewportProps} from './BoardProps';
+import {DragOverlay} from './DragOverlay';
+import {SelectionRings} from './SelectionRings';
+
+export const BoardField = observer(function BoardField({board: {editor}, viewport}: BoardViewportProps) {
+  const {layout, entry} = editor;
+  const {projection} = viewport;
+  const markers = placeMarkers(layout, projection, entry.players);
+  const handleTap = useCallback(
+    (touch: FieldTouch) => editor.handleTap(touch, projection),
+    [editor, projection],
+  );
+
+  function handleDragStart(touch: FieldTouch): FieldDrag | null {
+    const drag = editor.startDrag(touch, projection);
+    // On a zoomed field, any other drag pans.
+    if (!drag && viewport.transform.zoom === MIN_ZOOM)
+      editor.showWarning('Nothing added. Start a drag on a numbered player.');
+    return drag;
+  }
+
+  return (
+    <InteractiveField
+      viewport={viewport}
+      layout={layout}
+      labels={createLabelOptions(entry, markers)}
+      marks={<PointLines layout={layout} projection={projection} markers={markers} lanes={entry.lanes} />}
+      onTap={handleTap}
+      onDragStart={handleDragStart}
+    >
+      <SelectionRings editor={editor} projection={projection} markers={markers} />
+      {markers.map(marker => (
+        <PlayerMarker key={marker.player.slot} {...marker} isAnimated />
+      ))}
+      <DragOverlay editor={editor} projection={projection} markers={markers} />
+    </InteractiveField>
+  );
+});

@@ -1,0 +1,95 @@
+import {observer} from 'mobx-react-lite';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Circle, Path} from 'react-native-svg';
+
+import {AppText} from '../../../components/AppText';
+import {FieldOverlay} from '../../../components/field/FieldOverlay';
+import {formatOutline, formatPolyline} from '../../../components/field/svgPaths';
+import {PlayerMarker} from '../../../components/scouting/PlayerMarker';
+import {getItemCentre, getItemOutline} from '../../../domain/field/itemGeometry';
+import {formatItemName} from '../../../domain/field/mirroring';
+import {type FieldProjection, toViewPoint} from '../../../domain/field/projection';
+import {clampToRange} from '../../../domain/range';
+import type {Target} from '../../../domain/scouting/boardModes';
+import {radius, spacing} from '../../../theme/layout';
+import {useAppTheme} from '../../../theme/useAppTheme';
+import type {OverlayProps} from './BoardProps';
+
+/** The halo and the name stay visible around a fingertip. */
+const HALO_RADIUS = 30;
+const NAME_OFFSET = 52;
+const NAME_BOX_SIZE = {width: 150, height: 30};
+
+/** The only component that renders while a finger moves: the drag's line and its nearest valid target. */
+export const DragOverlay = observer(function DragOverlay({editor, projection, markers}: OverlayProps) {
+  const {fieldColors} = useAppTheme();
+  const drop = editor.pendingDrop;
+  const marker = markers.find(({player}) => player === drop?.player);
+  if (!drop || !marker) return null;
+  return (
+    <>
+      <FieldOverlay projection={projection}>
+        {drop.target && <TargetHighlight target={drop.target} projection={projection} />}
+        <Path
+          d={formatPolyline([marker.centre, toViewPoint(projection, drop.position)])}
+          stroke={fieldColors.highlight}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+        />
+      </FieldOverlay>
+      <PlayerMarker {...marker} />
+      {drop.target && <TargetName target={drop.target} projection={projection} />}
+    </>
+  );
+});
+
+interface TargetProps {
+  target: Target;
+  projection: FieldProjection;
+}
+
+const TargetHighlight = memo(function TargetHighlight({target, projection}: TargetProps) {
+  const {highlight} = useAppTheme().fieldColors;
+  const {x, y} = toViewPoint(projection, getItemCentre(target));
+  return (
+    <>
+      <Circle cx={x} cy={y} r={HALO_RADIUS} fill={highlight} fillOpacity={0.16} stroke={highlight} />
+      <Path
+        d={formatOutline(projection, getItemOutline(projection.fieldSize, target))}
+        fill={highlight}
+        stroke={highlight}
+        strokeWidth={4}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </>
+  );
+});
+
+const TargetName = memo(function TargetName({target, projection}: TargetProps) {
+  const {colors} = useAppTheme();
+  const {x, y} = toViewPoint(projection, getItemCentre(target));
+  const {width, height} = NAME_BOX_SIZE;
+  const centreY = y < NAME_OFFSET + height / 2 ? y + NAME_OFFSET : y - NAME_OFFSET;
+  const left = clampToRange(x - width / 2, {min: 0, max: projection.viewSize.width - width});
+  return (
+    <View style={[styles.nameBox, {left, top: centreY - height / 2}]}>
+      <View style={[styles.namePill, {backgroundColor: colors.text}]}>
+        <AppText variant="bodyStrong" color="onFill" numberOfLines={1} allowFontScaling={false}>
+          {formatItemName(projection.fieldSize, target, projection.nearEnd)}
+        </AppText>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  nameBox: {...NAME_BOX_SIZE, position: 'absolute', alignItems: 'center', pointerEvents: 'none'},
+  namePill: {
+    maxWidth: '100%',
+    paddingVertical: spacing.tiny,
+    paddingHorizontal: spacing.gap,
+    borderRadius: radius.pill,
+  },
+});

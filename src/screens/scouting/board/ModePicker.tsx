@@ -1,0 +1,68 @@
+import {observer} from 'mobx-react-lite';
+import {StyleSheet} from 'react-native';
+
+import {AppText} from '../../../components/AppText';
+import {Icon, type IconName} from '../../../components/Icon';
+import {Row} from '../../../components/Row';
+import {getContentColor, Touchable} from '../../../components/Touchable';
+import {useScreenLayout} from '../../../components/useScreenLayout';
+import {BOARD_MODES, type BoardMode} from '../../../domain/scouting/boardModes';
+import {radius, spacing} from '../../../theme/layout';
+import {fontFamilies} from '../../../theme/typography';
+import type {BoardProps} from './BoardProps';
+
+const MODE_BUTTONS: Record<BoardMode, {label: string; icon: IconName}> = {
+  position: {label: 'Position', icon: 'map-marker-outline'},
+  lane: {label: 'Lane', icon: 'ray-start-arrow'},
+  runAndGun: {label: 'Run-and-gun', icon: 'run-fast'},
+  secondary: {label: 'Secondary', icon: 'arrow-top-right'},
+  elimination: {label: 'Elimination', icon: 'close-circle-outline'},
+};
+
+export const ModePicker = observer(function ModePicker({board: {editor}}: BoardProps) {
+  const {isShort} = useScreenLayout();
+  return (
+    <Row role="radiogroup" aria-label="Mode" align="stretch" gap={isShort ? 3 : 6}>
+      {BOARD_MODES.map(mode => {
+        const {label, icon} = MODE_BUTTONS[mode];
+        const fill = mode === editor.mode ? 'text' : 'control';
+        return (
+          <Touchable
+            key={mode}
+            role="radio"
+            aria-checked={mode === editor.mode}
+            accessibilityLabel={label}
+            fill={fill}
+            onPress={() => editor.setMode(mode)}
+            style={[styles.button, isShort && styles.shortButton]}
+          >
+            <Icon name={icon} color={getContentColor(fill)} />
+            <AppText
+              variant="label"
+              color={getContentColor(fill)}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.label}
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.small,
+    paddingHorizontal: 2,
+    borderRadius: radius.control,
+  },
+  shortButton: {paddingVertical: spacing.tiny},
+  label: {fontFamily: fontFamilies.condensedSemiBold, fontSize: 13.5},
+});

@@ -1,0 +1,51 @@
+import {observer} from 'mobx-react-lite';
+import {StyleSheet} from 'react-native';
+
+import {Button} from '../../../components/Button';
+import {layoutStyles} from '../../../components/layoutStyles';
+import {Row} from '../../../components/Row';
+import {useScreenLayout} from '../../../components/useScreenLayout';
+import {useServices} from '../../../services/ServicesContext';
+import {useDiscardGuard} from '../../common/useDiscardGuard';
+import {useSave} from '../../common/useSave';
+import {useAppNavigation} from '../../routes';
+import type {BoardProps} from './BoardProps';
+
+/** The ways off a point: the two saves, and the question before an unsaved one is discarded. */
+export const SaveButtons = observer(function SaveButtons({board}: BoardProps) {
+  const {noticeStore} = useServices();
+  const navigation = useAppNavigation();
+  const size = useScreenLayout().isShort ? 'small' : 'medium';
+  const {game, pointNumber} = board.data;
+  const disableGuard = useDiscardGuard({
+    hasUnsavedChanges: board.hasUnsavedChanges,
+    message: `Point ${pointNumber} has changes that are not saved.`,
+    onDiscard: () => board.discardDraft(),
+  });
+
+  const savePoint = useSave(async (nextStep: 'leave' | 'nextPoint') => {
+    const isSaved = await board.savePoint();
+    if (!isSaved) return;
+    if (nextStep === 'nextPoint') return board.openNextPoint(game.id);
+    noticeStore.showNotice(`Point ${pointNumber} saved`);
+    disableGuard();
+    navigation.goBack();
+  });
+
+  return (
+    <Row align="stretch" gap={6}>
+      <Button label="Save" size={size} onPress={() => savePoint('leave')} style={styles.saveButton} />
+      <Button
+        label="Save and next point"
+        size={size}
+        fill="accent"
+        onPress={() => savePoint('nextPoint')}
+        style={layoutStyles.fill}
+      />
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  saveButton: {minWidth: '30%'},
+});

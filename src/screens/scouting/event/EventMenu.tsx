@@ -1,0 +1,70 @@
+import {type ReactElement, useState} from 'react';
+
+import {MenuRow} from '../../../components/MenuRow';
+import {MenuSheet} from '../../../components/MenuSheet';
+import {reviseRecord} from '../../../domain/scouting/eventEdits';
+import type {ScoutingEvent} from '../../../domain/scouting/scoutingEvent';
+import {formatCount} from '../../../domain/text/numbers';
+import type {LocalDate} from '../../../domain/time/localDate';
+import {useServices} from '../../../services/ServicesContext';
+import {NameSheet} from '../../common/NameSheet';
+import {useSave} from '../../common/useSave';
+import {useAppNavigation} from '../../routes';
+import {DeleteRow} from '../DeleteRow';
+import {DateSheet} from '../events/DateSheet';
+import type {EventSheetProps} from './EventSheetProps';
+
+export function EventMenu({overview: {event, teams, games, points}, onClose}: EventSheetProps): ReactElement {
+  const {eventRepository, clock} = useServices();
+  const navigation = useAppNavigation();
+  const [editedProperty, setEditedProperty] = useState<'name' | 'date' | null>(null);
+
+  const saveChanges = (changes: Partial<ScoutingEvent>): Promise<void> =>
+    eventRepository.saveEvent(reviseRecord(event, changes, clock.getWallTimeMs()));
+  const saveDate = useSave((date: LocalDate) => saveChanges({date}).then(onClose));
+
+  function openLayout(): void {
+    onClose();
+    navigation.navigate('EventLayout', {eventId: event.id});
+  }
+
+  if (editedProperty === 'name') {
+    return (
+      <NameSheet
+        title="Rename event"
+        initialName={event.name}
+        onSubmit={name => saveChanges({name})}
+        onClose={onClose}
+      />
+    );
+  }
+  if (editedProperty === 'date') return <DateSheet date={event.date} onSelect={saveDate} onClose={onClose} />;
+  return (
+    <MenuSheet title={event.name} onClose={onClose}>
+      <MenuRow
+        label="Edit layout"
+        description="Changes this event only"
+        icon="vector-square-edit"
+        onPress={openLayout}
+      />
+      <MenuRow
+        label="Rename"
+        icon="pencil-outline"
+        trailing={null}
+        onPress={() => setEditedProperty('name')}
+      />
+      <MenuRow
+        label="Change date"
+        icon="calendar-blank-outline"
+        trailing={null}
+        onPress={() => setEditedProperty('date')}
+      />
+      <DeleteRow
+        label="Delete event"
+        recordName={event.name}
+        message={`This also deletes its layout, ${formatCount(teams.length, 'team')}, ${formatCount(games.length, 'game')} and ${formatCount(points.length, 'scouted point')}.`}
+        onDelete={() => eventRepository.deleteEvent(event.id).then(() => navigation.goBack())}
+      />
+    </MenuSheet>
+  );
+}

@@ -1,0 +1,53 @@
+import {type ReactElement, useState} from 'react';
+
+import {MenuRow} from '../../../components/MenuRow';
+import {MenuSheet} from '../../../components/MenuSheet';
+import {reviseRecord} from '../../../domain/scouting/eventEdits';
+import type {Team} from '../../../domain/scouting/scoutingEvent';
+import {formatCount} from '../../../domain/text/numbers';
+import {useServices} from '../../../services/ServicesContext';
+import {NameSheet} from '../../common/NameSheet';
+import {useAppNavigation} from '../../routes';
+import {DeleteRow} from '../DeleteRow';
+import type {EventSheetProps} from './EventSheetProps';
+
+export function TeamMenu({overview, team, onClose}: EventSheetProps & {team: Team}): ReactElement {
+  const {eventRepository, clock} = useServices();
+  const navigation = useAppNavigation();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const gameIds = new Set(overview.games.filter(game => game.teamId === team.id).map(game => game.id));
+  const pointCount = overview.points.filter(point => gameIds.has(point.gameId)).length;
+
+  function openScreen(name: 'Analytics' | 'ScoutingReport'): void {
+    onClose();
+    navigation.navigate(name, {eventId: team.eventId, teamId: team.id});
+  }
+
+  if (isRenaming) {
+    return (
+      <NameSheet
+        title="Rename team"
+        initialName={team.name}
+        onSubmit={name => eventRepository.saveTeam(reviseRecord(team, {name}, clock.getWallTimeMs()))}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <MenuSheet title={team.name} onClose={onClose}>
+      <MenuRow
+        label="Scouting report"
+        icon="clipboard-text-outline"
+        onPress={() => openScreen('ScoutingReport')}
+      />
+      <MenuRow label="Analytics" icon="chart-bar" onPress={() => openScreen('Analytics')} />
+      <MenuRow label="Rename" icon="pencil-outline" trailing={null} onPress={() => setIsRenaming(true)} />
+      <DeleteRow
+        label="Delete team"
+        recordName={team.name}
+        message={`This also deletes its ${formatCount(gameIds.size, 'game')} and ${formatCount(pointCount, 'scouted point')}.`}
+        onDelete={() => eventRepository.deleteTeam(team.id).then(onClose)}
+      />
+    </MenuSheet>
+  );
+}

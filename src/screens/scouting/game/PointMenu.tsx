@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+
+import {MenuRow} from '../../../components/MenuRow';
+import {MenuSheet} from '../../../components/MenuSheet';
+import type {MarkedPoint} from '../../../domain/scouting/scoutPoint';
+import {formatCount} from '../../../domain/text/numbers';
+import {useServices} from '../../../services/ServicesContext';
+import {useAppNavigation} from '../../routes';
+import {DeleteRow} from '../DeleteRow';
+
+export function PointMenu({point, onClose}: {point: MarkedPoint; onClose: () => void}): ReactElement {
+  const {pointRepository} = useServices();
+  const navigation = useAppNavigation();
+  const {id: pointId, eventId, gameId, number, players, lanes} = point;
+
+  function openBoard(): void {
+    onClose();
+    navigation.navigate('ScoutBoard', {gameId, pointId});
+  }
+
+  function openExport(): void {
+    onClose();
+    navigation.navigate('Export', {kind: 'point', eventId, pointId});
+  }
+
+  return (
+    <MenuSheet title={`Point ${number}`} onClose={onClose}>
+      <MenuRow label="Edit point" icon="pencil-outline" onPress={openBoard} />
+      <MenuRow label="Export point" icon="share-variant-outline" onPress={openExport} />
+      <DeleteRow
+        label="Delete point"
+        recordName={`point ${number}`}
+        message={`This also deletes its ${formatCount(players.length, 'player')} and ${formatCount(lanes.length, 'lane')}. The other points keep their numbers.`}
+        onDelete={() => pointRepository.deletePoint(point).then(onClose)}
+      />
+    </MenuSheet>
+  );
+}

@@ -1,0 +1,138 @@
+import {action, compareStructural, computed, makeObservable, observableRef, reaction} from 'mobx';
+import {v4 as createUuid} from 'uuid';
+
+import {reviseRecord} from '../../domain/scouting/eventEdits';
+import {isEntryEmpty, toEntry} from '../../domain/scouting/pointDraft';
+import {createMarkedPoint, type MarkedPoint, type PointResult} from '../../domain/scouting/scoutPoint';
+import type {Clock} from '../../platform/Clock';
+import type {SaveStore} from '../SaveStore';
+import {type BoardData, type BoardRepositories, loadBoardData} from './loadBoardData';
+import {PointEditor} from './PointEditor';
+
+interface Dependencies extends BoardRepositories {
+  clock: Clock;
+  saveStore: SaveStore;
+}
+
+/** The point on the Scout Board: it loads the point, keeps its draft and saves it. */
+export class ScoutBoardStore {
+  data: BoardData;
+  editor: PointEditor;
+  /** The number of the point that was saved to reach the current one, if any. */
+  lastSavedNumber: number | null = null;
+  isSwitcherOpen = false;
+  private isSaving = false;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    data: BoardData,
+  ) {
+    this.data = data;
+    this.editor = new PointEditor(data.event.layout, data.initialEntry);
+    makeObservable<this, 'showPoint' | 'markSaved'>(this, {
+      data: observableRef,
+      editor: observableRef,
+      lastSavedNumber: observableRef,
+      isSwitcherOpen: observableRef,
+      hasUnsavedChanges: computed,
+      setSwitcherOpen: action,
+      showPoint: action,
+      markSaved: action,
+    });
+  }
+
+  get hasUnsavedChanges(): boolean {
+    const {savedPoint} = this.data;
+    const {entry} = this.editor;
+    return savedPoint ? !compareStructural(entry, toEntry(savedPoint)) : !isEntryEmpty(entry);
+  }
+
+  setSwitcherOpen(isOpen: boolean): void {
+    this.isSwitcherOpen = isOpen;
+  }
+
+  /** Stores the draft after each edit, until the returned function is called. */
+  startAutosave(): () => void {
+    const {saveStore} = this.dependencies;
+    const disposeReaction = reaction(
+      () => this.editor.entry,
+      () => saveStore.attemptSave(this, () => this.writeDraft()),
+    );
+    return () => {
+      disposeReaction();
+      saveStore.clearFailure(this);
+    };
+  }
+
+  /** Resolves to false, with a warning, if the entry has no result. A rejection leaves the board unchanged. */
+  async savePoint(): Promise<boolean> {
+    const {result} = this.editor.entry;
+    if (result === null) {
+      this.editor.showWarning('Choose Won, Lost or No point before you save.');
+      return false;
+    }
+    const point = this.buildPoint(result);
+    this.isSaving = true;
+    try {
+      await this.dependencies.pointRepository.savePoint(point, this.data.address);
+    } finally {
+      this.isSaving = false;
+    }
+    this.dependencies.saveStore.clearFailure(this);
+    this.markSaved(point);
+    return true;
+  }
+
+  /** Opens the next point of a game of the same event. An unsaved entry stays behind as a draft. */
+  async openNextPoint(gameId: string): Promise<void> {
+    if (this.hasUnsavedChanges) await this.writeDraft();
+    this.showPoint(await loadBoardData(this.dependencies, {gameId, pointId: null}));
+  }
+
+  discardDraft(): Promise<void> {
+    const {saveStore, pointDraftRepository} = this.dependencies;
+    const {address} = this.data;
+    return saveStore.attemptSave(address, () => pointDraftRepository.deleteDraft(address));
+  }
+
+  private async writeDraft(): Promise<void> {
+    // A draft queued behind the save would outlive it, and reappear as a copy of the saved point.
+    if (this.isSaving) return;
+    const {pointDraftRepository} = this.dependencies;
+    const {address} = this.data;
+    await (this.hasUnsavedChanges
+      ? pointDraftRepository.saveDraft({...address, entry: this.editor.entry})
+      : pointDraftRepository.deleteDraft(address));
+  }
+
+  private buildPoint(result: PointResult): MarkedPoint {
+    const {game, savedPoint, pointNumber} = this.data;
+    const nowMs = this.dependencies.clock.getWallTimeMs();
+    const point = savedPoint
+      ? reviseRecord(savedPoint, {result}, nowMs)
+      : {
+          id: createUuid(),
+          eventId: game.eventId,
+          gameId: game.id,
+          number: pointNumber,
+          result,
+          createdAt: nowMs,
+          updatedAt: nowMs,
+        };
+    return createMarkedPoint(point, this.editor.entry, createUuid);
+  }
+
+  /** From here on, a repeated save replaces `savedPoint` instead of adding another point. */
+  private markSaved(savedPoint: MarkedPoint): void {
+    this.lastSavedNumber = savedPoint.number;
+    this.data = {...this.data, savedPoint, address: {gameId: savedPoint.gameId, pointId: savedPoint.id}};
+  }
+
+  private showPoint(data: BoardData): void {
+    if (data.game.id !== this.data.game.id) this.lastSavedNumber = null;
+    this.data = data;
+    this.isSwitcherOpen = false;
+    // The event is unchanged, and the same layout object spares the field's layers a render.
+    this.editor = new PointEditor(this.editor.layout, data.initialEntry);
+  }
+}
