@@ -39,7 +39,7 @@ export class FakeAudioDevice {
     if (this.isUnavailable) throw new Error('Audio device is unavailable');
     const createdAtMs = this.getDeviceTimeMs();
     const getCurrentTime = () => (this.getDeviceTimeMs() - createdAtMs) / 1000;
-    const node = {connect: () => undefined, disconnect: () => undefined};
+    const node = {connect: () => undefined};
     const context = {
       state: 'running',
       sampleRate: SAMPLE_RATE,

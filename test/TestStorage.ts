@@ -13,7 +13,6 @@ class MemoryStorage {
 
   createAdapter = async options => {
     this.adapter ??= this.createLokiAdapter(options);
-    this.adapter._clearCachedRecords();
     return this.adapter;
   };
 

@@ -33,6 +33,7 @@ export async function createTestAdapters({
         this.isEnabled = isEnabled;
       },
     },
+    setColorScheme: jest.fn(),
     imageCapture: {captureView: jest.fn().mockResolvedValue('file:///cache/capture.png')},
     imagePicker: {pickImage: jest.fn().mockResolvedValue(null)},
     filePicker: {pickFile: jest.fn().mockResolvedValue(null)},

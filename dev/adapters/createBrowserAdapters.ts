@@ -33,5 +33,6 @@ export function createBrowserAdapters(): Adapters {
     clock,
     appLifecycle: systemAppLifecycle,
     keepAwake: createKeepAwake(),
+    setColorScheme: scheme => document.documentElement.style.setProperty('color-scheme', scheme),
   };
 }

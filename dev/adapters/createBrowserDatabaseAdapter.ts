@@ -1,5 +1,5 @@
 import type {DatabaseAdapter} from '@nozbe/watermelondb';
-import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import LokiJSAdapter, {type LokiAdapterOptions} from '@nozbe/watermelondb/adapters/lokijs';
 import IncrementalIndexedDBAdapter from 'lokijs/src/incremental-indexeddb-adapter';
 
 import {AppDatabase} from '../../src/database/AppDatabase';
@@ -15,21 +15,17 @@ class IndexedDbPersistence extends IncrementalIndexedDBAdapter {
 }
 
 class PreviewDatabaseAdapter extends LokiJSAdapter {
+  isStorageFull = (): boolean => false;
+
   /** Confirms a batch only once it is in IndexedDB, so that an immediate reload loses nothing. */
   override batch(...[operations, callback]: Parameters<DatabaseAdapter['batch']>): void {
+    if (this.isStorageFull()) {
+      callback({error: new Error('database or disk is full (code 13 SQLITE_FULL)')});
+      return;
+    }
     super.batch(operations, result => {
       this.unsafeExecute({loki: loki => loki.saveDatabase(() => callback(result))}, () => undefined);
     });
-  }
-}
-
-class FaultInjectingAdapter extends PreviewDatabaseAdapter {
-  override batch(...[operations, callback]: Parameters<DatabaseAdapter['batch']>): void {
-    if (hasFault('storage-full')) {
-      callback({error: new Error('database or disk is full (code 13 SQLITE_FULL)')});
-    } else {
-      super.batch(operations, callback);
-    }
   }
 }
 
@@ -39,20 +35,17 @@ export async function createBrowserDatabaseAdapter(
   nowMs: number,
 ): Promise<DatabaseAdapter> {
   if (hasFault('database')) throw new Error('Database setup failed: fault=database');
-  const lokiOptions = {
+  const adapter = new PreviewDatabaseAdapter({
     ...options,
     dbName: `paintball-${getParameter('dataset') ?? 'default'}`,
     useWebWorker: false,
     useIncrementalIndexedDB: true,
-    extraLokiOptions: {autosave: false, adapter: new IndexedDbPersistence()},
-  };
-
-  // An adapter serves one Database instance, so seeding uses its own. The marker skips that second load later.
-  const seedKey = [getParameter('theme'), getParameter('scheme')].join();
-  const storedSeedKey = localStorage.getItem(lokiOptions.dbName);
-  if (storedSeedKey !== seedKey) {
-    await seedDatabase(new AppDatabase(new PreviewDatabaseAdapter(lokiOptions)), nowMs);
-    localStorage.setItem(lokiOptions.dbName, seedKey);
-  }
-  return new FaultInjectingAdapter(lokiOptions);
+    extraLokiOptions: {
+      autosave: false,
+      adapter: new IndexedDbPersistence(),
+    } as LokiAdapterOptions['extraLokiOptions'],
+  });
+  await seedDatabase(new AppDatabase(adapter), nowMs);
+  adapter.isStorageFull = () => hasFault('storage-full');
+  return adapter;
 }

@@ -6,7 +6,7 @@ const ignoreCall = (): void => undefined;
 
 /** An audio clock that follows `clock`. Against a manual clock, a real context would appear to stall. */
 export function createSilentAudioContext(clock: Clock): CueAudioContext {
-  const node = {connect: ignoreCall, disconnect: ignoreCall};
+  const node = {connect: ignoreCall};
   return {
     state: 'running',
     sampleRate: 8000,

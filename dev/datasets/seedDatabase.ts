@@ -13,12 +13,14 @@ export async function seedDatabase(database: AppDatabase, nowMs: number): Promis
     await database.writeBatch([...prepareInitialRecords(), ...datasetOperations]);
   }
 
+  const scheme = getParameter('scheme');
+  const themeId = getParameter('theme');
+  if (scheme === null && themeId === null) return;
   const repository = new SettingsRepository(database);
   const settings = await repository.getSettings();
-  const scheme = getParameter('scheme');
   await repository.saveSettings({
     ...settings,
-    themeId: Number(getParameter('theme') ?? settings.themeId),
+    themeId: Number(themeId ?? settings.themeId),
     darkMode: scheme === null ? settings.darkMode : scheme === 'dark',
   });
 }

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
-import {KeyboardAvoidingView, View} from 'react-native';
-import {Portal} from 'react-native-paper';
+import {KeyboardAvoidingView} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {ModalHost} from '../components/AppModal';
 import {layoutStyles} from '../components/layoutStyles';
 import {useServices} from '../services/ServicesContext';
 import {AppThemeProvider} from './AppThemeProvider';
@@ -11,26 +11,30 @@ import {CueFlash} from './CueFlash';
 import {NoticeHost} from './NoticeHost';
 import {RootNavigator} from './RootNavigator';
 import {SaveFailureBanner} from './SaveFailureBanner';
+import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
 /** The navigator with the layers that all screens share. One keyboard-avoiding view serves screens and sheets. */
 export const AppShell = observer(function AppShell() {
   const {saveStore} = useServices();
   const insets = useSafeAreaInsets();
-  // The banner sits above the screens instead of covering a clock, and takes over the top inset.
-  const screenInsets = saveStore.failureKind ? {...insets, top: 0} : insets;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // The banner sits above the screens instead of covering a clock. It takes over the top inset, and the keyboard the bottom one.
+  const screenInsets = {
+    ...insets,
+    top: saveStore.failureKind ? 0 : insets.top,
+    bottom: isKeyboardVisible ? 0 : insets.bottom,
+  };
 
   return (
     <AppThemeProvider>
       <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
         <SaveFailureBanner />
         <SafeAreaInsetsContext value={screenInsets}>
-          <View style={layoutStyles.fill}>
-            <Portal.Host>
-              <RootNavigator />
-              <NoticeHost />
-              <ConfirmationHost />
-            </Portal.Host>
-          </View>
+          <ModalHost>
+            <RootNavigator />
+            <NoticeHost />
+            <ConfirmationHost />
+          </ModalHost>
         </SafeAreaInsetsContext>
       </KeyboardAvoidingView>
       <CueFlash />

@@ -70,9 +70,8 @@ export class AudioOutput {
     sourceNode.connect(connection.gainNode);
     sourceNode.start(audioTimeS);
     return () => {
-      if (this.connection !== connection) return;
-      sourceNode.stop();
-      sourceNode.disconnect();
+      // The phone's audio graph frees a stopped node only while that node is still connected.
+      if (this.connection === connection) sourceNode.stop();
     };
   }
 

@@ -50,6 +50,16 @@ it('neither cuts off nor repeats a started cue on rebuild', () => {
   expect(listPlayedTimes()).toEqual([7000, 8000, 9000, 10_000]);
 });
 
+it('plays the cue of a command given at the instant of a started cue', () => {
+  const {clock, device, scheduler, source} = startScheduler();
+  clock.advanceTime(7000);
+
+  source.cues = buildCues('pointEnd', [7000]);
+  scheduler.rebuildQueue(source, 7000);
+
+  expect(device.listPlayedSounds().map(({sound}) => sound)).toEqual(['beep', 'pointEnd']);
+});
+
 it('cancels the cues that a rebuild no longer lists', () => {
   const {clock, scheduler, source, listPlayedTimes} = startScheduler();
   clock.advanceTime(7500);

@@ -1,4 +1,4 @@
-import {action, makeObservable, observable} from 'mobx';
+import {action, compareStructural, makeObservable, observable} from 'mobx';
 
 import type {Cue} from '../domain/cues/cue';
 import {SECOND_MS} from '../domain/time/duration';
@@ -38,8 +38,9 @@ export class CueScheduler {
 
   private source: CueSource | null = null;
   private queue: CueQueue | null = null;
-  /** Cues before this time have been played, flashed or skipped. */
-  private handledUntilMs = 0;
+  private playbackStartMs = 0;
+  /** Cues that have been played or flashed, and are recent enough to be listed again. */
+  private handledCues: Cue[] = [];
   private soundEndMs = 0;
   private lastFlashMs = -Infinity;
   private cancelPoll: CancelTimeout | null = null;
@@ -61,7 +62,8 @@ export class CueScheduler {
   startPlayback(source: CueSource, fromMs: number): void {
     this.clearQueue();
     this.source = source;
-    this.handledUntilMs = fromMs;
+    this.playbackStartMs = fromMs;
+    this.handledCues = [];
     this.soundEndMs = 0;
     this.pollSource();
   }
@@ -118,10 +120,7 @@ export class CueScheduler {
     const {queue} = this;
     const toMs = nowMs + LOOKAHEAD_MS;
     if (toMs - queue.filledUntilMs < REFILL_INTERVAL_MS) return;
-    for (const cue of source.listCues(
-      Math.max(queue.filledUntilMs, this.getEarliestPlayableMs(nowMs)),
-      toMs,
-    )) {
+    for (const cue of this.listUnhandledCues(source, queue.filledUntilMs, toMs)) {
       const audioTimeS = Math.max(nowAudioTimeS, queue.originAudioTimeS + cue.elapsedMs / SECOND_MS);
       queue.pendingCues.push({
         cue,
@@ -139,7 +138,7 @@ export class CueScheduler {
     for (const {cue, audioTimeS} of pendingCues.filter(pending => pending.audioTimeS <= nowAudioTimeS)) {
       const endMs = (audioTimeS - originAudioTimeS) * SECOND_MS + getSoundDurationMs(cue.sound);
       this.soundEndMs = Math.max(this.soundEndMs, endMs);
-      this.handledUntilMs = cue.elapsedMs + 1;
+      this.handledCues.push(cue);
     }
     this.queue.pendingCues = pendingCues.filter(pending => pending.audioTimeS > nowAudioTimeS);
   }
@@ -153,7 +152,7 @@ export class CueScheduler {
   private flashDueCues(source: CueSource): void {
     const monotonicTimeMs = this.clock.getMonotonicTimeMs();
     for (const cue of this.listDueCues(source)) {
-      this.handledUntilMs = cue.elapsedMs + 1;
+      this.handledCues.push(cue);
       if (cue.sound !== 'click' && monotonicTimeMs - this.lastFlashMs >= MIN_FLASH_INTERVAL_MS) {
         this.lastFlashMs = monotonicTimeMs;
         this.flashCount++;
@@ -171,11 +170,14 @@ export class CueScheduler {
   }
 
   private listDueCues(source: CueSource): Cue[] {
-    const nowMs = source.readElapsedMs();
-    return source.listCues(this.getEarliestPlayableMs(nowMs), nowMs + 1);
+    return this.listUnhandledCues(source, 0, source.readElapsedMs() + 1);
   }
 
-  private getEarliestPlayableMs(nowMs: number): number {
-    return Math.max(this.handledUntilMs, nowMs - MAX_LATENESS_MS);
+  private listUnhandledCues(source: CueSource, fromMs: number, toMs: number): Cue[] {
+    const earliestMs = Math.max(this.playbackStartMs, source.readElapsedMs() - MAX_LATENESS_MS);
+    this.handledCues = this.handledCues.filter(cue => cue.elapsedMs >= earliestMs);
+    return source
+      .listCues(Math.max(fromMs, earliestMs), toMs)
+      .filter(cue => !this.handledCues.some(handledCue => compareStructural(handledCue, cue)));
   }
 }

@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {radius, spacing} from '../theme/layout';
+import {MAX_CONTENT_WIDTH, radius, spacing} from '../theme/layout';
 import {useAppTheme} from '../theme/useAppTheme';
+import {AppModal} from './AppModal';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {layoutStyles} from './layoutStyles';
@@ -29,19 +29,11 @@ export function Sheet({onDismiss, children}: SheetProps): ReactElement {
     paddingBottom: Math.max(insets.bottom, spacing.margin),
   };
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel="Dismiss sheet"
-        style={styles.wrapper}
-        contentContainerStyle={[layoutStyles.contentColumn, styles.surface]}
-      >
-        <View role="dialog" style={[styles.panel, panelStyle]}>
-          {children}
-        </View>
-      </Modal>
-    </Portal>
+    <AppModal maxWidth={MAX_CONTENT_WIDTH} onDismiss={onDismiss} style={styles.wrapper}>
+      <View role="dialog" style={[styles.panel, panelStyle]}>
+        {children}
+      </View>
+    </AppModal>
   );
 }
 
@@ -77,7 +69,6 @@ export function SheetContent({title, onClose, footer, children}: SheetContentPro
 
 const styles = StyleSheet.create({
   wrapper: {justifyContent: 'flex-end', marginBottom: 0, paddingTop: spacing.gap},
-  surface: {maxHeight: '100%'},
   panel: {
     flexShrink: 1,
     borderWidth: 1,

@@ -1,5 +1,5 @@
 import {Database, type DatabaseAdapter, Model, Q} from '@nozbe/watermelondb';
-import {Observable, switchMap} from 'rxjs';
+import {filter, type Observable, startWith, Subject, switchMap} from 'rxjs';
 
 import type {StoredRecord} from '../domain/record';
 import {commitOperations} from './commitOperations';
@@ -10,6 +10,8 @@ import type {Table} from './Table';
 /** The repositories' access to WatermelonDB. It accepts and returns plain records, never models. */
 export class AppDatabase {
   private readonly database: Database;
+  /** Emits the names of the tables that each committed batch wrote to. */
+  private readonly changedTableNames = new Subject<Set<string>>();
 
   constructor(adapter: DatabaseAdapter) {
     const modelClasses = TABLES.map(
@@ -53,12 +55,11 @@ export class AppDatabase {
     tables: readonly Table<StoredRecord>[],
     readValue: () => Promise<Value>,
   ): Observable<Value> {
-    const tableNames = tables.map(table => table.name);
-    const changes = new Observable<void>(subscriber => {
-      subscriber.next();
-      return this.database.experimentalSubscribe(tableNames, () => subscriber.next());
-    });
-    return changes.pipe(switchMap(() => readValue()));
+    return this.changedTableNames.pipe(
+      filter(names => tables.some(table => names.has(table.name))),
+      startWith(null),
+      switchMap(() => readValue()),
+    );
   }
 
   /**
@@ -68,8 +69,10 @@ export class AppDatabase {
   writeBatch(
     operations: readonly WriteOperation[] | (() => Promise<readonly WriteOperation[]>),
   ): Promise<void> {
-    return this.database.write(async () =>
-      commitOperations(this.database, typeof operations === 'function' ? await operations() : operations),
-    );
+    return this.database.write(async () => {
+      const batch = typeof operations === 'function' ? await operations() : operations;
+      await commitOperations(this.database, batch);
+      this.changedTableNames.next(new Set(batch.map(operation => operation.tableName)));
+    });
   }
 }

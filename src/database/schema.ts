@@ -4,6 +4,7 @@ import {schemaMigrations} from '@nozbe/watermelondb/Schema/migrations';
 import type {StoredRecord} from '../domain/record';
 import type {Table} from './Table';
 import {draftsTable, settingsTable} from './tables/appTables';
+import {pointChoicesTable} from './tables/backupTables';
 import {drillPresetsTable, drillSessionsTable} from './tables/drillTables';
 import {fieldTemplatesTable} from './tables/fieldTables';
 import {leagueFormatsTable, matchRecordsTable, ruleSetPresetsTable} from './tables/matchTables';
@@ -33,6 +34,7 @@ export const TABLES: readonly Table<StoredRecord>[] = [
   scoutPointsTable,
   playerMarksTable,
   laneMarksTable,
+  pointChoicesTable,
 ];
 
 export const schema = appSchema({version: 1, tables: TABLES.map(table => table.schema)});

@@ -24,4 +24,6 @@ export interface Adapters extends FileAdapters {
   clock: Clock;
   appLifecycle: AppLifecycle;
   keepAwake: KeepAwake;
+  /** Sets the scheme of system UI, such as the keyboard and the share sheet. */
+  setColorScheme: (scheme: 'dark' | 'light') => void;
 }

@@ -6,7 +6,6 @@ export interface CueAudioBuffer {
 
 export interface CueAudioNode {
   connect(destination: CueAudioNode): unknown;
-  disconnect(): void;
 }
 
 export interface CueGainNode extends CueAudioNode {

@@ -1,6 +1,6 @@
 import {joinLabels} from '../text/joinLabels';
 import {formatCount} from '../text/numbers';
-import {formatCountdown} from '../time/duration';
+import {formatCountdown, formatDuration} from '../time/duration';
 import type {MatchAction} from './matchCommands';
 import type {MatchConfig, MatchMode, RuleSet} from './matchConfig';
 import {MODE_TRAITS} from './matchModes';
@@ -129,4 +129,18 @@ export function formatEndReason({
     endedEarly: 'Ended early',
   }[endReason];
   return joinLabels([reason, winner !== null && scoreA === scoreB && 'Won on flag time']);
+}
+
+export function listMatchStats({
+  mode,
+  rounds,
+  points,
+  durationMs,
+}: MatchSummary): {label: string; value: string}[] {
+  const liveMs = points.reduce((sum, point) => sum + point.durationMs, 0);
+  return [
+    {label: `${MODE_LABELS[mode].pointNoun}s played`, value: String(rounds)},
+    {label: 'Live time', value: formatDuration(liveMs)},
+    {label: 'Total time', value: formatDuration(durationMs)},
+  ];
 }

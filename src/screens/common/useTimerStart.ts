@@ -1,3 +1,5 @@
+import {Keyboard} from 'react-native';
+
 import {useServices} from '../../services/ServicesContext';
 import type {ConfirmationRequest} from '../../stores/ConfirmationStore';
 import type {TimerKind} from '../../stores/timer/Timer';
@@ -25,6 +27,7 @@ export function useTimerStart(): (startTimer: () => void) => void {
   const {timerCoordinator, confirmationStore, tapGuard} = useServices();
 
   return tapGuard.guardHandler(async (startTimer: () => void) => {
+    Keyboard.dismiss();
     const {runningTimer} = timerCoordinator;
     if (runningTimer) {
       const isConfirmed = await confirmationStore.requestConfirmation({

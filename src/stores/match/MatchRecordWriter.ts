@@ -31,6 +31,10 @@ export class MatchRecordWriter {
     );
   }
 
+  discardStagedMatches(): void {
+    this.stagedOperations.clear();
+  }
+
   async commitStagedMatches(
     writeBatch: (operations: readonly WriteOperation[]) => Promise<void>,
   ): Promise<void> {

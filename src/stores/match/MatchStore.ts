@@ -49,6 +49,7 @@ export class MatchStore {
       isFinished: () => isDeckEnded(this.deck),
       interruptRun: () =>
         listMatchIndexes(this.setup).forEach(matchIndex => this.sendAction({type: 'endMatch', matchIndex})),
+      discardPendingWrites: () => recordWriter.discardStagedMatches(),
       deletesSnapshotOnFinish: true,
       wrapWrite: writeSnapshot => {
         this.timer.run?.matchIds.forEach((matchId, index) =>

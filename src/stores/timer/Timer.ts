@@ -17,6 +17,8 @@ export interface TimerDelegate<Run> {
   isFinished(run: Run, elapsedMs: number): boolean;
   /** Ends or clears the run, because the user starts another timer. */
   interruptRun(): void;
+  /** Drops the operations that `wrapWrite` would add, because all data has been deleted. */
+  discardPendingWrites?(): void;
   /** Set when `wrapWrite` saves the result. Otherwise a finished run stays stored until `commitRun` or `discardRun`. */
   deletesSnapshotOnFinish?: boolean;
   /** Wraps each write of the snapshot, so that the store can add operations to its batch. */

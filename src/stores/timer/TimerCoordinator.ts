@@ -64,7 +64,10 @@ export class TimerCoordinator {
   }
 
   discardRuns(): void {
-    this.timers.forEach(timer => timer.discardRun());
+    for (const timer of this.timers) {
+      timer.delegate.discardPendingWrites?.();
+      timer.discardRun();
+    }
   }
 
   dispose(): void {

@@ -14,13 +14,13 @@ import {
   formatMatchTitle,
   formatWinner,
   getTeamNames,
+  listMatchStats,
   MODE_LABELS,
 } from '../../../domain/match/matchLabels';
 import {MODE_TRAITS} from '../../../domain/match/matchModes';
 import type {MatchSummary} from '../../../domain/match/matchResult';
 import type {MatchIndex} from '../../../domain/match/matchSetup';
 import {joinLabels} from '../../../domain/text/joinLabels';
-import {formatDuration} from '../../../domain/time/duration';
 import {formatLocalDate, toLocalDate} from '../../../domain/time/localDate';
 import {useServices} from '../../../services/ServicesContext';
 import type {FinishedMatch} from '../../../stores/match/MatchRecordWriter';
@@ -61,7 +61,6 @@ interface Props {
 }
 
 export function SummaryBody({match, changeableMatchIndex}: Props): ReactElement {
-  const liveMs = match.points.reduce((sum, point) => sum + point.durationMs, 0);
   const {pointNoun} = MODE_LABELS[match.mode];
   return (
     <>
@@ -76,13 +75,7 @@ export function SummaryBody({match, changeableMatchIndex}: Props): ReactElement 
           />
         </Card>
       )}
-      <StatsCard
-        stats={[
-          {label: `${pointNoun}s played`, value: String(match.rounds)},
-          {label: 'Live time', value: formatDuration(liveMs)},
-          {label: 'Total time', value: formatDuration(match.durationMs)},
-        ]}
-      />
+      <StatsCard stats={listMatchStats(match)} />
       {match.points.length > 0 && (
         <>
           <Row justify="space-between">
