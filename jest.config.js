@@ -40,7 +40,10 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       testMatch: ['<rootDir>/src/**/*.test.tsx'],
-      transform: {'\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
+      transform: {
+        '\\.mjs$': 'babel-jest',
+        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+      },
       transformIgnorePatterns,
       setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setUpLogicTests.ts', '<rootDir>/test/setUpScreenTests.ts'],

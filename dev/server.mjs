@@ -1,7 +1,9 @@
 // Serves the browser preview on loopback. --production serves a bundle without development checks.
 import {once} from 'node:events';
 import {readdirSync} from 'node:fs';
+import http from 'node:http';
 import path from 'node:path';
+import {text} from 'node:stream/consumers';
 import {parseArgs} from 'node:util';
 
 import {getDefaultConfig, mergeConfig} from '@react-native/metro-config';
@@ -49,11 +51,12 @@ function buildFontStylesheet() {
     .join('\n');
 }
 
+/** Uses node:http, because fetch times out before a slow machine has finished its first bundle. */
 async function buildBundle(origin) {
-  const response = await fetch(origin + bundlePath);
-  const body = await response.text();
-  if (!response.ok)
-    throw new Error(`Bundling failed with status ${response.status}: ${JSON.parse(body).message}`);
+  const [response] = await once(http.get(origin + bundlePath), 'response');
+  const body = await text(response);
+  if (response.statusCode !== 200)
+    throw new Error(`Bundling failed with status ${response.statusCode}: ${JSON.parse(body).message}`);
 }
 
 const {middleware: metroMiddleware} = await Metro.createConnectMiddleware(createMetroConfig());

@@ -29,6 +29,9 @@ const SCREENS: {[Name in keyof Routes]: ComponentType<ScreenProps<Name>>} = {
   ...BACKUP_SCREENS,
 };
 
+// From iOS 26, a drag anywhere would go back and compete with drags on the field. The edge swipe remains.
+const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
+
 const Stack = createNativeStackNavigator();
 
 function createNavigationTheme({dark, colors}: AppTheme): Theme {
@@ -44,7 +47,7 @@ export function RootNavigator(): ReactElement {
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator initialRouteName="Home" screenOptions={{headerShown: false}}>
+      <Stack.Navigator initialRouteName="Home" screenOptions={SCREEN_OPTIONS}>
         {Object.entries(SCREENS).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} />
         ))}

@@ -24,7 +24,7 @@ export function BoardCountdown({remainingSeconds, header, children}: Props): Rea
   const {dark} = useAppTheme();
   const {isLandscape, isShort} = useScreenLayout();
   return (
-    <Screen fill="accent" header={header} isScrollable={false} isFullWidth={isLandscape}>
+    <Screen fill="board" header={header} isScrollable={false} isFullWidth={isLandscape}>
       <StatusBar barStyle={dark ? 'dark-content' : 'light-content'} />
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
         <View style={[styles.board, !isShort && styles.tallBoard]}>

@@ -51,7 +51,7 @@ export const CountdownLayout = observer(function CountdownLayout({onLock, onChan
       <WaitingMatchStrip />
       <Row align="stretch">
         <UndoButton fill="accentControl" />
-        <PauseButton size="large" fill="onFill" color="accent" style={styles.pauseButton} />
+        <PauseButton size="large" fill="onFill" color="board" style={styles.pauseButton} />
         <ToolButton
           label="Change"
           icon="swap-horizontal"
