@@ -1,3 +1,5 @@
+import {ExportScreen} from './ExportScreen';
+
 export type ExportSubject =
   | {kind: 'point'; eventId: string; pointId: string}
   | {kind: 'game'; eventId: string; gameId: string}
@@ -6,4 +8,4 @@ export type ExportSubject =
 
 export type ExportRoutes = {Export: ExportSubject};
 
-export const EXPORT_SCREENS = {Export: (): null => null};
+export const EXPORT_SCREENS = {Export: ExportScreen};

@@ -1,0 +1,91 @@
+import {type ReactElement, useMemo, useState} from 'react';
+import {View} from 'react-native';
+
+import {Button} from '../../components/Button';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {type AnalyticsFilter, normalizeFilter} from '../../domain/analytics/analyticsFilter';
+import {computeAnalytics} from '../../domain/analytics/computeAnalytics';
+import {resolveEvent} from '../../domain/analytics/resolveEvent';
+import type {EventData} from '../../domain/scouting/eventData';
+import {QueryView} from '../common/QueryView';
+import {type ScreenProps, useAppNavigation} from '../routes';
+import {AnalyticsActions} from './AnalyticsActions';
+import {BackButton} from './BackButton';
+import {AnalyticsCards} from './cards/AnalyticsCards';
+import {FilterBar} from './filters/FilterBar';
+import {NoPointsState} from './NoPointsState';
+import {useEventData} from './useEventData';
+
+export function AnalyticsScreen({navigation, route}: ScreenProps<'Analytics'>): ReactElement {
+  const {eventId, ...initialFilter} = route.params;
+  const query = useEventData(eventId);
+
+  if (query.value) {
+    return (
+      <EventAnalytics
+        data={query.value}
+        initialFilter={initialFilter}
+        onChangeEvent={selectedEventId => navigation.setParams({eventId: selectedEventId})}
+      />
+    );
+  }
+  return (
+    <Screen isScrollable={false} header={<ScreenHeader title="Analytics" onBack={navigation.goBack} />}>
+      <QueryView query={query}>{() => <NoPointsState icon="chart-bar" title="No points yet" />}</QueryView>
+    </Screen>
+  );
+}
+
+interface Props {
+  data: EventData;
+  initialFilter: AnalyticsFilter;
+  onChangeEvent: (eventId: string) => void;
+}
+
+function EventAnalytics({data, initialFilter, onChangeEvent}: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const [selectedFilter, setSelectedFilter] = useState(initialFilter);
+  const filter = useMemo(() => normalizeFilter(data, selectedFilter), [data, selectedFilter]);
+  const resolvedEvent = useMemo(() => resolveEvent(data), [data]);
+  const analytics = useMemo(() => computeAnalytics(resolvedEvent, filter), [resolvedEvent, filter]);
+  const hasPoints = data.points.length > 0;
+
+  const header = (
+    <View>
+      <ScreenHeader
+        title="Analytics"
+        onBack={navigation.goBack}
+        actions={hasPoints && <AnalyticsActions overview={data} filter={filter} />}
+      />
+      <FilterBar
+        overview={data}
+        filter={filter}
+        onChangeEvent={onChangeEvent}
+        onChangeFilter={setSelectedFilter}
+      />
+    </View>
+  );
+
+  if (analytics.points.length === 0) {
+    const clearButton = (
+      <Button
+        label="Clear filters"
+        icon="filter-off-outline"
+        fill="accent"
+        size="large"
+        onPress={() => setSelectedFilter({})}
+      />
+    );
+    return (
+      <Screen isScrollable={false} header={header} footer={hasPoints ? clearButton : <BackButton />}>
+        <NoPointsState icon="chart-bar" title={hasPoints ? 'No points match' : 'No points yet'} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      <AnalyticsCards event={data.event} analytics={analytics} />
+    </Screen>
+  );
+}

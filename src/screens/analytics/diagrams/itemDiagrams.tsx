@@ -1,0 +1,94 @@
+import type {ReactElement} from 'react';
+
+import {LaneLine} from '../../../components/scouting/MarkShapes';
+import {
+  findCommonLaneOrigin,
+  type ItemStatistic,
+  type OptionalItemStatistic,
+} from '../../../domain/analytics/itemStatistics';
+import {getRate} from '../../../domain/analytics/statistic';
+import {
+  formatAsCount,
+  formatAsPercent,
+  type RatioFormatter,
+} from '../../../domain/analytics/statisticFormats';
+import {getBounds, getRectCentre} from '../../../domain/field/geometry';
+import {getItemCentre, listVertices} from '../../../domain/field/itemGeometry';
+import {CENTRE_LINE_X} from '../../../domain/field/mirroring';
+import {toViewPoint} from '../../../domain/field/projection';
+import type {ToneColor} from '../../../theme/createColors';
+import {type Badge, createItemBadge} from './placeBadges';
+import {type DiagramProps, StatisticDiagram} from './StatisticDiagram';
+
+interface Props<Row> extends DiagramProps {
+  statistics: readonly Row[];
+  color: ToneColor;
+}
+
+/** Where badges collide, the larger sample is shown. */
+function createPercentBadges(statistics: readonly ItemStatistic[]): Badge[] {
+  return [...statistics]
+    .sort((first, second) => second.total - first.total)
+    .map(statistic =>
+      createItemBadge(statistic.subject.item, formatAsPercent(statistic).value, getRate(statistic)),
+    );
+}
+
+export function BunkerDiagram({statistics, ...diagramProps}: Props<ItemStatistic>): ReactElement {
+  return <StatisticDiagram {...diagramProps} badges={createPercentBadges(statistics)} />;
+}
+
+/** Joins each target to the bunker that shoots it most often. */
+export function LaneDiagram({statistics, ...diagramProps}: Props<ItemStatistic>): ReactElement {
+  return (
+    <StatisticDiagram
+      {...diagramProps}
+      showsGaps
+      badges={createPercentBadges(statistics)}
+      renderMarks={projection =>
+        statistics.map(statistic => {
+          const origin = findCommonLaneOrigin(statistic);
+          return (
+            origin && (
+              <LaneLine
+                key={statistic.subject.key}
+                start={toViewPoint(projection, getItemCentre(origin.item))}
+                end={toViewPoint(projection, getItemCentre(statistic.subject.item))}
+                strokeWidth={2 + 2 * getRate(statistic)}
+                outcome={statistic.count > 0 ? 'kill' : 'none'}
+              />
+            )
+          );
+        })
+      }
+    />
+  );
+}
+
+export function GapDiagram({statistics, ...diagramProps}: Props<OptionalItemStatistic>): ReactElement {
+  const maxCount = Math.max(...statistics.map(({subject, count}) => (subject.item ? count : 0)));
+  const badges = statistics.flatMap(statistic => {
+    const {item} = statistic.subject;
+    return item ? createItemBadge(item, formatAsCount(statistic).value, statistic.count / maxCount) : [];
+  });
+  return <StatisticDiagram {...diagramProps} showsGaps badges={badges} />;
+}
+
+export function ZoneDiagram({
+  statistics,
+  formatRatio,
+  ...diagramProps
+}: Props<OptionalItemStatistic> & {formatRatio: RatioFormatter}): ReactElement {
+  const maxCount = Math.max(1, ...statistics.map(({count}) => count));
+  const badges = statistics.flatMap(statistic => {
+    const {item} = statistic.subject;
+    if (!item) return [];
+    // A zone that crosses the centre line gets its badge in the near half, where players break to.
+    const bounds = getBounds(listVertices(item));
+    const width = bounds.x < CENTRE_LINE_X ? Math.min(bounds.width, CENTRE_LINE_X - bounds.x) : bounds.width;
+    const position = getRectCentre({...bounds, width});
+    return {position, itemId: null, text: formatRatio(statistic).value, weight: statistic.count / maxCount};
+  });
+  const zones = statistics.flatMap(({subject}) => subject.item ?? []);
+  return <StatisticDiagram {...diagramProps} showsZones badges={badges} labelledItems={zones} />;
+}

@@ -1,0 +1,50 @@
+import type {FieldPosition, LayoutItem} from '../../../domain/field/fieldLayout';
+import {getDistance, type Point} from '../../../domain/field/geometry';
+import {getItemCentre} from '../../../domain/field/itemGeometry';
+import {type FieldProjection, toViewPoint} from '../../../domain/field/projection';
+import {clampToRange} from '../../../domain/range';
+
+const MAX_SHOWN_BADGE_COUNT = 10;
+
+/** A figure drawn on the field. */
+export interface Badge {
+  position: FieldPosition;
+  /** The item whose name goes beside the badge; null in open field. */
+  itemId: string | null;
+  /** Null draws a player. */
+  text: string | null;
+  /** 0-1. Sets the size of the halo, and fills the badge from 0.5. */
+  weight: number;
+}
+
+export interface PlacedBadge extends Badge {
+  centre: Point;
+  /** False leaves only the halo. */
+  isShown: boolean;
+}
+
+export function createItemBadge(item: LayoutItem, text: string | null, weight: number): Badge {
+  return {position: getItemCentre(item), itemId: item.id, text, weight};
+}
+
+/** Keeps each badge inside the view, and shows the first ten that overlap no earlier one. */
+export function placeBadges(
+  badges: readonly Badge[],
+  projection: FieldProjection,
+  radius: number,
+): PlacedBadge[] {
+  const {width, height} = projection.viewSize;
+  const shownCentres: Point[] = [];
+  return badges.map(badge => {
+    const {x, y} = toViewPoint(projection, badge.position);
+    const centre = {
+      x: clampToRange(x, {min: radius, max: width - radius}),
+      y: clampToRange(y, {min: radius, max: height - radius}),
+    };
+    const isShown =
+      shownCentres.length < MAX_SHOWN_BADGE_COUNT &&
+      shownCentres.every(other => getDistance(centre, other) >= 2 * radius);
+    if (isShown) shownCentres.push(centre);
+    return {...badge, centre, isShown};
+  });
+}

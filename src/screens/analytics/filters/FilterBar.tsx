@@ -1,0 +1,115 @@
+import {type ReactElement, useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {Chip} from '../../../components/Chip';
+import type {AnalyticsFilter} from '../../../domain/analytics/analyticsFilter';
+import type {EventOverview} from '../../../domain/scouting/eventData';
+import {SIDE_LABELS} from '../../../domain/scouting/pointResults';
+import type {FieldSide} from '../../../domain/scouting/scoutPoint';
+import {formatLocalDate} from '../../../domain/time/localDate';
+import {useServices} from '../../../services/ServicesContext';
+import {spacing} from '../../../theme/layout';
+import {useQuery} from '../../common/useQuery';
+import {type Option, type OptionListProps, OptionSheet} from './OptionSheet';
+
+const MAX_CHIP_WIDTH = 220;
+
+const SIDE_OPTIONS: Option<FieldSide | undefined>[] = [
+  {value: undefined, label: 'Both ends'},
+  {value: 'left', label: SIDE_LABELS.left},
+  {value: 'right', label: SIDE_LABELS.right},
+];
+
+interface Props {
+  overview: EventOverview;
+  filter: AnalyticsFilter;
+  onChangeEvent: (eventId: string) => void;
+  onChangeFilter: (filter: AnalyticsFilter) => void;
+}
+
+export function FilterBar({
+  overview: {event, teams, games},
+  filter,
+  onChangeEvent,
+  onChangeFilter,
+}: Props): ReactElement {
+  const {eventRepository} = useServices();
+  const events = useQuery(() => eventRepository.observeEvents(), [eventRepository]).value ?? [event];
+  const gameOptions = teams
+    .filter(team => filter.teamId === undefined || team.id === filter.teamId)
+    .flatMap(team =>
+      games
+        .filter(game => game.teamId === team.id)
+        .map(game => ({value: game.id, label: game.label, description: team.name})),
+    );
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.chips}
+    >
+      <FilterChip
+        title="Event"
+        options={events.map(({id, name, date}) => ({
+          value: id,
+          label: name,
+          description: formatLocalDate(date),
+        }))}
+        value={event.id}
+        isHighlighted={false}
+        onSelect={onChangeEvent}
+      />
+      <FilterChip
+        title="Team"
+        options={[
+          {value: undefined, label: 'All teams'},
+          ...teams.map(({id, name}) => ({value: id, label: name})),
+        ]}
+        value={filter.teamId}
+        onSelect={teamId => onChangeFilter({teamId, side: filter.side})}
+      />
+      <FilterChip
+        title="Game"
+        options={[{value: undefined, label: 'All games'}, ...gameOptions]}
+        value={filter.gameId}
+        onSelect={gameId => onChangeFilter({...filter, gameId})}
+      />
+      <FilterChip
+        title="Starting end"
+        options={SIDE_OPTIONS}
+        value={filter.side}
+        onSelect={side => onChangeFilter({...filter, side})}
+      />
+    </ScrollView>
+  );
+}
+
+function FilterChip<Value extends string | undefined>({
+  isHighlighted,
+  ...listProps
+}: OptionListProps<Value> & {isHighlighted?: boolean}): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const {title, options, value} = listProps;
+  const label = options.find(option => option.value === value)?.label ?? title;
+  return (
+    <View style={styles.chip}>
+      <Chip
+        label={label}
+        accessibilityLabel={`${title}, ${label}`}
+        trailingIcon="menu-down"
+        isSelected={isHighlighted ?? value !== undefined}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <OptionSheet {...listProps} onClose={() => setIsOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The chips scroll under the screen margins.
+  bar: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.margin},
+  chips: {gap: spacing.small, paddingHorizontal: spacing.margin, paddingBottom: spacing.gap},
+  chip: {maxWidth: MAX_CHIP_WIDTH},
+});

@@ -1,0 +1,70 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Row} from '../../../components/Row';
+import {IMAGE_GAP, IMAGE_HEADER_HEIGHT, IMAGE_MARGIN} from '../../../domain/export/imageLayout';
+import {joinLabels} from '../../../domain/text/joinLabels';
+import {formatLocalDate, type LocalDate} from '../../../domain/time/localDate';
+import {FittedText, ImageText} from './ImageText';
+
+const PAGE_LABEL_WIDTH = 120;
+
+interface Props {
+  width: number;
+  /** The event or format, shown with `date` above the title. */
+  context: string;
+  date: LocalDate;
+  title: string;
+  subtitle: string;
+  /** Null for the only image of an export. */
+  pageLabel: string | null;
+  children: ReactNode;
+}
+
+/** The margins and the header of every exported image. */
+export function ImageFrame({
+  width,
+  context,
+  date,
+  title,
+  subtitle,
+  pageLabel,
+  children,
+}: Props): ReactElement {
+  const contentWidth = width - 2 * IMAGE_MARGIN;
+  const contextWidth = pageLabel === null ? contentWidth : contentWidth - PAGE_LABEL_WIDTH;
+  return (
+    <View style={styles.frame}>
+      <View style={styles.header}>
+        <Row gap={0} justify="space-between">
+          <FittedText
+            text={joinLabels([context, formatLocalDate(date)])}
+            variant="overline"
+            color="accent"
+            width={contextWidth}
+            maxFontSize={18}
+          />
+          {pageLabel !== null && (
+            <ImageText variant="overline" color="secondaryText">
+              Image {pageLabel}
+            </ImageText>
+          )}
+        </Row>
+        <FittedText text={title} variant="title" width={contentWidth} maxFontSize={39} />
+        <FittedText
+          text={subtitle}
+          variant="overline"
+          color="secondaryText"
+          width={contentWidth}
+          maxFontSize={19}
+        />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {padding: IMAGE_MARGIN, gap: IMAGE_GAP},
+  header: {height: IMAGE_HEADER_HEIGHT},
+});

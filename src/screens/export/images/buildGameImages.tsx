@@ -1,0 +1,121 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {layoutStyles} from '../../../components/layoutStyles';
+import {Row} from '../../../components/Row';
+import {PointDiagram} from '../../../components/scouting/PointDiagram';
+import {PointLegend} from '../../../components/scouting/PointLegend';
+import {RESULT_COLORS} from '../../../components/scouting/resultColors';
+import {
+  DIAGRAM_HEADER_HEIGHT,
+  getGridLayout,
+  IMAGE_GAP,
+  MAX_DIAGRAMS_PER_IMAGE,
+} from '../../../domain/export/imageLayout';
+import {splitIntoPages} from '../../../domain/export/splitIntoPages';
+import type {Size} from '../../../domain/field/geometry';
+import type {GameData} from '../../../domain/scouting/eventData';
+import {formatResults, RESULT_LABELS, SIDE_LABELS} from '../../../domain/scouting/pointResults';
+import type {MarkedPoint} from '../../../domain/scouting/scoutPoint';
+import {createFileName} from '../../../domain/text/fileName';
+import {joinLabels} from '../../../domain/text/joinLabels';
+import type {ExportImage} from '../ExportImage';
+import {ImageFrame} from './ImageFrame';
+import {FittedText, ImageText} from './ImageText';
+
+const LABEL_SIZE_PER_WIDTH = 0.036;
+
+interface GridOptions {
+  points: readonly MarkedPoint[];
+  subtitle: string;
+  pageLabel: string | null;
+  fileNameSuffix: string;
+}
+
+/** Returns no image for a game without points. */
+export function buildGameImages(data: GameData): ExportImage[] {
+  if (data.points.length === 0) return [];
+  const subtitle = joinLabels([data.game.label, formatResults(data.points)]);
+  return splitIntoPages(data.points, MAX_DIAGRAMS_PER_IMAGE).map(({items, label}) =>
+    buildGridImage(data, {points: items, subtitle, pageLabel: label, fileNameSuffix: label ?? ''}),
+  );
+}
+
+export function buildPointImage(data: GameData, point: MarkedPoint): ExportImage {
+  const title = `Point ${point.number}`;
+  const subtitle = joinLabels([data.game.label, title]);
+  return buildGridImage(data, {points: [point], subtitle, pageLabel: null, fileNameSuffix: title});
+}
+
+function buildGridImage(data: GameData, {points, fileNameSuffix, ...headerProps}: GridOptions): ExportImage {
+  const {event, team, game} = data;
+  const {imageSize, diagramSize, columnCount} = getGridLayout(points.length);
+  return {
+    fileName: createFileName([team.name, game.label, fileNameSuffix], 'png'),
+    size: imageSize,
+    content: (
+      <ImageFrame
+        {...headerProps}
+        width={imageSize.width}
+        context={event.name}
+        date={event.date}
+        title={team.name}
+      >
+        {splitIntoPages(points, columnCount).map((row, rowIndex) => (
+          <Row key={rowIndex} gap={IMAGE_GAP}>
+            {row.items.map(point => (
+              <GridCell key={point.id} data={data} point={point} diagramSize={diagramSize} />
+            ))}
+          </Row>
+        ))}
+        <PointLegend allowFontScaling={false} />
+      </ImageFrame>
+    ),
+  };
+}
+
+interface CellProps {
+  data: GameData;
+  point: MarkedPoint;
+  diagramSize: Size;
+}
+
+function GridCell({data: {event, team, game}, point, diagramSize}: CellProps): ReactElement {
+  const {width, height} = diagramSize;
+  return (
+    <View>
+      <View accessible style={styles.cellHeader}>
+        <Row>
+          <ImageText variant="title">Point {point.number}</ImageText>
+          <ImageText variant="label" color="secondaryText" style={layoutStyles.fill}>
+            {SIDE_LABELS[point.side]}
+          </ImageText>
+          <ImageText variant="button" color={RESULT_COLORS[point.result]}>
+            {RESULT_LABELS[point.result]}
+          </ImageText>
+        </Row>
+        <FittedText
+          text={joinLabels([team.name, game.label])}
+          variant="overline"
+          color="secondaryText"
+          width={width}
+          maxFontSize={16}
+        />
+      </View>
+      <View style={[styles.diagram, diagramSize]}>
+        <PointDiagram
+          layout={event.layout}
+          marks={point}
+          width={width}
+          maxHeight={height}
+          labelFontSize={width * LABEL_SIZE_PER_WIDTH}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cellHeader: {height: DIAGRAM_HEADER_HEIGHT},
+  diagram: {alignItems: 'center'},
+});
