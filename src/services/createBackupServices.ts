@@ -1,6 +1,24 @@
 import type {AppDatabase} from '../database/AppDatabase';
+import {BackupRepository} from '../database/BackupRepository';
+import {BackupExporter} from '../stores/backup/BackupExporter';
+import {DataEraser} from '../stores/backup/DataEraser';
+import {ImportStore} from '../stores/backup/ImportStore';
 import type {CoreServices} from './createCoreServices';
 
-export type BackupServices = object;
+export interface BackupServices {
+  backupRepository: BackupRepository;
+  backupExporter: BackupExporter;
+  importStore: ImportStore;
+  dataEraser: DataEraser;
+}
 
-export const createBackupServices: (core: CoreServices, database: AppDatabase) => BackupServices = () => ({});
+export function createBackupServices(core: CoreServices, database: AppDatabase): BackupServices {
+  const backupRepository = new BackupRepository(database);
+  const dependencies = {...core, backupRepository};
+  return {
+    backupRepository,
+    backupExporter: new BackupExporter(backupRepository, core.clock),
+    importStore: new ImportStore(dependencies),
+    dataEraser: new DataEraser(dependencies),
+  };
+}

@@ -1,14 +1,80 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 
-import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {FormCard} from '../../components/FormCard';
+import {MenuRow} from '../../components/MenuRow';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import type {ExportScope} from '../../domain/backup/backupFile';
 import type {ScreenProps} from '../routes';
+import {DeleteAllSheet} from './DeleteAllSheet';
+import {EventPickerSheet, FieldPickerSheet} from './ExportPickerSheets';
+import {StoredDataCard} from './StoredDataCard';
+import {useFileExport} from './useFileExport';
+import {useFileImport} from './useFileImport';
 
 export function BackupScreen({navigation}: ScreenProps<'Backup'>): ReactElement {
+  const [openSheet, setOpenSheet] = useState<'event' | 'field' | 'delete' | null>(null);
+  const {isExporting, exportFile} = useFileExport();
+  const startImport = useFileImport();
+  const closeSheet = (): void => setOpenSheet(null);
+
+  function exportSelection(scope: ExportScope): void {
+    closeSheet();
+    exportFile(scope);
+  }
+
   return (
-    <Screen header={<ScreenHeader title="Backups and data" onBack={navigation.goBack} />}>
-      <AppText color="secondaryText">Your data stays on this phone.</AppText>
+    <Screen
+      backdropColor="accent"
+      header={<ScreenHeader title="Backups and data" onBack={navigation.goBack} />}
+      footer={
+        <Button
+          label={isExporting ? 'Sharing…' : 'Back up everything'}
+          icon="tray-arrow-up"
+          fill="accent"
+          size="large"
+          disabled={isExporting}
+          onPress={() => exportFile({kind: 'all'})}
+        />
+      }
+    >
+      <StoredDataCard />
+      <FormCard>
+        <MenuRow
+          icon="tray-arrow-down"
+          label="Import a file"
+          description="Restore a backup, or add another scout’s points"
+          onPress={startImport}
+        />
+        <MenuRow
+          icon="binoculars"
+          label="Share an event"
+          description="Its layout, teams, games and points"
+          onPress={() => setOpenSheet('event')}
+        />
+        <MenuRow
+          icon="shape"
+          label="Share a field"
+          description="Its bunkers, gaps and zones"
+          onPress={() => setOpenSheet('field')}
+        />
+      </FormCard>
+      <FormCard>
+        <MenuRow
+          icon="trash-can-outline"
+          color="error"
+          label="Delete all data"
+          description="Start again as freshly installed"
+          onPress={() => setOpenSheet('delete')}
+        />
+      </FormCard>
+
+      {openSheet === 'event' && <EventPickerSheet onSelect={exportSelection} onClose={closeSheet} />}
+      {openSheet === 'field' && <FieldPickerSheet onSelect={exportSelection} onClose={closeSheet} />}
+      {openSheet === 'delete' && (
+        <DeleteAllSheet onDeleted={() => navigation.reset({routes: [{name: 'Home'}]})} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,59 @@
+import {
+  createSecondScoutFile,
+  deleteAllData,
+  downloadFile,
+  openBackupScreen,
+  pickFile,
+} from './support/backupSteps';
+import {expect, test} from './support/fixtures';
+
+test.beforeEach(async ({app}) => {
+  await app.openApp({dataset: 'sample'});
+  await openBackupScreen(app);
+});
+
+test('deleted data stays deleted after a reload', async ({app, page}) => {
+  await deleteAllData(app);
+  await app.getText('All data deleted').waitFor();
+
+  await page.reload();
+
+  await openBackupScreen(app);
+  await expect(page.getByLabel('Scouted points, 0')).toBeVisible();
+});
+
+test('a backup restores everything after all data was deleted', async ({app}) => {
+  const backup = await downloadFile(app, 'Back up everything');
+  await deleteAllData(app);
+  await openBackupScreen(app);
+
+  await pickFile(app, backup.text);
+  await app.tapControl('Import');
+  await app.advanceTime(400);
+  await app.tapControl('Done');
+
+  const restoredBackup = await downloadFile(app, 'Back up everything');
+  expect(JSON.parse(restoredBackup.text).data).toEqual(JSON.parse(backup.text).data);
+});
+
+test('a field is shared under its name', async ({app}) => {
+  await app.tapControl('Share a field');
+
+  const {fileName} = await downloadFile(app, 'Share Crossfire');
+
+  expect(fileName).toBe('paintball-field-crossfire-2027-03-13.json');
+});
+
+test('a second scout’s file asks whose points to keep only once', async ({app}) => {
+  const text = await createSecondScoutFile(app);
+  await pickFile(app, text);
+  await app.tapControl('Point 2, Mine', 'radio');
+  await app.tapControl('Point 3, From file', 'radio');
+  await app.tapControl('Import');
+  await app.advanceTime(400);
+  await app.tapControl('Done');
+
+  await pickFile(app, text);
+
+  await expect(app.getText('Nothing new: this phone is already up to date.')).toBeVisible();
+});

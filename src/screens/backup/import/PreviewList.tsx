@@ -1,0 +1,62 @@
+import {FlashList} from '@shopify/flash-list';
+import {observer} from 'mobx-react-lite';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {GameConflicts} from '../../../domain/backup/mergeBackup';
+import type {PointConflict} from '../../../domain/backup/mergePoints';
+import type {ImportPreview} from '../../../stores/backup/ImportPreview';
+import {spacing} from '../../../theme/layout';
+import {ConflictRow} from './ConflictRow';
+import {ConflictsCard} from './ConflictsCard';
+import {FileCard} from './FileCard';
+import {FileContents} from './FileContents';
+import {GameHeader} from './GameHeader';
+
+interface ListItem {
+  game: GameConflicts;
+  /** Null for the game's header. */
+  conflict: PointConflict | null;
+}
+
+function listItems(preview: ImportPreview): ListItem[] {
+  return preview.report.conflictingGames.flatMap(game => {
+    const conflicts = preview.isGameSeparate(game) ? [] : game.conflicts;
+    return [null, ...conflicts].map(conflict => ({game, conflict}));
+  });
+}
+
+export const PreviewList = observer(function PreviewList({preview}: {preview: ImportPreview}) {
+  function renderItem({item: {game, conflict}}: {item: ListItem}): ReactElement {
+    return (
+      <View style={styles.item}>
+        {conflict ? (
+          <ConflictRow preview={preview} game={game} conflict={conflict} />
+        ) : (
+          <GameHeader preview={preview} game={game} />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={listItems(preview)}
+      keyExtractor={({game, conflict}) => `${game.gameId}/${conflict?.stored.number ?? 'header'}`}
+      getItemType={({conflict}) => (conflict ? 'conflict' : 'header')}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={{disabled: true}}
+      ListHeaderComponent={
+        <View style={styles.item}>
+          <FileCard backup={preview.backup} />
+          {preview.report.conflictingGames.length > 0 && <ConflictsCard preview={preview} />}
+        </View>
+      }
+      ListFooterComponent={<FileContents preview={preview} />}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  item: {gap: spacing.gap, paddingBottom: spacing.gap},
+});
