@@ -23,6 +23,8 @@ export interface FieldDiagramProps {
   /** Defaults to true. */
   showsGaps?: boolean;
   showsZones?: boolean;
+  /** Draws zones as dotted outlines with no tint. */
+  areZonesFaint?: boolean;
   borderRadius?: number;
   /** Views that replace the turf, under the grid. */
   underlay?: ReactNode;
@@ -40,6 +42,7 @@ export function FieldDiagram({
   isFarHalfDimmed = true,
   showsGaps = true,
   showsZones = false,
+  areZonesFaint = false,
   borderRadius = radius.control,
   underlay,
   marks,
@@ -50,7 +53,7 @@ export function FieldDiagram({
       {underlay}
       <FieldOverlay projection={projection}>
         <TurfLayer projection={projection} isTransparent={Boolean(underlay)} />
-        {showsZones && <ZoneLayer zones={layout.zones} projection={projection} />}
+        {showsZones && <ZoneLayer zones={layout.zones} isFaint={areZonesFaint} projection={projection} />}
         {showsGaps && <GapLayer gaps={layout.gaps} projection={projection} />}
         <BunkerLayer bunkers={layout.bunkers} projection={projection} isFarHalfDimmed={isFarHalfDimmed} />
         {marks}

@@ -9,7 +9,7 @@ import {FieldDiagram, type FieldDiagramProps} from './FieldDiagram';
 import {TargetButtons} from './TargetButtons';
 import {type FieldGestureHandlers, useFieldGestures} from './useFieldGestures';
 import type {FieldViewport} from './useFieldViewport';
-import {MIN_ZOOM} from './viewTransform';
+import {clampTransform, MIN_ZOOM} from './viewTransform';
 
 interface Props extends Omit<FieldDiagramProps, 'projection' | 'borderRadius'>, FieldGestureHandlers {
   viewport: FieldViewport;
@@ -30,12 +30,13 @@ export function InteractiveField({
   ...diagramProps
 }: Props): ReactElement {
   const {fieldColors} = useAppTheme();
-  const {projection, baseProjection, transform, liveTransform, isMeasured, handleLayout} = viewport;
-  const {layout, isFarHalfDimmed, showsZones} = diagramProps;
+  const {projection, baseProjection, bounds, transform, liveTransform, isMeasured, handleLayout} = viewport;
+  const {layout, isFarHalfDimmed} = diagramProps;
   const gesture = useFieldGestures(viewport, {onTap, onDragStart});
 
+  const surroundStyle = {backgroundColor: fieldColors.surround};
   const liveStyle = useAnimatedStyle(() => {
-    const {zoom, x, y} = liveTransform.get();
+    const {zoom, x, y} = clampTransform(liveTransform.get(), bounds);
     return {transform: [{translateX: x}, {translateY: y}, {scale: zoom}]};
   });
   // Cancels `liveStyle` between gestures. It is committed together with `projection`, so the field never jumps.
@@ -44,7 +45,7 @@ export function InteractiveField({
   };
 
   return (
-    <View onLayout={handleLayout} style={[styles.frame, {backgroundColor: fieldColors.surround}]}>
+    <View onLayout={handleLayout} style={[styles.frame, surroundStyle]}>
       <GestureDetector gesture={gesture}>
         <View
           testID="field"
@@ -57,11 +58,11 @@ export function InteractiveField({
                 layout={layout}
                 projection={baseProjection}
                 isFarHalfDimmed={isFarHalfDimmed}
-                showsZones={showsZones}
+
                 borderRadius={0}
               />
             )}
-            <View style={[styles.layer, inverseStyle]}>
+            <View style={[styles.layer, surroundStyle, inverseStyle]}>
               <FieldDiagram {...diagramProps} projection={projection} borderRadius={0}>
                 <TargetButtons layout={layout} projection={projection} onTap={onTap} />
                 {children}

@@ -12,8 +12,13 @@ const ICON_SIZE = 26;
 /** Shapes up to this size share one scale, so that a can looks larger than a tree. */
 const MIN_EXTENT_FT = 7;
 
-/** A bunker shape as a portrait field shows it. */
-export const ShapeIcon = memo(function ShapeIcon({shape}: {shape: BunkerShape}) {
+interface Props {
+  shape: BunkerShape;
+  /** The orientation of the field, so that the icon points the way a placed bunker will. */
+  isHorizontal: boolean;
+}
+
+export const ShapeIcon = memo(function ShapeIcon({shape, isHorizontal}: Props) {
   const {fieldColors} = useAppTheme();
   const facets = createFacets(shape);
   const extentFt = Math.max(MIN_EXTENT_FT, SHAPE_SPECS[shape].lengthFt, SHAPE_SPECS[shape].widthFt);
@@ -26,7 +31,7 @@ export const ShapeIcon = memo(function ShapeIcon({shape}: {shape: BunkerShape}) 
       {TONES.map(tone => (
         <Path
           key={tone}
-          d={formatPolygon(facets[tone].map(vertex => rotatePoint(vertex, -90)))}
+          d={formatPolygon(facets[tone].map(vertex => rotatePoint(vertex, isHorizontal ? 0 : -90)))}
           fill={fieldColors.bunker[tone]}
         />
       ))}

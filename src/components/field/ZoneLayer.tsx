@@ -10,10 +10,11 @@ import {formatOutline, getLineWidth} from './svgPaths';
 interface Props {
   zones: readonly Zone[];
   projection: FieldProjection;
+  isFaint: boolean;
 }
 
 /** Tints each zone. A mirror has the colour of its source. */
-export const ZoneLayer = memo(function ZoneLayer({zones, projection}: Props) {
+export const ZoneLayer = memo(function ZoneLayer({zones, projection, isFaint}: Props) {
   const {fieldColors} = useAppTheme();
   const sourceIds = [...new Set(zones.map(zone => zone.mirrorOf ?? zone.id))];
   return zones.map(zone => {
@@ -23,9 +24,10 @@ export const ZoneLayer = memo(function ZoneLayer({zones, projection}: Props) {
         key={zone.id}
         d={formatOutline(projection, listVertices(zone))}
         fill={color}
-        fillOpacity={0.13}
+        fillOpacity={isFaint ? 0 : 0.13}
         stroke={color}
-        strokeOpacity={0.7}
+        strokeOpacity={isFaint ? 0.35 : 0.7}
+        strokeDasharray={isFaint ? [2, 5] : undefined}
         strokeWidth={getLineWidth(projection)}
         strokeLinejoin="round"
       />

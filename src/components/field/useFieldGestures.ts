@@ -13,7 +13,7 @@ import {getDistance, type Point} from '../../domain/field/geometry';
 import type {FieldDrag, FieldTouch} from '../../domain/field/hitTesting';
 import {HIT_RADIUS_PT, toFieldTouch, toViewPoint} from '../../domain/field/projection';
 import type {FieldViewport} from './useFieldViewport';
-import {clampTransform, zoomTransform} from './viewTransform';
+import {panTransform, zoomTransform} from './viewTransform';
 
 /** A touch that moves further is a drag. */
 const TAP_SLOP_PT = 10;
@@ -75,20 +75,18 @@ export function useFieldGestures(
     onBegin: ({x, y}) => {
       'worklet';
       downPoint.set({x, y});
+      isPanning.set(false);
     },
     onActivate: ({numberOfPointers}) => {
       'worklet';
-      isPanning.set(numberOfPointers > 1);
-      if (numberOfPointers === 1) scheduleOnRN(startDrag, downPoint.get());
+      // `isPanning` is true already if this finger is what remains of a pinch.
+      if (numberOfPointers === 1 && !isPanning.get()) scheduleOnRN(startDrag, downPoint.get());
     },
     onUpdate: ({x, y, changeX, changeY, numberOfPointers}) => {
       'worklet';
       if (numberOfPointers > 1) switchToPanning();
       if (isPanning.get()) {
-        const current = liveTransform.get();
-        liveTransform.set(
-          clampTransform({zoom: current.zoom, x: current.x + changeX, y: current.y + changeY}, bounds),
-        );
+        liveTransform.set(panTransform(liveTransform.get(), {x: changeX, y: changeY}, bounds));
       } else {
         scheduleOnRN(moveDrag, {x, y});
       }

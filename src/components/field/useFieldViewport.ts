@@ -1,4 +1,4 @@
-import {useLayoutEffect, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 import {type SharedValue, useSharedValue} from 'react-native-reanimated';
 
@@ -28,7 +28,7 @@ export interface FieldViewport {
   isMeasured: boolean;
   /** The zoom and pan that React has rendered. */
   transform: ViewTransform;
-  /** The zoom and pan on screen, which a gesture changes on the UI thread. */
+  /** The zoom and pan that a gesture changes on the UI thread. Readers clamp it, since `bounds` can change. */
   liveTransform: SharedValue<ViewTransform>;
   commitTransform: (transform: ViewTransform) => void;
   multiplyZoom: (factor: number) => void;
@@ -41,7 +41,8 @@ export function useFieldViewport(
   {nearEnd, isHorizontal}: FieldOrientation,
 ): FieldViewport {
   const [measuredSize, handleLayout] = useMeasuredSize();
-  const [requestedTransform, commitTransform] = useState(INITIAL_TRANSFORM);
+  const [{zoom, x, y}, commitTransform] = useState(INITIAL_TRANSFORM);
+  const liveTransform = useSharedValue(INITIAL_TRANSFORM);
   const isMeasured = measuredSize !== null && measuredSize.height > 0;
   const frameSize = isMeasured ? measuredSize : UNMEASURED_FRAME_SIZE;
 
@@ -49,17 +50,14 @@ export function useFieldViewport(
     const limits = {maxWidth: frameSize.width, maxHeight: frameSize.height};
     const baseProjection = createProjection({length, width}, {...limits, nearEnd, isHorizontal});
     const bounds = {frameSize, contentSize: baseProjection.viewSize};
-    const transform = clampTransform(requestedTransform, bounds);
+    const transform = clampTransform({zoom, x, y}, bounds);
     return {
       baseProjection,
       bounds,
       transform,
       projection: transformProjection(baseProjection, transform, frameSize),
     };
-  }, [length, width, nearEnd, isHorizontal, frameSize, requestedTransform]);
-
-  const liveTransform = useSharedValue(view.transform);
-  useLayoutEffect(() => liveTransform.set(view.transform), [liveTransform, view.transform]);
+  }, [length, width, nearEnd, isHorizontal, frameSize, zoom, x, y]);
 
   const multiplyZoom = (factor: number): void => {
     const {projection, transform, bounds} = view;
@@ -68,7 +66,9 @@ export function useFieldViewport(
       transform.zoom === MIN_ZOOM
         ? toViewPoint(projection, getStartPosition(projection.nearEnd))
         : {x: frameSize.width / 2, y: frameSize.height / 2};
-    commitTransform(zoomTransform(transform, factor, focus, bounds));
+    const nextTransform = zoomTransform(transform, factor, focus, bounds);
+    liveTransform.set(nextTransform);
+    commitTransform(nextTransform);
   };
 
   return {...view, isMeasured, liveTransform, commitTransform, multiplyZoom, handleLayout};

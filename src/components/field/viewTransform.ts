@@ -29,6 +29,12 @@ export function clampTransform(
   };
 }
 
+export function panTransform(transform: ViewTransform, offset: Point, bounds: ViewBounds): ViewTransform {
+  'worklet';
+  const {zoom, x, y} = clampTransform(transform, bounds);
+  return clampTransform({zoom, x: x + offset.x, y: y + offset.y}, bounds);
+}
+
 /** Multiplies the zoom by `factor`, and keeps the content under `focus` in place as far as `bounds` allow. */
 export function zoomTransform(
   transform: ViewTransform,
@@ -37,10 +43,11 @@ export function zoomTransform(
   bounds: ViewBounds,
 ): ViewTransform {
   'worklet';
+  const {x, y} = clampTransform(transform, bounds);
   const zoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, transform.zoom * factor));
   const ratio = zoom / transform.zoom;
   return clampTransform(
-    {zoom, x: focus.x - (focus.x - transform.x) * ratio, y: focus.y - (focus.y - transform.y) * ratio},
+    {zoom, x: focus.x - (focus.x - x) * ratio, y: focus.y - (focus.y - y) * ratio},
     bounds,
   );
 }

@@ -1,21 +1,13 @@
 import {clampToRange} from '../range';
+import {estimateWidthEm} from '../text/estimateWidthEm';
 import {doRectsOverlap, getRectCentre, type Rect, type Size} from './geometry';
 
-export const LABEL_LINE_HEIGHT_EM = 1.2;
+const LABEL_LINE_HEIGHT_EM = 1.2;
 const MAX_LABEL_WIDTH_EM = 9;
 const LABEL_PADDING_EM = 0.4;
 const ANCHOR_MARGIN_PT = 1;
-
-/** Upper bounds of the advance widths of Barlow Condensed SemiBold. The first match applies. */
-const CHARACTER_WIDTHS_EM: readonly [RegExp, number][] = [
-  [/[ iIjl.,:'!]/, 0.25],
-  [/[1frt()-]/, 0.34],
-  [/[mwMW@%&#]/, 0.78],
-  [/[a-z]/, 0.45],
-  [/[ -\u017f]/, 0.52],
-];
-/** Emoji and other scripts come from a system font. */
-const FALLBACK_WIDTH_EM = 1.3;
+/** A label under one beam of an upright snake would seem to name the next, so such anchors are labelled at the side. */
+const TALL_ANCHOR_RATIO = 1.5;
 
 export interface LabelRequest {
   id: string;
@@ -39,10 +31,7 @@ interface PlacementOptions {
 }
 
 function estimateLabelSize(text: string, fontSize: number): Size {
-  let widthEm = LABEL_PADDING_EM;
-  for (const character of text) {
-    widthEm += CHARACTER_WIDTHS_EM.find(([pattern]) => pattern.test(character))?.[1] ?? FALLBACK_WIDTH_EM;
-  }
+  const widthEm = estimateWidthEm(text) + LABEL_PADDING_EM;
   return {width: Math.min(widthEm, MAX_LABEL_WIDTH_EM) * fontSize, height: LABEL_LINE_HEIGHT_EM * fontSize};
 }
 
@@ -51,12 +40,12 @@ function listCandidates(anchor: Rect, size: Size, viewSize: Size): Rect[] {
   const centre = getRectCentre(anchor);
   const centredX = centre.x - size.width / 2;
   const centredY = centre.y - size.height / 2;
-  return [
-    {x: centredX, y: anchor.y + anchor.height + ANCHOR_MARGIN_PT},
-    {x: anchor.x - size.width - ANCHOR_MARGIN_PT, y: centredY},
-    {x: anchor.x + anchor.width + ANCHOR_MARGIN_PT, y: centredY},
-    {x: centredX, y: anchor.y - size.height - ANCHOR_MARGIN_PT},
-  ]
+  const below = {x: centredX, y: anchor.y + anchor.height + ANCHOR_MARGIN_PT};
+  const above = {x: centredX, y: anchor.y - size.height - ANCHOR_MARGIN_PT};
+  const left = {x: anchor.x - size.width - ANCHOR_MARGIN_PT, y: centredY};
+  const right = {x: anchor.x + anchor.width + ANCHOR_MARGIN_PT, y: centredY};
+  const isTall = anchor.height > TALL_ANCHOR_RATIO * anchor.width;
+  return (isTall ? [left, right, below, above] : [below, above, left, right])
     .map(({x, y}) => ({
       x: clampToRange(x, {min: 0, max: viewSize.width - size.width}),
       y: clampToRange(y, {min: 0, max: viewSize.height - size.height}),

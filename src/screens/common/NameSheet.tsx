@@ -16,6 +16,8 @@ interface Props {
   initialName: string;
   /** Names that one tap submits. */
   suggestions?: readonly string[];
+  /** Returns the message for a name that cannot be used. */
+  validateName?: (name: string) => string | undefined;
   /** Receives the trimmed, non-empty name. If it rejects, the sheet stays open under the save banner. */
   onSubmit: (name: string) => void | Promise<void>;
   onClose: () => void;
@@ -55,6 +57,7 @@ function NameForm({
   title,
   initialName,
   suggestions = [],
+  validateName,
   onSubmit,
   onClose,
   onType,
@@ -65,7 +68,8 @@ function NameForm({
 
   const submitName = useSave(async (suggestion?: string) => {
     const submittedName = suggestion ?? name.trim();
-    if (submittedName === '') return setError('Enter a name.');
+    const message = submittedName === '' ? 'Enter a name.' : validateName?.(submittedName);
+    if (message !== undefined) return setError(message);
     if (submittedName !== initialName) await onSubmit(submittedName);
     onClose();
   });

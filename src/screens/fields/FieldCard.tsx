@@ -15,6 +15,8 @@ import {formatCount} from '../../domain/text/numbers';
 import {useServices} from '../../services/ServicesContext';
 import {spacing} from '../../theme/layout';
 
+const MAX_SHORT_NAME_LENGTH = 12;
+
 interface Props {
   field: NamedLayout;
   onPress: () => void;
@@ -43,7 +45,7 @@ export const FieldCard = observer(function FieldCard({field: {name, layout}, onP
               {draftLabel}
             </AppText>
           )}
-          <AppText variant="title" numberOfLines={2}>
+          <AppText variant={name.length > MAX_SHORT_NAME_LENGTH ? 'titleSmall' : 'title'} numberOfLines={3}>
             {name}
           </AppText>
           <AppText variant="numberSmall" color="accent" style={styles.count}>

@@ -6,8 +6,8 @@ import {EmptyState} from '../../components/EmptyState';
 import {FieldThumbnail} from '../../components/field/FieldThumbnail';
 import {useScreenLayout} from '../../components/useScreenLayout';
 import type {TemplateDraft} from '../../database/FieldRepository';
+import {createBuiltInFieldTemplates} from '../../domain/field/builtInFieldTemplates';
 import type {FieldTemplate} from '../../domain/field/fieldLayout';
-import {EMPTY_LAYOUT} from '../../domain/field/layoutEdits';
 import {useServices} from '../../services/ServicesContext';
 import {QueryView} from '../common/QueryView';
 import {useQuery} from '../common/useQuery';
@@ -34,11 +34,12 @@ export function FieldList(): ReactElement {
 
 function NoFields(): ReactElement {
   const {isShort} = useScreenLayout();
+  const [example] = createBuiltInFieldTemplates();
   return (
     <EmptyState
       picture={
         <View style={styles.tilted}>
-          <FieldThumbnail layout={EMPTY_LAYOUT} maxWidth={isShort ? 104 : 200} />
+          {example && <FieldThumbnail layout={example.layout} maxWidth={isShort ? 104 : 200} />}
         </View>
       }
       title="No fields yet"

@@ -43,7 +43,9 @@ export class FieldDocument {
     this.history.resetValue(this.savedField);
   }
 
+  /** Writes nothing for an unmodified field, whose later `updatedAt` would win over real edits in an import. */
   async saveField(writeField: FieldWriter): Promise<void> {
+    if (!this.isModified) return;
     const {field} = this;
     await writeField(field, this.drafts.prepareDeleteDraft());
     this.setSavedField(field);

@@ -24,7 +24,7 @@ export type EditorTool = 'select' | 'bunker' | 'gap' | 'zone' | 'picture';
 
 /** The outcome of the last action, where it needs an explanation. */
 export type EditorFeedback =
-  'draftRestored' | 'itemLocked' | 'itemTooSmall' | 'duplicateNames' | 'pictureUnreadable';
+  'draftRestored' | 'itemLocked' | 'itemTooSmall' | 'duplicateNames' | 'noBunkers' | 'pictureUnreadable';
 
 export class FieldEditorStore {
   tool: EditorTool;
@@ -159,12 +159,11 @@ export class FieldEditorStore {
   /** Finishes an open zone, and returns whether the field can be saved. If not, `feedback` gives the reason. */
   validateField(): boolean {
     this.finishZone();
-    const isValid = this.duplicateItems.length === 0;
-    if (!isValid) {
-      this.selectTool('select');
-      this.showFeedback('duplicateNames');
-    }
-    return isValid;
+    const hasBunkers = this.layout.bunkers.length > 0;
+    if (hasBunkers && this.duplicateItems.length === 0) return true;
+    this.selectTool(hasBunkers ? 'select' : 'bunker');
+    this.showFeedback(hasBunkers ? 'duplicateNames' : 'noBunkers');
+    return false;
   }
 
   private commitLayout(layout: FieldLayout): void {

@@ -6,11 +6,12 @@ import {Chip} from '../../../components/Chip';
 import {InteractiveField} from '../../../components/field/InteractiveField';
 import type {FieldViewport} from '../../../components/field/useFieldViewport';
 import {layoutStyles} from '../../../components/layoutStyles';
-import {isZone} from '../../../domain/field/fieldLayout';
+import {isBunker, isZone} from '../../../domain/field/fieldLayout';
 import type {FieldTouch} from '../../../domain/field/hitTesting';
 import {startEditorDrag} from '../../../stores/field/editorDrags';
 import {handleEditorTap} from '../../../stores/field/editorTaps';
 import {spacing} from '../../../theme/layout';
+import {DuplicateMarks, getRingBounds} from './DuplicateMarks';
 import {EditorOverlay} from './EditorOverlay';
 import type {EditorProps} from './EditorProps';
 import {PictureUnderlay} from './PictureUnderlay';
@@ -37,7 +38,10 @@ export const EditorCanvas = observer(function EditorCanvas({
     return {
       priorityIds: priorityItems.map(item => item.id),
       isPriorityOnly: isZoneInFocus || tool === 'gap',
-      obstacles: selectedItem ? listHandleBounds(projection, selectedItem) : [],
+      obstacles: [
+        ...duplicateItems.filter(isBunker).map(bunker => getRingBounds(projection, bunker)),
+        ...(selectedItem ? listHandleBounds(projection, selectedItem) : []),
+      ],
     };
   }, [layout, tool, selectedItem, duplicateItems, isZoneInFocus, projection]);
 
@@ -48,8 +52,10 @@ export const EditorCanvas = observer(function EditorCanvas({
         layout={layout}
         labels={labels}
         isFarHalfDimmed={editor.isMirrorOn}
-        showsZones={isZoneInFocus}
+        showsZones
+        areZonesFaint={!isZoneInFocus}
         underlay={picture && <PictureUnderlay picture={picture} projection={projection} />}
+        marks={<DuplicateMarks items={duplicateItems} projection={projection} />}
         onTap={handleTap}
         onDragStart={touch => startEditorDrag(editor, touch)}
       >

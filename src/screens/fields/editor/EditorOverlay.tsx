@@ -1,18 +1,16 @@
 import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
-import {Circle, Path} from 'react-native-svg';
+import {Path} from 'react-native-svg';
 
 import {BunkerLayer} from '../../../components/field/BunkerLayer';
 import {FieldOverlay} from '../../../components/field/FieldOverlay';
 import {formatOutline} from '../../../components/field/svgPaths';
 import {type FieldPosition, findItem, isBunker} from '../../../domain/field/fieldLayout';
-import {getBoundingRadius, getItemOutline} from '../../../domain/field/itemGeometry';
+import {getItemOutline} from '../../../domain/field/itemGeometry';
 import {type FieldProjection, toViewPoint} from '../../../domain/field/projection';
 import {useAppTheme} from '../../../theme/useAppTheme';
 import type {EditorProps} from './EditorProps';
 import {Handle, SelectionMarks} from './SelectionMarks';
-
-const DUPLICATE_RING_MARGIN_PT = 3;
 
 interface Props extends EditorProps {
   projection: FieldProjection;
@@ -22,37 +20,11 @@ interface Props extends EditorProps {
 export function EditorOverlay(props: Props): ReactElement {
   return (
     <FieldOverlay projection={props.projection}>
-      <DuplicateMarks {...props} />
       <PendingCorners {...props} />
       <ActiveItem {...props} />
     </FieldOverlay>
   );
 }
-
-const DuplicateMarks = observer(function DuplicateMarks({editor, projection}: Props) {
-  const {fieldColors} = useAppTheme();
-  const markProps = {
-    testID: 'duplicate-mark',
-    fill: fieldColors.danger,
-    fillOpacity: 0.3,
-    stroke: fieldColors.danger,
-    strokeWidth: 2,
-  };
-  return editor.duplicateItems.map(item => {
-    if (!isBunker(item)) {
-      return (
-        <Path
-          key={item.id}
-          d={formatOutline(projection, getItemOutline(editor.layout, item))}
-          {...markProps}
-        />
-      );
-    }
-    const {x, y} = toViewPoint(projection, item);
-    const radius = getBoundingRadius(item) * projection.pointsPerMetre + DUPLICATE_RING_MARGIN_PT;
-    return <Circle key={item.id} cx={x} cy={y} r={radius} {...markProps} />;
-  });
-});
 
 /** The corners tapped so far, of a zone or of the pictured field. */
 const PendingCorners = observer(function PendingCorners({editor, projection}: Props) {

@@ -2,13 +2,15 @@ import {observer} from 'mobx-react-lite';
 import {memo} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
+import {AppText, MAX_FONT_SCALE} from '../../../components/AppText';
 import {ShapeIcon} from '../../../components/field/ShapeIcon';
 import {Row} from '../../../components/Row';
 import {Touchable} from '../../../components/Touchable';
+import {useMeasuredSize} from '../../../components/useMeasuredSize';
 import {useScreenLayout} from '../../../components/useScreenLayout';
 import {SHAPE_SPECS} from '../../../domain/field/bunkerShapes';
 import {BUNKER_SHAPES, type BunkerShape} from '../../../domain/field/fieldLayout';
+import {clampToRange} from '../../../domain/range';
 import {MIN_TOUCH_SIZE, radius} from '../../../theme/layout';
 import {fontFamilies} from '../../../theme/typography';
 import {useAppTheme} from '../../../theme/useAppTheme';
@@ -22,26 +24,37 @@ function splitIntoRows(columnCount: number): BunkerShape[][] {
   );
 }
 
+/** If not all columns fit, the last visible one is cut in half to show that the palette scrolls. */
+function getButtonWidth(paletteWidth: number, columnCount: number, minWidth: number): number {
+  const fittingCount = paletteWidth / minWidth;
+  return paletteWidth / (fittingCount >= columnCount ? columnCount : Math.floor(fittingCount - 0.5) + 0.5);
+}
+
 /** Shows all shapes at once where they fit, and otherwise scrolls sideways. */
 export const ShapePalette = observer(function ShapePalette({editor}: EditorProps) {
   const {colors} = useAppTheme();
   const {isLandscape, isShort} = useScreenLayout();
   const portraitKind = isShort ? 'shortPortrait' : 'portrait';
-  const rows = splitIntoRows(COLUMN_COUNTS[isLandscape ? 'landscape' : portraitKind]);
+  const columnCount = COLUMN_COUNTS[isLandscape ? 'landscape' : portraitKind];
+  const [size, handleLayout] = useMeasuredSize();
+  const minButtonWidth =
+    MIN_TOUCH_SIZE * clampToRange(useWindowDimensions().fontScale, {min: 1, max: MAX_FONT_SCALE});
+  const buttonWidth = size ? getButtonWidth(size.width, columnCount, minButtonWidth) : minButtonWidth;
   const selectedShape = editor.tool === 'bunker' ? editor.shape : null;
   return (
     <ScrollView
       horizontal
       alwaysBounceHorizontal={false}
       style={[styles.palette, {backgroundColor: colors.card}]}
-      contentContainerStyle={styles.grow}
+      onLayout={handleLayout}
     >
-      <View role="radiogroup" aria-label="Bunker shape" style={styles.grow}>
-        {rows.map((shapes, rowIndex) => (
+      <View role="radiogroup" aria-label="Bunker shape">
+        {splitIntoRows(columnCount).map((shapes, rowIndex) => (
           <Row key={rowIndex} gap={0} align="stretch">
             {shapes.map(shape => (
               <ShapeButton
                 key={shape}
+                width={buttonWidth}
                 shape={shape}
                 isSelected={shape === selectedShape}
                 onSelect={editor.selectShape}
@@ -56,13 +69,14 @@ export const ShapePalette = observer(function ShapePalette({editor}: EditorProps
 
 interface ShapeButtonProps {
   shape: BunkerShape;
+  width: number;
   isSelected: boolean;
   onSelect: (shape: BunkerShape) => void;
 }
 
-const ShapeButton = memo(function ShapeButton({shape, isSelected, onSelect}: ShapeButtonProps) {
+const ShapeButton = memo(function ShapeButton({shape, width, isSelected, onSelect}: ShapeButtonProps) {
   const {colors} = useAppTheme();
-  const {fontScale} = useWindowDimensions();
+  const {isLandscape} = useScreenLayout();
   const {label} = SHAPE_SPECS[shape];
   return (
     <Touchable
@@ -71,12 +85,9 @@ const ShapeButton = memo(function ShapeButton({shape, isSelected, onSelect}: Sha
       accessibilityLabel={label}
       fill={isSelected ? 'control' : 'card'}
       onPress={() => onSelect(shape)}
-      style={[
-        styles.button,
-        {width: MIN_TOUCH_SIZE * fontScale, borderColor: isSelected ? colors.accent : colors.card},
-      ]}
+      style={[styles.button, {width, borderColor: isSelected ? colors.accent : colors.card}]}
     >
-      <ShapeIcon shape={shape} />
+      <ShapeIcon shape={shape} isHorizontal={isLandscape} />
       <View style={styles.labelBox}>
         <AppText
           color={isSelected ? 'text' : 'secondaryText'}
@@ -93,8 +104,8 @@ const ShapeButton = memo(function ShapeButton({shape, isSelected, onSelect}: Sha
 
 const styles = StyleSheet.create({
   palette: {flexGrow: 0, borderRadius: radius.control},
-  grow: {flexGrow: 1},
-  button: {flexGrow: 1, alignItems: 'center', paddingTop: 3, borderWidth: 2, borderRadius: radius.control},
+
+  button: {alignItems: 'center', paddingTop: 3, borderWidth: 2, borderRadius: radius.control},
   labelBox: {flexGrow: 1, justifyContent: 'center'},
   label: {fontFamily: fontFamilies.condensedSemiBold, fontSize: 11, lineHeight: 13.2},
 });

@@ -30,6 +30,8 @@ export function getFeedbackMessage(editor: FieldEditorStore, feedback: EditorFee
       return 'A scouted point uses this or its mirror, so both must stay.';
     case 'itemTooSmall':
       return 'That would be too small. Spread its points further apart.';
+    case 'noBunkers':
+      return 'Tap the field to add a bunker before you save.';
     case 'pictureUnreadable':
       return 'That picture could not be opened. Try another one.';
     case 'duplicateNames': {
