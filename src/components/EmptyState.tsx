@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {spacing} from '../theme/layout';
 import {AppText} from './AppText';
+import {useScreenLayout} from './useScreenLayout';
 
 interface Props {
   picture: ReactNode;
@@ -12,17 +13,18 @@ interface Props {
 
 /** Fills the content area of a screen. The first action belongs in the screen's footer. */
 export function EmptyState({picture, title, message}: Props): ReactElement {
+  const {isLandscape, isShort} = useScreenLayout();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <View aria-hidden style={styles.picture}>
-        {picture}
+    <ScrollView contentContainerStyle={[styles.content, isLandscape && isShort && styles.landscapeContent]}>
+      <View aria-hidden>{picture}</View>
+      <View style={styles.text}>
+        <AppText role="heading" variant="headline" isCentered>
+          {title}
+        </AppText>
+        <AppText color="secondaryText" isCentered style={styles.message}>
+          {message}
+        </AppText>
       </View>
-      <AppText role="heading" variant="headline" isCentered>
-        {title}
-      </AppText>
-      <AppText color="secondaryText" isCentered style={styles.message}>
-        {message}
-      </AppText>
     </ScrollView>
   );
 }
@@ -32,9 +34,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.small,
+    gap: spacing.section,
     paddingVertical: spacing.margin,
   },
-  picture: {marginBottom: spacing.margin},
+  landscapeContent: {flexDirection: 'row', paddingVertical: 0},
+  text: {flexShrink: 1, alignItems: 'center', gap: spacing.small},
   message: {maxWidth: 320},
 });
