@@ -1,5 +1,6 @@
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
+import {Appearance} from 'react-native';
 import {AudioContext, AudioManager} from 'react-native-audio-api';
 
 import type {Adapters} from '../Adapters';
@@ -25,6 +26,7 @@ export const nativeAdapters: Adapters = {
   clock: systemClock,
   appLifecycle: systemAppLifecycle,
   keepAwake: {setEnabled: isEnabled => (isEnabled ? activateKeepAwake() : deactivateKeepAwake())},
+  setColorScheme: scheme => Appearance.setColorScheme(scheme),
   imageCapture,
   imagePicker,
   fileSharer,
