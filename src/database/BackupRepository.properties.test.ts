@@ -17,6 +17,11 @@ async function createRepository() {
   return {database, repository: new BackupRepository(database)};
 }
 
+async function replaceData(repository, data) {
+  await repository.deleteAllRecords();
+  await repository.importData(data, buildAnswers());
+}
+
 /** Keeps the incoming point of every conflict. */
 async function importText(repository, text) {
   const {data} = await parseBackup(text);
@@ -35,8 +40,7 @@ it('restores every generated record from an export', async () => {
 
   await fc.assert(
     fc.asyncProperty(backupDataArbitrary, async data => {
-      await repository.deleteAllRecords();
-      await repository.importData(data, buildAnswers());
+      await replaceData(repository, data);
       const text = await exportText(repository);
       await repository.deleteAllRecords();
 
@@ -58,13 +62,11 @@ it('imports a mutated file validly, or refuses it with nothing changed', async (
   // Every record of the file is a later edit, so that a mutated value is written.
   const laterText = buildFileText(data).replace(/"updatedAt":\d+/g, '"updatedAt":5000000000000');
   const outcomes = new Set();
+  await repository.importData(data, buildAnswers());
+  const originalTables = await readAllTables(database);
 
   await fc.assert(
     fc.asyncProperty(createMutationArbitrary(laterText), async text => {
-      await repository.deleteAllRecords();
-      await repository.importData(data, buildAnswers());
-      const originalTables = await readAllTables(database);
-
       const error = await importText(repository, text).catch(importError => importError);
 
       outcomes.add(error?.code ?? 'imported');
@@ -77,6 +79,7 @@ it('imports a mutated file validly, or refuses it with nothing changed', async (
         expect(points.flatMap(point => [...point.players, ...point.lanes])).toHaveLength(
           tables.playerMarks.length + tables.laneMarks.length,
         );
+        await replaceData(repository, data);
       }
     }),
     {seed: SEED, numRuns: 200},
