@@ -57,3 +57,12 @@ test('a second scout’s file asks whose points to keep only once', async ({app}
 
   await expect(app.getText('Nothing new: this phone is already up to date.')).toBeVisible();
 });
+
+test('the footer scrolls to the next point that needs an answer', async ({app, page}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await pickFile(app, await createSecondScoutFile(app));
+
+  await app.tapControl('2 points to choose');
+
+  await expect(app.getControl('Point 2, Mine', 'radio')).toBeInViewport({ratio: 1});
+});

@@ -46,6 +46,7 @@ test('conflicts in an event with a long name', async ({app, page}) => {
   await app.getControl('2 points to choose').waitFor();
   await captureScreen(page, 'import-conflicts');
   await app.tapControl('Point 2, Mine', 'radio');
+  await app.tapControl('1 point to choose');
   await app.tapControl('Point 3, From file', 'radio');
   await captureScreen(page, 'import-answered');
 });
@@ -55,6 +56,7 @@ test('refused files', async ({app, page}) => {
   await pickFile(app, text.slice(0, 1000));
   await captureScreen(page, 'import-truncated');
   await pickFile(app, text.replace('"slot":1', '"slot":9'), 'Choose another file');
+  await app.tapControl('Show details');
   await captureScreen(page, 'import-damaged');
 });
 

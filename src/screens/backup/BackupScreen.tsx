@@ -44,7 +44,7 @@ export function BackupScreen({navigation}: ScreenProps<'Backup'>): ReactElement 
         <MenuRow
           icon="tray-arrow-down"
           label="Import a file"
-          description="Restore a backup, or add another scout’s points"
+          description="A backup, or another scout’s work"
           onPress={startImport}
         />
         <MenuRow

@@ -1,11 +1,15 @@
 import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {layoutStyles} from '../../components/layoutStyles';
 import {Sheet, SheetContent} from '../../components/Sheet';
 import {TextField} from '../../components/TextField';
+import {useScreenLayout} from '../../components/useScreenLayout';
 import {normalizeName} from '../../domain/text/names';
 import {useServices} from '../../services/ServicesContext';
+import {spacing} from '../../theme/layout';
 import {useSave} from '../common/useSave';
 import {useFileExport} from './useFileExport';
 
@@ -26,6 +30,7 @@ export function DeleteAllSheet(props: Props): ReactElement {
 
 function DeleteAllForm({onDeleted, onClose}: Props): ReactElement {
   const {dataEraser, noticeStore} = useServices();
+  const {isLandscape} = useScreenLayout();
   const {isExporting, exportFile} = useFileExport();
   const [confirmationText, setConfirmationText] = useState('');
   const [isDeleting, setIsDeleting] = useState(false);
@@ -39,20 +44,30 @@ function DeleteAllForm({onDeleted, onClose}: Props): ReactElement {
     onDeleted();
   });
 
+  // The field is in the footer, so that it stays in view beside its button while the keyboard is open.
+  const confirmation = (
+    <View style={[styles.confirmation, isLandscape && styles.landscapeConfirmation]}>
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        value={confirmationText}
+        onChangeText={setConfirmationText}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="done"
+        style={isLandscape && layoutStyles.fill}
+      />
+      <Button
+        label={isDeleting ? 'Deleting…' : 'Delete everything'}
+        icon="trash-can-outline"
+        fill="error"
+        disabled={!isConfirmed || isBusy}
+        onPress={deleteAllData}
+      />
+    </View>
+  );
   return (
-    <SheetContent
-      title="Delete all data?"
-      onClose={onClose}
-      footer={
-        <Button
-          label={isDeleting ? 'Deleting…' : 'Delete everything'}
-          icon="trash-can-outline"
-          fill="error"
-          disabled={!isConfirmed || isBusy}
-          onPress={deleteAllData}
-        />
-      }
-    >
+    <SheetContent title="Delete all data?" onClose={onClose} footer={confirmation}>
       <AppText color="secondaryText">
         Every match, practice point, drill, field, event and setting on this phone is erased, and a running
         timer stops. This cannot be undone.
@@ -64,15 +79,11 @@ function DeleteAllForm({onDeleted, onClose}: Props): ReactElement {
         disabled={isBusy}
         onPress={() => exportFile({kind: 'all'})}
       />
-      <TextField
-        label={`Type ${CONFIRMATION_WORD} to confirm`}
-        value={confirmationText}
-        onChangeText={setConfirmationText}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="off"
-        returnKeyType="done"
-      />
     </SheetContent>
   );
 }
+
+const styles = StyleSheet.create({
+  confirmation: {gap: spacing.gap},
+  landscapeConfirmation: {flexDirection: 'row'},
+});

@@ -28,7 +28,7 @@ const THUMBNAIL_WIDTH = 90;
 interface Option {
   id: string;
   name: string;
-  description: string;
+  details: string[];
   layout: FieldLayout;
 }
 
@@ -53,11 +53,11 @@ const PICKER_CONTENT = {
 } as const;
 
 function createEventOption({event, pointCount}: EventSummary): Option {
-  return {...event, description: joinLabels([formatLocalDate(event.date), formatCount(pointCount, 'point')])};
+  return {...event, details: [formatLocalDate(event.date), formatCount(pointCount, 'point')]};
 }
 
 function createFieldOption(field: FieldTemplate): Option {
-  return {...field, description: formatCount(field.layout.bunkers.length, 'bunker')};
+  return {...field, details: [formatCount(field.layout.bunkers.length, 'bunker')]};
 }
 
 export function EventPickerSheet(props: PickerProps): ReactElement {
@@ -113,7 +113,7 @@ function OptionCard({option, onPress}: {option: Option; onPress: () => void}): R
   return (
     <TouchableCard
       accessibilityLabel={`Share ${option.name}`}
-      accessibilityHint={option.description}
+      accessibilityHint={joinLabels(option.details)}
       onPress={onPress}
       style={styles.option}
     >
@@ -128,7 +128,7 @@ function OptionCard({option, onPress}: {option: Option; onPress: () => void}): R
           {option.name}
         </AppText>
         <AppText variant="caption" color="secondaryText">
-          {option.description}
+          {option.details.join('\n')}
         </AppText>
       </View>
       <Icon name="share-variant" color="accent" />

@@ -14,8 +14,7 @@ export type ImportState =
   /** `progress` is 0-1. */
   | {status: 'checking'; progress: number}
   | {status: 'refused'; error: BackupError}
-  | {status: 'preview' | 'saving'; preview: ImportPreview}
-  | {status: 'imported'};
+  | {status: 'preview' | 'saving' | 'imported'; preview: ImportPreview};
 
 interface Dependencies {
   backupRepository: BackupRepository;
@@ -66,7 +65,6 @@ export class ImportStore {
     const {backupRepository, clock, settingsStore} = this.dependencies;
     const {preview} = this.state;
     const {backup, keptPoints, separateGameIds} = preview;
-    const file = this.currentFile;
     this.setState({status: 'saving', preview});
     try {
       await yieldToEventLoop();
@@ -76,9 +74,9 @@ export class ImportStore {
         answeredAt: clock.getWallTimeMs(),
       });
       await settingsStore.loadSettings();
-      this.setState({status: 'imported'}, file);
+      this.setState({status: 'imported', preview});
     } catch (error) {
-      this.setState({status: 'preview', preview}, file);
+      this.setState({status: 'preview', preview});
       throw error;
     }
   }

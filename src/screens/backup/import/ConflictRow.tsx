@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {TouchableCard} from '../../../components/Card';
@@ -22,7 +22,8 @@ import {useAppTheme} from '../../../theme/useAppTheme';
 
 const SOURCES: PointSource[] = ['stored', 'incoming'];
 const SOURCE_LABELS: Record<PointSource, string> = {stored: 'Mine', incoming: 'From file'};
-const MAX_DIAGRAM_WIDTH = 180;
+/** Of the window's height. */
+const MAX_DIAGRAM_HEIGHT_FRACTION = 0.33;
 
 interface Props {
   preview: ImportPreview;
@@ -72,6 +73,7 @@ interface PointOptionProps {
 
 function PointOption({game, point, label, isSelected, onSelect}: PointOptionProps): ReactElement {
   const {colors} = useAppTheme();
+  const maxHeight = useWindowDimensions().height * MAX_DIAGRAM_HEIGHT_FRACTION;
   const [size, handleLayout] = useMeasuredSize();
   const markCounts = joinLabels([
     formatCount(point.players.length, 'player'),
@@ -97,11 +99,7 @@ function PointOption({game, point, label, isSelected, onSelect}: PointOptionProp
       </Row>
       <View onLayout={handleLayout} style={styles.diagram}>
         {size && (
-          <PointDiagram
-            layout={game.event.layout}
-            marks={point}
-            width={Math.min(size.width, MAX_DIAGRAM_WIDTH)}
-          />
+          <PointDiagram layout={game.event.layout} marks={point} width={size.width} maxHeight={maxHeight} />
         )}
       </View>
       <View>

@@ -1,6 +1,7 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 
 import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {IconPicture} from '../../../components/IconPicture';
 import type {BackupError, BackupErrorCode} from '../../../domain/backup/BackupError';
@@ -49,11 +50,24 @@ export function ImportRefusal({error}: {error: BackupError}): ReactElement {
         title={title}
         message={`${message} Nothing was changed.`}
       />
-      {error.detail !== undefined && (
-        <AppText selectable variant="caption" color="secondaryText" numberOfLines={3} isCentered>
-          {error.detail}
-        </AppText>
-      )}
+      {error.detail !== undefined && <TechnicalDetail text={error.detail} />}
     </>
+  );
+}
+
+function TechnicalDetail({text}: {text: string}): ReactElement {
+  const [isVisible, setIsVisible] = useState(false);
+  return isVisible ? (
+    <AppText selectable variant="caption" color="secondaryText" numberOfLines={3} isCentered>
+      {text}
+    </AppText>
+  ) : (
+    <Button
+      label="Show details"
+      size="small"
+      fill="background"
+      color="secondaryText"
+      onPress={() => setIsVisible(true)}
+    />
   );
 }

@@ -1,6 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
-import type {ReactElement} from 'react';
+import {type ReactElement, type Ref, useImperativeHandle, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {GameConflicts} from '../../../domain/backup/mergeBackup';
@@ -26,7 +26,26 @@ function listItems(preview: ImportPreview): ListItem[] {
   });
 }
 
-export const PreviewList = observer(function PreviewList({preview}: {preview: ImportPreview}) {
+export interface PreviewListHandle {
+  scrollToUnansweredConflict: () => void;
+}
+
+interface Props {
+  preview: ImportPreview;
+  handleRef: Ref<PreviewListHandle>;
+}
+
+export const PreviewList = observer(function PreviewList({preview, handleRef}: Props) {
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const items = listItems(preview);
+
+  useImperativeHandle(handleRef, () => ({
+    scrollToUnansweredConflict() {
+      const index = items.findIndex(({conflict}) => conflict && preview.findAnswer(conflict) === null);
+      listRef.current?.scrollToIndex({index, animated: true});
+    },
+  }));
+
   function renderItem({item: {game, conflict}}: {item: ListItem}): ReactElement {
     return (
       <View style={styles.item}>
@@ -41,7 +60,8 @@ export const PreviewList = observer(function PreviewList({preview}: {preview: Im
 
   return (
     <FlashList
-      data={listItems(preview)}
+      ref={listRef}
+      data={items}
       keyExtractor={({game, conflict}) => `${game.gameId}/${conflict?.stored.number ?? 'header'}`}
       getItemType={({conflict}) => (conflict ? 'conflict' : 'header')}
       renderItem={renderItem}
