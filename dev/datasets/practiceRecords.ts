@@ -21,20 +21,14 @@ const BREAKOUTS = [
 ];
 
 const NOTES: Record<Outcome, string[]> = {
-  won: [
-    'Shot their snake off the break',
-    'Two kills on the break',
-    'Up the middle',
-    'Closed from the dorito side',
-    '',
-  ],
+  won: ['Snake off the break', 'Two kills on the break', 'Up the middle', 'Closed on the wire', ''],
   lost: ['Lost the corner early', 'Late on the lane', 'Bunkered at the fifty', ''],
   neutral: ['Reset, marker down', 'False start'],
 };
 
 function pickOutcome(winProbability: number, getRandom: () => number): Outcome {
   if (getRandom() < NEUTRAL_PROBABILITY) return 'neutral';
-  return getRandom() < winProbability ? 'won' : 'lost';
+  return getRandom() < 1 - winProbability ? 'lost' : 'won';
 }
 
 export function preparePracticeRecords({size, nowMs, getRandom}: DatasetOptions): WriteOperation[] {
@@ -49,7 +43,7 @@ export function preparePracticeRecords({size, nowMs, getRandom}: DatasetOptions)
       sessionDate: toLocalDate(createdAt),
       durationMs: Math.round((22 + getRandom() * 62) * SECOND_MS),
       outcome,
-      notes: pickRandomItem(NOTES[outcome], getRandom),
+      notes: NOTES[outcome][index % NOTES[outcome].length] ?? '',
       breakoutTags: outcome === 'neutral' ? EMPTY_POINT_DRAFT.breakoutTags : tags,
       createdAt,
       updatedAt: createdAt,

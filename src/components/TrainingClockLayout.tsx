@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 
 import type {ToneColor} from '../theme/createColors';
 import {spacing} from '../theme/layout';
+import {layoutStyles} from './layoutStyles';
 import {Row} from './Row';
 import {Screen} from './Screen';
 import {useScreenLayout} from './useScreenLayout';
@@ -28,11 +29,10 @@ export function TrainingClockLayout({color, header, clock, details, controls}: P
     );
   }
   return (
-    <Screen backdropColor={color} isScrollable={false} isFullWidth>
-      <Row gap={spacing.section} align="stretch" style={styles.columns}>
-        <View style={styles.clockColumn}>{clock}</View>
+    <Screen backdropColor={color} header={header} isScrollable={false} isFullWidth>
+      <Row gap={spacing.section} align="stretch" style={layoutStyles.fill}>
+        <View style={layoutStyles.fill}>{clock}</View>
         <View style={styles.controlColumn}>
-          {header}
           <ScrollView contentContainerStyle={styles.details}>{details}</ScrollView>
           {controls}
         </View>
@@ -43,8 +43,7 @@ export function TrainingClockLayout({color, header, clock, details, controls}: P
 
 const styles = StyleSheet.create({
   clock: {flexGrow: 1},
-  columns: {flex: 1},
-  clockColumn: {flex: 1, paddingTop: spacing.margin},
-  controlColumn: {flex: 1, minWidth: 300, maxWidth: 420, paddingTop: spacing.tiny},
+
+  controlColumn: {flex: 1, minWidth: 300, maxWidth: 420},
   details: {flexGrow: 1, justifyContent: 'flex-end', gap: spacing.gap, paddingBottom: spacing.gap},
 });

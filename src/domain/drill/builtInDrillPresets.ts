@@ -35,7 +35,7 @@ const BUILT_IN_DRILLS: readonly BuiltInDrill[] = [
   {
     id: 'built-in-sprints',
     config: {name: 'Breakout sprints', workS: 15, restS: 45, rounds: 6, bpm: null, cue: 'whistle'},
-    instructions: 'From the start station to the fifty and back, in full gear.',
+    instructions: 'To the fifty and back, in full gear.',
   },
   {
     id: 'built-in-hand-switches',

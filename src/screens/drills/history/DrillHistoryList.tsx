@@ -92,7 +92,7 @@ function OverallTotals({sessions}: {sessions: DrillSession[]}): ReactElement {
       stats={[
         {label: 'Sessions', value: String(totals.sessionCount)},
         {label: 'Time trained', value: formatDuration(totals.totalMs), color: 'accent'},
-        {label: 'Average rating', value: formatAverageRating(totals)},
+        {label: 'Rating', value: formatAverageRating(totals)},
       ]}
     />
   );

@@ -1,25 +1,22 @@
 import {FlashList} from '@shopify/flash-list';
-import {observer} from 'mobx-react-lite';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {HistoryLink} from '../../../components/HistoryLink';
 import {IconPicture} from '../../../components/IconPicture';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {SectionHeader} from '../../../components/SectionHeader';
-import {BUILT_IN_DRILL_PRESETS} from '../../../domain/drill/builtInDrillPresets';
 import type {DrillPreset} from '../../../domain/drill/drillPreset';
 import {useServices} from '../../../services/ServicesContext';
 import {spacing} from '../../../theme/layout';
 import {QueryView} from '../../common/QueryView';
 import {useQuery} from '../../common/useQuery';
-import {useSave} from '../../common/useSave';
-import {type ScreenProps, useAppNavigation} from '../../routes';
+import type {ScreenProps} from '../../routes';
 import {PresetCard} from './PresetCard';
 import {PresetMenuSheet} from './PresetMenuSheet';
+import {PresetsFooter} from './PresetsFooter';
 import {useDrillStart} from './useDrillStart';
 
 export function DrillPresetsScreen({navigation}: ScreenProps<'DrillPresets'>): ReactElement {
@@ -30,7 +27,7 @@ export function DrillPresetsScreen({navigation}: ScreenProps<'DrillPresets'>): R
     <Screen
       isScrollable={false}
       header={<ScreenHeader title="Drills" onBack={navigation.goBack} actions={historyLink} />}
-      footer={<PresetsFooter />}
+      footer={<PresetsFooter isListEmpty={query.value?.length === 0} />}
     >
       <QueryView query={query}>
         {presets => (presets.length === 0 ? <NoPresets /> : <PresetList presets={presets} />)}
@@ -38,24 +35,6 @@ export function DrillPresetsScreen({navigation}: ScreenProps<'DrillPresets'>): R
     </Screen>
   );
 }
-
-const PresetsFooter = observer(function PresetsFooter() {
-  const {status} = useServices().drillStore;
-  const navigation = useAppNavigation();
-  return (
-    <>
-      {status !== 'idle' && (
-        <Button
-          label={status === 'running' ? 'Return to drill' : 'Save your last drill'}
-          icon="timer-outline"
-          fill="accent"
-          onPress={() => navigation.navigate('DrillRunner')}
-        />
-      )}
-      <Button label="New drill" icon="plus" onPress={() => navigation.navigate('DrillEditor', {})} />
-    </>
-  );
-});
 
 function PresetList({presets}: {presets: DrillPreset[]}): ReactElement {
   const startDrill = useDrillStart();
@@ -89,17 +68,12 @@ function PresetList({presets}: {presets: DrillPreset[]}): ReactElement {
 }
 
 function NoPresets(): ReactElement {
-  const {drillPresetRepository} = useServices();
-  const restorePresets = useSave(() => drillPresetRepository.savePresets(BUILT_IN_DRILL_PRESETS));
   return (
-    <>
-      <EmptyState
-        picture={<IconPicture icon="metronome" />}
-        title="No drills"
-        message="Build your own from work, rest and rounds, or bring back the built-in ones."
-      />
-      <Button label="Restore built-in drills" icon="restore" fill="accent" onPress={restorePresets} />
-    </>
+    <EmptyState
+      picture={<IconPicture icon="metronome" />}
+      title="No drills"
+      message="Build your own from work, rest and rounds, or bring back the built-in ones."
+    />
   );
 }
 

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useState} from 'react';
 
@@ -26,6 +27,7 @@ const TIME_LIMIT_STEP_MS = 30_000;
 
 export const PracticeClockScreen = observer(function PracticeClockScreen() {
   const {practiceStore, practiceRepository, tapGuard} = useServices();
+  const isFocused = useIsFocused();
   const today = useToday();
   const todayQuery = useQuery(
     () => practiceRepository.observePointsOfDate(today),
@@ -38,6 +40,8 @@ export const PracticeClockScreen = observer(function PracticeClockScreen() {
 
   const {phase, isPaused} = practiceStore;
   const title = phase !== 'idle' && todayQuery.value ? `Rep ${todayQuery.value.length + 1}` : 'Practice';
+  // The time limit can end the rep while another screen or the edit sheet is in front.
+  const isLogSheetOpen = phase === 'ended' && !isLogSheetClosed && isFocused && !editedPoint;
   if (phase === 'countdown' && !isPaused) return <RepCountdown title={title} />;
 
   return (
@@ -55,9 +59,7 @@ export const PracticeClockScreen = observer(function PracticeClockScreen() {
         controls={<RepControls timeLimit={timeLimit} onLogPress={() => setIsLogSheetClosed(false)} />}
       />
       {editedPoint && <EditPointSheet point={editedPoint} onClose={() => setEditedPoint(null)} />}
-      {phase === 'ended' && !isLogSheetClosed && !editedPoint && (
-        <LogRepSheet onClose={() => setIsLogSheetClosed(true)} />
-      )}
+      {isLogSheetOpen && <LogRepSheet onClose={() => setIsLogSheetClosed(true)} />}
     </>
   );
 });

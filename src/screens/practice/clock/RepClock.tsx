@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {ShareBar} from '../../../components/charts/ShareBar';
@@ -10,8 +10,10 @@ import type {RepState} from '../../../domain/practice/practiceRep';
 import {formatCountdown, formatDuration, getCountdownSeconds, SECOND_MS} from '../../../domain/time/duration';
 import {useServices} from '../../../services/ServicesContext';
 import type {ToneColor} from '../../../theme/createColors';
-import {spacing} from '../../../theme/layout';
+import {MAX_CONTENT_WIDTH, spacing} from '../../../theme/layout';
 import {useComputed} from '../../common/useComputed';
+
+const DIGITS_ASPECT_RATIO = 2;
 
 export function getRepStyle({phase, isPaused, durationMs, timeLimitMs}: RepState): {
   label: string;
@@ -25,6 +27,7 @@ export function getRepStyle({phase, isPaused, durationMs, timeLimitMs}: RepState
 
 export const RepClock = observer(function RepClock() {
   const {practiceStore} = useServices();
+  const {width} = useWindowDimensions();
   const digitProps = useComputed(() => {
     const {phase, timeToHornMs, durationMs} = practiceStore.state;
     return phase === 'countdown'
@@ -37,7 +40,7 @@ export const RepClock = observer(function RepClock() {
       <ClockDigits
         {...digitProps}
         color={practiceStore.isPaused ? 'secondaryText' : 'text'}
-        style={styles.digits}
+        style={[styles.digits, {maxHeight: Math.min(width, MAX_CONTENT_WIDTH) / DIGITS_ASPECT_RATIO}]}
       />
       <TimeLimitProgress />
     </View>
@@ -65,5 +68,5 @@ const TimeLimitProgress = observer(function TimeLimitProgress() {
 
 const styles = StyleSheet.create({
   clock: {flexGrow: 1, justifyContent: 'center', gap: spacing.small},
-  digits: {flex: 1, minHeight: 96, maxHeight: 320},
+  digits: {flex: 1, minHeight: 96},
 });

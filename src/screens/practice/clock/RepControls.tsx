@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Button} from '../../../components/Button';
+import {layoutStyles} from '../../../components/layoutStyles';
 import {Row} from '../../../components/Row';
-import {ToolButton} from '../../../components/ToolButton';
 import {useScreenLayout} from '../../../components/useScreenLayout';
 import {useServices} from '../../../services/ServicesContext';
 import type {ColorName} from '../../../theme/createColors';
@@ -21,8 +21,12 @@ export const RepControls = observer(function RepControls({timeLimit, onLogPress}
   const {practiceStore, tapGuard} = useServices();
   const {isShort} = useScreenLayout();
   const startTimer = useTimerStart();
-  const primaryProps = {fill: 'accent', size: 'large', style: styles.primaryButton} as const;
-  const pauseProps = {isPaused: practiceStore.isPaused, onToggle: () => practiceStore.togglePause()};
+  const primaryProps = {fill: 'accent', size: 'large', style: layoutStyles.fill} as const;
+  const pauseProps = {
+    isPaused: practiceStore.isPaused,
+    onToggle: () => practiceStore.togglePause(),
+    style: layoutStyles.fill,
+  };
 
   function renderButtons(): ReactElement {
     switch (practiceStore.phase) {
@@ -39,14 +43,14 @@ export const RepControls = observer(function RepControls({timeLimit, onLogPress}
       case 'countdown':
         return (
           <>
-            <CancelTool />
             <PauseToggle {...pauseProps} />
+            <CancelButton />
           </>
         );
       case 'live':
         return (
           <>
-            <PauseToggle {...pauseProps} style={styles.pauseButton} />
+            <PauseToggle {...pauseProps} />
             <Button
               {...primaryProps}
               label="Stop"
@@ -74,11 +78,13 @@ export const RepControls = observer(function RepControls({timeLimit, onLogPress}
   );
 });
 
-/** Before the horn there is nothing to log. */
-export function CancelTool({fill}: {fill?: ColorName}): ReactElement {
+/** Has the position of "Stop" before the horn, when there is nothing to log. */
+export function CancelButton({fill}: {fill?: ColorName}): ReactElement {
   const {practiceStore, tapGuard} = useServices();
   return (
-    <ToolButton
+    <Button
+      size="large"
+      style={layoutStyles.fill}
       label="Cancel"
       icon="close"
       fill={fill}
@@ -89,6 +95,4 @@ export function CancelTool({fill}: {fill?: ColorName}): ReactElement {
 
 const styles = StyleSheet.create({
   tallRow: {minHeight: 84},
-  primaryButton: {flex: 5},
-  pauseButton: {flex: 4},
 });

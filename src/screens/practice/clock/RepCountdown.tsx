@@ -1,6 +1,7 @@
 import {observer} from 'mobx-react-lite';
 
 import {BoardCountdown} from '../../../components/BoardCountdown';
+import {layoutStyles} from '../../../components/layoutStyles';
 import {Row} from '../../../components/Row';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {getCountdownSeconds} from '../../../domain/time/duration';
@@ -9,7 +10,7 @@ import {MuteButton} from '../../common/MuteButton';
 import {PauseToggle} from '../../common/PauseToggle';
 import {useComputed} from '../../common/useComputed';
 import {useAppNavigation} from '../../routes';
-import {CancelTool} from './RepControls';
+import {CancelButton} from './RepControls';
 
 export const RepCountdown = observer(function RepCountdown({title}: {title: string}) {
   const {practiceStore} = useServices();
@@ -27,13 +28,14 @@ export const RepCountdown = observer(function RepCountdown({title}: {title: stri
       }
     >
       <Row align="stretch">
-        <CancelTool fill="accentControl" />
         <PauseToggle
           isPaused={false}
           fill="onFill"
-          color="accent"
+          color="board"
           onToggle={() => practiceStore.togglePause()}
+          style={layoutStyles.fill}
         />
+        <CancelButton fill="accentControl" />
       </Row>
     </BoardCountdown>
   );

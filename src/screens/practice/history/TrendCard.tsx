@@ -6,6 +6,7 @@ import {ChartCard} from '../../../components/charts/ChartCard';
 import {LinePlot} from '../../../components/charts/LinePlot';
 import {Icon, type IconName} from '../../../components/Icon';
 import {Row} from '../../../components/Row';
+import {useScreenLayout} from '../../../components/useScreenLayout';
 import {
   formatWinPercent,
   getWinShare,
@@ -25,6 +26,7 @@ function getChangeStyle(change: number): {icon: IconName; color: ToneColor} {
 
 /** `days` are oldest first. The arrow compares the last day with the one before it. */
 export function TrendCard({days, today}: {days: PracticeDay[]; today: LocalDate}): ReactElement {
+  const {isNarrow} = useScreenLayout();
   const lastDay = days.at(-1);
   if (!lastDay) {
     return (
@@ -39,7 +41,7 @@ export function TrendCard({days, today}: {days: PracticeDay[]; today: LocalDate}
   const formatDay = ({date}: PracticeDay): string => (date === today ? 'Today' : formatShortDate(date));
   return (
     <ChartCard
-      title={`Win % · last ${TREND_DAY_COUNT} practice days`}
+      title={isNarrow ? 'Win % by practice day' : `Win % · last ${TREND_DAY_COUNT} practice days`}
       headline={
         <Row gap={spacing.tiny}>
           <Icon name={icon} size={20} color={color} />

@@ -10,6 +10,7 @@ import {ToolButton} from '../../../components/ToolButton';
 import {findLastTags, listRecentTags} from '../../../domain/practice/breakouts';
 import {useServices} from '../../../services/ServicesContext';
 import {MIN_TOUCH_SIZE, radius, spacing} from '../../../theme/layout';
+import {fontFamilies} from '../../../theme/typography';
 import {useQuery} from '../../common/useQuery';
 
 const MAX_TAG_LENGTH = 24;
@@ -49,6 +50,7 @@ export function BreakoutFields({tags, onChange}: Props): ReactElement {
             returnKeyType="done"
             selectTextOnFocus
             style={styles.cell}
+            inputStyle={styles.tagInput}
           />
         ))}
         <ToolButton
@@ -107,6 +109,7 @@ function RecentTags({tags, disabled, onSelect}: RecentTagsProps): ReactElement {
 const styles = StyleSheet.create({
   grid: {flexWrap: 'wrap'},
   cell: {flexGrow: 1, flexBasis: '30%'},
+  tagInput: {fontFamily: fontFamilies.condensedSemiBold, fontSize: 19},
   repeatButton: {borderRadius: radius.card},
   recentTags: {minHeight: MIN_TOUCH_SIZE, gap: spacing.small},
 });

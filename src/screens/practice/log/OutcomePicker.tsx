@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {FieldError} from '../../../components/FieldError';
 import {Row} from '../../../components/Row';
+import {useScreenLayout} from '../../../components/useScreenLayout';
 import {type Outcome, OUTCOMES} from '../../../domain/practice/practicePoint';
 import {spacing} from '../../../theme/layout';
 import {OUTCOME_STYLES} from '../outcomeStyles';
@@ -15,6 +16,7 @@ interface Props {
 }
 
 export function OutcomePicker({value, error, onChange}: Props): ReactElement {
+  const {isNarrow} = useScreenLayout();
   return (
     <View>
       <Row role="radiogroup" aria-label="Outcome" align="stretch" style={styles.options}>
@@ -27,7 +29,7 @@ export function OutcomePicker({value, error, onChange}: Props): ReactElement {
               role="radio"
               aria-checked={isSelected}
               label={label}
-              size="large"
+              size={isNarrow ? 'medium' : 'large'}
               fill={isSelected ? color : 'control'}
               color={isSelected ? 'onFill' : color}
               onPress={() => onChange(outcome)}
@@ -43,5 +45,5 @@ export function OutcomePicker({value, error, onChange}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   options: {flexWrap: 'wrap'},
-  option: {flexGrow: 1, minWidth: 88, minHeight: 72, paddingHorizontal: spacing.tiny},
+  option: {flexGrow: 1, minWidth: '30%', minHeight: 72, paddingHorizontal: spacing.tiny},
 });
