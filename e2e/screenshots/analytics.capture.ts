@@ -1,4 +1,4 @@
-import {getCard, openSampleEvent, selectFilter} from '../support/analyticsSteps';
+import {getCard, openSampleTeam, selectFilter} from '../support/analyticsSteps';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {createEvent} from '../support/scoutingSteps';
@@ -15,7 +15,7 @@ const CARD_TITLES = {
 };
 
 test('analytics of a team', async ({app, page}) => {
-  await openSampleEvent(app, ['Northside options', 'Analytics']);
+  await openSampleTeam(app, 'Northside', 'Analytics');
   await captureScreen(page, 'analytics');
   await app.tapControl('Game, All games');
   await captureScreen(page, 'analytics-filter');
@@ -25,7 +25,7 @@ test('analytics of a team', async ({app, page}) => {
 });
 
 test('analytics cards', async ({app, page}) => {
-  await openSampleEvent(app, ['Northside options', 'Analytics']);
+  await openSampleTeam(app, 'Northside', 'Analytics');
   for (const [name, title] of Object.entries(CARD_TITLES)) {
     await getCard(app, title).evaluate(card => card.scrollIntoView());
     await captureScreen(page, `analytics-card-${name}`);
@@ -41,17 +41,17 @@ test('analytics without points', async ({app, page}) => {
 });
 
 test('analytics without matching points', async ({app, page}) => {
-  await openSampleEvent(app, ['Outlaws options', 'Analytics']);
+  await openSampleTeam(app, 'Outlaws', 'Analytics');
   await selectFilter(app, 'Starting end', 'Right end');
   await captureScreen(page, 'analytics-no-match');
 });
 
 test('scouting report', async ({app, page}) => {
-  await openSampleEvent(app, ['Northside options', 'Scouting report']);
+  await openSampleTeam(app, 'Northside', 'Scouting report');
   await captureScreen(page, 'report');
 });
 
 test('scouting report of a small sample', async ({app, page}) => {
-  await openSampleEvent(app, ['Outlaws options', 'Scouting report']);
+  await openSampleTeam(app, 'Outlaws', 'Scouting report');
   await captureScreen(page, 'report-small-sample');
 });

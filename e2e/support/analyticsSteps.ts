@@ -9,6 +9,15 @@ export async function openSampleEvent(app: AppDriver, controlNames: string[]) {
   await tapControls(app, ['Scouting', 'Spring Open', ...controlNames]);
 }
 
+export async function openSampleTeam(app: AppDriver, teamName: string, menuItemName: 'Analytics' | 'Scouting report') {
+  await openSampleEvent(app, [`${teamName} options`]);
+  await getMenuItem(app, menuItemName).tap();
+}
+
+export function getMenuItem(app: AppDriver, name: string) {
+  return app.page.getByRole('dialog').getByRole('button', {name});
+}
+
 export function getCard(app: AppDriver, title: string) {
   return app.getControl(title, 'group');
 }

@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 
-import {FormCard} from '../../../components/FormCard';
 import {Icon} from '../../../components/Icon';
 import {MenuRow} from '../../../components/MenuRow';
-import {Sheet, SheetContent} from '../../../components/Sheet';
+import {MenuSheet} from '../../../components/MenuSheet';
 
 export interface Option<Value> {
   value: Value;
@@ -27,10 +26,8 @@ export function OptionSheet<Value extends string | undefined>({
   onClose,
 }: OptionListProps<Value> & {onClose: () => void}): ReactElement {
   return (
-    <Sheet onDismiss={onClose}>
-      <SheetContent title={title} onClose={onClose}>
-        <FormCard>
-          {options.map(option => (
+<MenuSheet title={title} onClose={onClose}>
+{options.map(option => (
             <MenuRow
               key={option.value ?? ''}
               role="radio"
@@ -44,8 +41,6 @@ export function OptionSheet<Value extends string | undefined>({
               }}
             />
           ))}
-        </FormCard>
-      </SheetContent>
-    </Sheet>
+        </MenuSheet>
   );
 }
