@@ -17,6 +17,8 @@ export interface FieldColors {
   farBunker: BunkerColors;
   bunkerShadow: string;
   label: string;
+  /** Translucent turf, which fades the lines that cross a label. */
+  labelBackground: string;
   /** Zones take these in turn. */
   zones: readonly string[];
   /** A selection ring, or the target under a drag. */
@@ -40,6 +42,7 @@ const DARK_FIELD_COLORS: FieldColors = {
   farBunker: {dark: '#495a5c', medium: '#637475', light: '#7d8d8c'},
   bunkerShadow: '#0c1a12',
   label: '#f3f6f8',
+  labelBackground: '#162d20cc',
   zones: ['#4da3ff', '#b79cff', '#ffb52e', '#43d9c8'],
   highlight: '#ffffff',
   laneKill: '#ffb52e',
@@ -59,6 +62,7 @@ const LIGHT_FIELD_COLORS: FieldColors = {
   farBunker: {dark: '#82928c', medium: '#96a5a0', light: '#adbab5'},
   bunkerShadow: '#afc5a5',
   label: '#11161a',
+  labelBackground: '#d4e7cacc',
   zones: ['#1463c7', '#6a3fd1', '#8a5700', '#0b7068'],
   highlight: '#11161a',
   laneKill: '#8a5700',

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 
-import {type LabelOptions, placeFieldLabels} from '../../domain/field/fieldLabels';
+import {computeFieldLabels, type LabelOptions} from '../../domain/field/fieldLabels';
 import type {FieldLayout} from '../../domain/field/fieldLayout';
 import type {Rect} from '../../domain/field/geometry';
 import type {FieldProjection} from '../../domain/field/projection';
@@ -20,7 +20,7 @@ interface LabelProps extends Rect {
 
 const Label = memo(function Label({text, fontSize, x, y, width, height}: LabelProps) {
   const {fieldColors} = useAppTheme();
-  const colorStyle = {color: fieldColors.label, textShadowColor: fieldColors.turf};
+  const colorStyle = {color: fieldColors.label, backgroundColor: fieldColors.labelBackground};
   return (
     <Text
       allowFontScaling={false}
@@ -43,7 +43,7 @@ export const LabelLayer = memo(function LabelLayer({layout, projection, ...optio
     options.fontSize ?? clampToRange(projection.pointsPerMetre * FONT_SIZE_METRES, FONT_SIZE_RANGE_PT);
   return (
     <View aria-hidden style={layoutStyles.overlay}>
-      {placeFieldLabels(layout, projection, {...options, fontSize}).map(({id, text, bounds}) => (
+      {computeFieldLabels(layout, projection, {...options, fontSize}).map(({id, text, bounds}) => (
         <Label key={id} text={text} fontSize={fontSize} {...bounds} />
       ))}
     </View>
@@ -56,7 +56,6 @@ const styles = StyleSheet.create({
     fontFamily: fontFamilies.condensedSemiBold,
     includeFontPadding: false,
     textAlign: 'center',
-    textShadowOffset: {width: 0, height: 0},
-    textShadowRadius: 2,
+    borderRadius: 3,
   },
 });

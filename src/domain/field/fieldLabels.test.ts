@@ -1,5 +1,5 @@
 import {createBuiltInFieldTemplates} from './builtInFieldTemplates';
-import {placeFieldLabels} from './fieldLabels';
+import {computeFieldLabels} from './fieldLabels';
 import {doRectsOverlap, getCircleBounds} from './geometry';
 import {createProjection, toViewPoint} from './projection';
 
@@ -9,12 +9,12 @@ const PROJECTION = createProjection(LAYOUT, {maxWidth: 328});
 const [HOME, FAR_HOME] = LAYOUT.bunkers.filter(bunker => bunker.name === 'Home');
 
 function listLabelIds(projection, options = {}) {
-  return placeFieldLabels(LAYOUT, projection, {fontSize: 10, ...options}).map(label => label.id);
+  return computeFieldLabels(LAYOUT, projection, {fontSize: 10, ...options}).map(label => label.id);
 }
 
 describe.each(TEMPLATES)('$name', ({layout}) => {
   it.each([220, 328, 700])('has no overlapping labels at a width of %d pt', maxWidth => {
-    const labels = placeFieldLabels(layout, createProjection(layout, {maxWidth}), {fontSize: 10});
+    const labels = computeFieldLabels(layout, createProjection(layout, {maxWidth}), {fontSize: 10});
 
     const overlapCounts = labels.map(
       label => labels.filter(other => other !== label && doRectsOverlap(label.bounds, other.bounds)).length,
@@ -25,7 +25,7 @@ describe.each(TEMPLATES)('$name', ({layout}) => {
 });
 
 it('keeps labels inside the view', () => {
-  const labels = placeFieldLabels(LAYOUT, PROJECTION, {fontSize: 13});
+  const labels = computeFieldLabels(LAYOUT, PROJECTION, {fontSize: 13});
 
   expect(labels.filter(({bounds}) => bounds.x < 0 || bounds.x + bounds.width > 328.001)).toEqual([]);
 });
@@ -45,7 +45,7 @@ it('labels only priorityIds when isPriorityOnly is true', () => {
 it('labels a bunker beside the marker that covers it', () => {
   const marker = getCircleBounds(toViewPoint(PROJECTION, HOME), 16);
 
-  const labels = placeFieldLabels(LAYOUT, PROJECTION, {fontSize: 10, obstacles: [marker]});
+  const labels = computeFieldLabels(LAYOUT, PROJECTION, {fontSize: 10, obstacles: [marker]});
 
   expect(doRectsOverlap(labels.find(label => label.id === HOME.id).bounds, marker)).toBe(false);
 });

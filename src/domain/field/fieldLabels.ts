@@ -1,7 +1,7 @@
 import {type FieldLayout, isBunker, isZone, type LayoutItem, listItems} from './fieldLayout';
 import {getBounds, getCircleBounds, isPointInRect, type Rect} from './geometry';
 import {getItemCentre, getItemOutline} from './itemGeometry';
-import {type PlacedLabel, placeLabels} from './labelPlacement';
+import {computeLabelPositions, type PlacedLabel} from './labelPlacement';
 import {isInFarHalf} from './mirroring';
 import {type FieldProjection, toViewPoint} from './projection';
 
@@ -31,7 +31,7 @@ function mergeRects(rects: readonly Rect[]): Rect {
 }
 
 /** Chooses and places the names of the items in view: priority items, then near bunkers, then the rest if the scale allows. */
-export function placeFieldLabels(
+export function computeFieldLabels(
   layout: FieldLayout,
   projection: FieldProjection,
   {priorityIds = [], isPriorityOnly = false, obstacles = [], fontSize}: LabelOptions & {fontSize: number},
@@ -63,5 +63,5 @@ export function placeFieldLabels(
       isPriority: rank < priorityIds.length,
     }));
   const softObstacles = entries.filter(({item}) => isBunker(item)).map(({bounds}) => bounds);
-  return placeLabels(requests, {viewSize, fontSize, obstacles, softObstacles});
+  return computeLabelPositions(requests, {viewSize, fontSize, obstacles, softObstacles});
 }

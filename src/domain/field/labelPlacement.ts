@@ -59,7 +59,7 @@ function isClearOf(candidate: Rect, rects: readonly Rect[]): boolean {
 }
 
 /** Places labels greedily in the order of `requests`, and omits each one that has no free position. */
-export function placeLabels(
+export function computeLabelPositions(
   requests: readonly LabelRequest[],
   {viewSize, fontSize, obstacles, softObstacles}: PlacementOptions,
 ): PlacedLabel[] {

@@ -1,4 +1,4 @@
-import {type ReactElement, useRef, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Button} from '../../components/Button';
@@ -6,8 +6,8 @@ import {Chip} from '../../components/Chip';
 import {Row} from '../../components/Row';
 import {Sheet, SheetContent} from '../../components/Sheet';
 import {TextField} from '../../components/TextField';
-import {useServices} from '../../services/ServicesContext';
 import {useSave} from './useSave';
+import {useSheetDiscardGuard} from './useSheetDiscardGuard';
 
 const MAX_NAME_LENGTH = 40;
 
@@ -25,31 +25,16 @@ interface Props {
 
 /** Edits one name, and asks before it discards typed text. */
 export function NameSheet(props: Props): ReactElement {
-  const {confirmationStore} = useServices();
-  const typedNameRef = useRef(props.initialName);
-
-  async function requestClose(): Promise<void> {
-    const canClose =
-      ['', props.initialName].includes(typedNameRef.current.trim()) ||
-      (await confirmationStore.requestConfirmation({
-        title: 'Discard changes?',
-        message: 'The name you typed will be lost.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canClose) props.onClose();
-  }
-
+  const {setEdited, requestClose} = useSheetDiscardGuard(props.onClose);
   return (
     <Sheet onDismiss={requestClose}>
-      <NameForm {...props} onType={name => (typedNameRef.current = name)} onRequestClose={requestClose} />
+      <NameForm {...props} onEdit={setEdited} onRequestClose={requestClose} />
     </Sheet>
   );
 }
 
 interface FormProps extends Props {
-  onType: (name: string) => void;
+  onEdit: (isEdited: boolean) => void;
   onRequestClose: () => void;
 }
 
@@ -60,7 +45,7 @@ function NameForm({
   validateName,
   onSubmit,
   onClose,
-  onType,
+  onEdit,
   onRequestClose,
 }: FormProps): ReactElement {
   const [name, setName] = useState(initialName);
@@ -77,7 +62,7 @@ function NameForm({
   function changeName(text: string): void {
     setName(text);
     setError(undefined);
-    onType(text);
+    onEdit(!['', initialName].includes(text.trim()));
   }
 
   return (

@@ -65,6 +65,17 @@ describe('the menu of a template', () => {
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
 
+  it('shares it as a file', async () => {
+    await pressControl('Share field file');
+
+    await waitFor(() =>
+      expect(app.fileSharer.shareJson).toHaveBeenCalledWith(
+        expect.any(String),
+        expect.stringContaining('Crossfire'),
+      ),
+    );
+  });
+
   it('deletes it after a confirmation', async () => {
     await pressControl('Delete');
     await pressControl('Delete field');

@@ -1,13 +1,13 @@
 import {type ReactElement, useState} from 'react';
 import {v4 as createUuid} from 'uuid';
 
-import {FormCard} from '../../components/FormCard';
 import {MenuRow} from '../../components/MenuRow';
-import {Sheet, SheetContent} from '../../components/Sheet';
+import {MenuSheet} from '../../components/MenuSheet';
 import type {FieldTemplate} from '../../domain/field/fieldLayout';
 import {createCopyName} from '../../domain/field/itemNames';
 import {formatCount} from '../../domain/text/numbers';
 import {useServices} from '../../services/ServicesContext';
+import {useFileExport} from '../backup/useFileExport';
 import {NameSheet} from '../common/NameSheet';
 import {useSave} from '../common/useSave';
 
@@ -20,6 +20,7 @@ interface Props {
 
 export function FieldMenu({template, templates, onClose}: Props): ReactElement {
   const {fieldRepository, confirmationStore, clock} = useServices();
+  const {isExporting, exportFile} = useFileExport();
   const [isRenaming, setIsRenaming] = useState(false);
 
   const saveWithChanges = (changes: Partial<FieldTemplate>): Promise<void> =>
@@ -56,20 +57,23 @@ export function FieldMenu({template, templates, onClose}: Props): ReactElement {
     );
   }
   return (
-    <Sheet onDismiss={onClose}>
-      <SheetContent title={template.name} onClose={onClose}>
-        <FormCard>
-          <MenuRow label="Rename" icon="pencil-outline" trailing={null} onPress={() => setIsRenaming(true)} />
-          <MenuRow label="Duplicate" icon="content-copy" trailing={null} onPress={duplicateTemplate} />
-          <MenuRow
-            label="Delete"
-            icon="trash-can-outline"
-            color="error"
-            trailing={null}
-            onPress={confirmDeletion}
-          />
-        </FormCard>
-      </SheetContent>
-    </Sheet>
+    <MenuSheet title={template.name} onClose={onClose}>
+      <MenuRow label="Rename" icon="pencil-outline" trailing={null} onPress={() => setIsRenaming(true)} />
+      <MenuRow label="Duplicate" icon="content-copy" trailing={null} onPress={duplicateTemplate} />
+      <MenuRow
+        label="Share field file"
+        icon="share-variant-outline"
+        trailing={null}
+        disabled={isExporting}
+        onPress={() => exportFile({kind: 'field', id: template.id})}
+      />
+      <MenuRow
+        label="Delete"
+        icon="trash-can-outline"
+        color="error"
+        trailing={null}
+        onPress={confirmDeletion}
+      />
+    </MenuSheet>
   );
 }

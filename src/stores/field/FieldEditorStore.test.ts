@@ -42,6 +42,12 @@ describe('bunkers', () => {
     expect([editor.layout.bunkers.length, editor.validateField()]).toEqual([56, true]);
   });
 
+  it('refuses to save a field with no bunkers', async () => {
+    await openEditor(buildLayout());
+
+    expect([editor.validateField(), editor.feedback]).toEqual([false, 'noBunkers']);
+  });
+
   it('snaps a bunker placed near the centre line onto it', () => {
     editor.selectShape('temple');
 

@@ -16,13 +16,13 @@ import type {FieldEditorStore} from './FieldEditorStore';
 const PLACEMENT_HIT_RATIO = 0.2;
 
 /** Repeated taps in open field step through the zones there, and then clear the selection. */
-function selectItemAt(editor: FieldEditorStore, touch: FieldTouch): void {
+function selectTappedItem(editor: FieldEditorStore, touch: FieldTouch): void {
   const zones = listZonesAt(editor.layout, touch.position);
   const nextZone = zones[zones.findIndex(zone => zone === editor.selectedItem) + 1];
   editor.selectItem(findNearestTarget(editor.layout, touch) ?? nextZone ?? null);
 }
 
-function placeBunker(editor: FieldEditorStore, {position, hitRadius}: FieldTouch): void {
+function addOrSelectBunker(editor: FieldEditorStore, {position, hitRadius}: FieldTouch): void {
   const bunker = findNearestBunker(editor.layout, {position, hitRadius: hitRadius * PLACEMENT_HIT_RATIO});
   if (bunker) editor.selectItem(bunker);
   else editor.commitItem(createBunker(editor.layout, createUuid(), editor.shape, position));
@@ -43,9 +43,9 @@ function extendZone(editor: FieldEditorStore, {position, hitRadius}: FieldTouch)
 export function handleEditorTap(editor: FieldEditorStore, touch: FieldTouch): void {
   switch (editor.tool) {
     case 'select':
-      return selectItemAt(editor, touch);
+      return selectTappedItem(editor, touch);
     case 'bunker':
-      return placeBunker(editor, touch);
+      return addOrSelectBunker(editor, touch);
     case 'gap':
       return editor.selectItem(findNearestGap(editor.layout, touch));
     case 'zone':
