@@ -3,6 +3,7 @@ const ESM_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',
+  'color(-[a-z]+)?',
   'd3-[^/]*',
   'internmap',
   'mobx[^/]*',
