@@ -1,5 +1,5 @@
-import {memo, type ReactElement} from 'react';
-import {StyleSheet, Text, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet, Text, View, type ViewStyle} from 'react-native';
 import Animated, {ZoomIn} from 'react-native-reanimated';
 
 import type {Marker} from '../../domain/scouting/markers';
@@ -9,15 +9,31 @@ import {useAppTheme} from '../../theme/useAppTheme';
 
 const ENTERING_ANIMATION = ZoomIn.duration(120);
 
-/** A numbered disc. An eliminated player's is hollow and has a badge. Position it inside a FieldDiagram. */
-export const PlayerMarker = memo(function PlayerMarker({
-  player,
-  centre,
-  radius,
-  isAnimated,
-}: Marker & {isAnimated?: boolean}) {
+function getBoxStyle({centre, radius}: Marker): ViewStyle {
+  return {left: centre.x - radius, top: centre.y - radius, width: 2 * radius, height: 2 * radius};
+}
+
+/** A child of a FieldDiagram. */
+export function PlayerMarker(marker: Marker): ReactElement {
+  return (
+    <View aria-hidden style={[styles.box, getBoxStyle(marker)]}>
+      <PlayerDisc {...marker} />
+    </View>
+  );
+}
+
+/** Grows into view when it is mounted. */
+export function AnimatedPlayerMarker(marker: Marker): ReactElement {
+  return (
+    <Animated.View aria-hidden entering={ENTERING_ANIMATION} style={[styles.box, getBoxStyle(marker)]}>
+      <PlayerDisc {...marker} />
+    </Animated.View>
+  );
+}
+
+/** An eliminated player's disc is hollow and has a badge. */
+function PlayerDisc({player, radius}: Marker): ReactElement {
   const {colors, fieldColors} = useAppTheme();
-  const boxStyle = {left: centre.x - radius, top: centre.y - radius, width: 2 * radius, height: 2 * radius};
   const discStyle = {
     borderWidth: radius / 8,
     borderColor: player.eliminated ? fieldColors.danger : fieldColors.markerOutline,
@@ -29,11 +45,7 @@ export const PlayerMarker = memo(function PlayerMarker({
     color: player.eliminated ? fieldColors.danger : colors.onFill,
   };
   return (
-    <Animated.View
-      aria-hidden
-      entering={isAnimated ? ENTERING_ANIMATION : undefined}
-      style={[styles.box, boxStyle]}
-    >
+    <>
       <View style={[styles.circle, StyleSheet.absoluteFill, discStyle]}>
         <Text allowFontScaling={false} style={[styles.number, numberStyle]}>
           {player.slot}
@@ -44,9 +56,9 @@ export const PlayerMarker = memo(function PlayerMarker({
           <EliminationBadge size={1.05 * radius} isOnBreak={player.elimPhase === 'break'} />
         </View>
       )}
-    </Animated.View>
+    </>
   );
-});
+}
 
 /** A cross in a circle: filled for an elimination on the break, outlined for a later one. */
 export function EliminationBadge({size, isOnBreak}: {size: number; isOnBreak: boolean}): ReactElement {

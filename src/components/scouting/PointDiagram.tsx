@@ -35,12 +35,14 @@ export const PointDiagram = memo(function PointDiagram({
   const projection = createProjection(layout, {...limits, maxWidth: width, nearEnd: marks.side});
   const markers = placeMarkers(layout, projection, marks.players);
   const isDetailed = projection.viewSize.width >= MIN_DETAILED_WIDTH;
-  const labels = {...createLabelOptions(marks, markers), isPriorityOnly: true, fontSize: labelFontSize};
+  const labels = isDetailed
+    ? {...createLabelOptions(layout, projection, marks), isPriorityOnly: true, fontSize: labelFontSize}
+    : undefined;
   return (
     <FieldDiagram
       layout={layout}
       projection={projection}
-      labels={isDetailed ? labels : undefined}
+      labels={labels}
       showsGaps={isDetailed}
       borderRadius={isDetailed ? radius.control : radius.small}
       marks={<PointLines layout={layout} projection={projection} markers={markers} lanes={marks.lanes} />}

@@ -1,13 +1,23 @@
 import type {LabelOptions} from '../../domain/field/fieldLabels';
+import type {FieldLayout} from '../../domain/field/fieldLayout';
 import {getCircleBounds} from '../../domain/field/geometry';
+import type {FieldProjection} from '../../domain/field/projection';
 import {listReferencedItemIds} from '../../domain/scouting/itemReferences';
-import type {Marker} from '../../domain/scouting/markers';
+import {findItemPoint, getMarkerRadius, placeMarkers} from '../../domain/scouting/markers';
 import type {PointMarks} from '../../domain/scouting/scoutPoint';
 
-/** Names the items that `marks` use before any other, and keeps all labels off the markers. */
-export function createLabelOptions(marks: PointMarks, markers: readonly Marker[]): LabelOptions {
+/** Names the items that `marks` use before any other, and keeps all labels off the markers and the lanes' ends. */
+export function createLabelOptions(
+  layout: FieldLayout,
+  projection: FieldProjection,
+  marks: PointMarks,
+): LabelOptions {
+  const centres = [
+    ...placeMarkers(layout, projection, marks.players).map(marker => marker.centre),
+    ...marks.lanes.flatMap(lane => findItemPoint(layout, projection, lane.targetId) ?? []),
+  ];
   return {
     priorityIds: listReferencedItemIds(marks),
-    obstacles: markers.map(({centre, radius}) => getCircleBounds(centre, radius)),
+    obstacles: centres.map(centre => getCircleBounds(centre, getMarkerRadius(projection))),
   };
 }

@@ -41,14 +41,19 @@ export function findNearestMarker({layout, projection, entry}: BoardView, touch:
   );
 }
 
+/** A lane's end takes precedence over a line, because a longer lane can pass through it. */
 function findNearestLane({layout, projection, entry}: BoardView, touch: FieldTouch): Lane | null {
   const point = toViewPoint(projection, touch.position);
   const markers = placeMarkers(layout, projection, entry.players);
-  return findNearestInRange(entry.lanes, lane => {
+  const segments = entry.lanes.flatMap(lane => {
     const start = markers.find(marker => marker.player.slot === lane.slot)?.centre;
     const end = findItemPoint(layout, projection, lane.targetId);
-    return start && end ? getDistanceToSegment(point, start, end) : Infinity;
+    return start && end ? [{lane, start, end}] : [];
   });
+  const segment =
+    findNearestInRange(segments, ({end}) => getDistance(point, end)) ??
+    findNearestInRange(segments, ({start, end}) => getDistanceToSegment(point, start, end));
+  return segment?.lane ?? null;
 }
 
 /** Returns the nearest player, unless `target` is nearer and is not that player's bunker. */

@@ -7,13 +7,17 @@ import {clampToRange} from '../range';
 import type {Player} from './scoutPoint';
 
 const MARKER_RADIUS_METRES = 1.2;
-const MARKER_RADIUS_RANGE_PT = {min: 6, max: 16};
+const MARKER_RADIUS_RANGE_PT = {min: 7, max: 16};
 
 /** A player's circle, in view points. */
 export interface Marker {
   player: Player;
   centre: Point;
   radius: number;
+}
+
+export function getMarkerRadius(projection: FieldProjection): number {
+  return clampToRange(projection.pointsPerMetre * MARKER_RADIUS_METRES, MARKER_RADIUS_RANGE_PT);
 }
 
 /** A player in a bunker follows that bunker when the layout is corrected. */
@@ -37,7 +41,7 @@ export function placeMarkers(
   projection: FieldProjection,
   players: readonly Player[],
 ): Marker[] {
-  const radius = clampToRange(projection.pointsPerMetre * MARKER_RADIUS_METRES, MARKER_RADIUS_RANGE_PT);
+  const radius = getMarkerRadius(projection);
   const groups = groupBy(players, ({bunkerId, x, y}) => bunkerId ?? `${x},${y}`);
 
   return [...groups.values()].flatMap(group => {

@@ -1,9 +1,11 @@
 import {type ReactElement, useState} from 'react';
 
 import {Button} from '../../components/Button';
+import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SegmentedControl} from '../../components/SegmentedControl';
+import {useFileImport} from '../backup/useFileImport';
 import {FieldList} from '../fields/FieldList';
 import {NewFieldButton} from '../fields/NewFieldButton';
 import type {ScreenProps} from '../routes';
@@ -16,6 +18,10 @@ const TABS = [
 
 export function ScoutingScreen({navigation}: ScreenProps<'Scouting'>): ReactElement {
   const [tab, setTab] = useState<'events' | 'fields'>('events');
+  const startImport = useFileImport();
+  const importButton = (
+    <IconButton icon="file-import-outline" accessibilityLabel="Import a file" onPress={startImport} />
+  );
   const createEventButton = (
     <Button
       label="Create Event"
@@ -29,7 +35,7 @@ export function ScoutingScreen({navigation}: ScreenProps<'Scouting'>): ReactElem
     <Screen
       isScrollable={false}
       backdropColor="accent"
-      header={<ScreenHeader title="Scouting" onBack={navigation.goBack} />}
+      header={<ScreenHeader title="Scouting" onBack={navigation.goBack} actions={importButton} />}
       footer={tab === 'events' ? createEventButton : <NewFieldButton />}
     >
       <SegmentedControl accessibilityLabel="Section" options={TABS} value={tab} onChange={setTab} />

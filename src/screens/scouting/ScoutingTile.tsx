@@ -1,5 +1,5 @@
 import {type ReactElement, useCallback} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {TouchableCard} from '../../components/Card';
@@ -7,7 +7,6 @@ import {FieldThumbnail} from '../../components/field/FieldThumbnail';
 import {Icon} from '../../components/Icon';
 import {ExampleDiagram} from '../../components/scouting/ExampleDiagram';
 import {PointDiagram} from '../../components/scouting/PointDiagram';
-import {useScreenLayout} from '../../components/useScreenLayout';
 import type {Size} from '../../domain/field/geometry';
 import {formatEventCounts, type LatestEvent} from '../../domain/scouting/eventData';
 import {useServices} from '../../services/ServicesContext';
@@ -16,13 +15,19 @@ import {useAppNavigation} from '../routes';
 import {UnsavedPoints} from './UnsavedPoints';
 import {useFocusedQuery} from './useFocusedQuery';
 
-const PICTURE_SIZE = {width: 144, height: 180};
-const SHORT_PICTURE_SIZE = {width: 96, height: 120};
+/** The picture's size as fractions of the window's longer side. */
+const PICTURE_WIDTH_FRACTION = 0.17;
+const PICTURE_HEIGHT_FRACTION = 0.213;
 
 export function ScoutingTile(): ReactElement {
   const {eventRepository} = useServices();
   const navigation = useAppNavigation();
-  const pictureSize = useScreenLayout().isShort ? SHORT_PICTURE_SIZE : PICTURE_SIZE;
+  const {width, height} = useWindowDimensions();
+  const longerSide = Math.max(width, height);
+  const pictureSize = {
+    width: longerSide * PICTURE_WIDTH_FRACTION,
+    height: longerSide * PICTURE_HEIGHT_FRACTION,
+  };
   const query = useFocusedQuery(useCallback(() => eventRepository.observeLatestEvent(), [eventRepository]));
   const latest = query.value ?? null;
   const caption = latest ? formatEventCounts(latest) : 'Log every breakout, point by point';

@@ -2,7 +2,7 @@ import {action, compareStructural, computed, makeObservable, observableRef, reac
 import {v4 as createUuid} from 'uuid';
 
 import {reviseRecord} from '../../domain/scouting/eventEdits';
-import {isEntryEmpty, toEntry} from '../../domain/scouting/pointDraft';
+import {isEntryEmpty, type PointEntry} from '../../domain/scouting/pointDraft';
 import {createMarkedPoint, type MarkedPoint, type PointResult} from '../../domain/scouting/scoutPoint';
 import type {Clock} from '../../platform/Clock';
 import type {SaveStore} from '../SaveStore';
@@ -42,9 +42,9 @@ export class ScoutBoardStore {
   }
 
   get hasUnsavedChanges(): boolean {
-    const {savedPoint} = this.data;
+    const {savedEntry} = this.data;
     const {entry} = this.editor;
-    return savedPoint ? !compareStructural(entry, toEntry(savedPoint)) : !isEntryEmpty(entry);
+    return savedEntry ? !compareStructural(entry, savedEntry) : !isEntryEmpty(entry);
   }
 
   setSwitcherOpen(isOpen: boolean): void {
@@ -66,12 +66,12 @@ export class ScoutBoardStore {
 
   /** Resolves to false, with a warning, if the entry has no result. A rejection leaves the board unchanged. */
   async savePoint(): Promise<boolean> {
-    const {result} = this.editor.entry;
-    if (result === null) {
+    const {entry} = this.editor;
+    if (entry.result === null) {
       this.editor.showWarning('Choose Won, Lost or No point before you save.');
       return false;
     }
-    const point = this.buildPoint(result);
+    const point = this.buildPoint(entry.result);
     this.isSaving = true;
     try {
       await this.dependencies.pointRepository.savePoint(point, this.data.address);
@@ -79,7 +79,7 @@ export class ScoutBoardStore {
       this.isSaving = false;
     }
     this.dependencies.saveStore.clearFailure(this);
-    this.markSaved(point);
+    this.markSaved(point, entry);
     return true;
   }
 
@@ -123,9 +123,14 @@ export class ScoutBoardStore {
   }
 
   /** From here on, a repeated save replaces `savedPoint` instead of adding another point. */
-  private markSaved(savedPoint: MarkedPoint): void {
+  private markSaved(savedPoint: MarkedPoint, savedEntry: PointEntry): void {
     this.lastSavedNumber = savedPoint.number;
-    this.data = {...this.data, savedPoint, address: {gameId: savedPoint.gameId, pointId: savedPoint.id}};
+    this.data = {
+      ...this.data,
+      savedPoint,
+      savedEntry,
+      address: {gameId: savedPoint.gameId, pointId: savedPoint.id},
+    };
   }
 
   private showPoint(data: BoardData): void {

@@ -21,6 +21,8 @@ export interface BoardData extends Omit<GameData, 'points'> {
   pointNumber: number;
   /** Null for a new point. */
   savedPoint: MarkedPoint | null;
+  /** The entry that `savedPoint` stores. */
+  savedEntry: PointEntry | null;
   /** The team's latest point with players before this one, in this game or else in another. */
   previousPoint: MarkedPoint | null;
   /** The draft if there is one, otherwise the saved point or an empty board. */
@@ -44,6 +46,7 @@ export async function loadBoardData(
   ]);
   const pointNumber = savedPoint?.number ?? getNextPointNumber(points);
   const earlierPoints = [...otherGamePoints, ...points.filter(point => point.number < pointNumber)];
+  const savedEntry = savedPoint && toEntry(savedPoint);
   const draftEntry = draft && dropMissingReferences(event.layout, draft.entry);
   return {
     event,
@@ -52,8 +55,8 @@ export async function loadBoardData(
     address,
     pointNumber,
     savedPoint,
+    savedEntry,
     previousPoint: earlierPoints.findLast(point => point.players.length > 0) ?? null,
-    initialEntry:
-      draftEntry ?? (savedPoint ? toEntry(savedPoint) : createEmptyEntry(proposeNextSide(points))),
+    initialEntry: draftEntry ?? savedEntry ?? createEmptyEntry(proposeNextSide(points)),
   };
 }

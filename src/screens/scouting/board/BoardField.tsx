@@ -3,7 +3,7 @@ import {useCallback} from 'react';
 
 import {InteractiveField} from '../../../components/field/InteractiveField';
 import {MIN_ZOOM} from '../../../components/field/viewTransform';
-import {PlayerMarker} from '../../../components/scouting/PlayerMarker';
+import {AnimatedPlayerMarker} from '../../../components/scouting/PlayerMarker';
 import {createLabelOptions} from '../../../components/scouting/pointLabels';
 import {PointLines} from '../../../components/scouting/PointLines';
 import type {FieldDrag, FieldTouch} from '../../../domain/field/hitTesting';
@@ -11,6 +11,9 @@ import {placeMarkers} from '../../../domain/scouting/markers';
 import type {BoardViewportProps} from './BoardProps';
 import {DragOverlay} from './DragOverlay';
 import {SelectionRings} from './SelectionRings';
+
+/** In points per metre. On a smaller field, only the items that the marks use are named. */
+const MIN_FULLY_LABELLED_SCALE = 7;
 
 export const BoardField = observer(function BoardField({board: {editor}, viewport}: BoardViewportProps) {
   const {layout, entry} = editor;
@@ -33,14 +36,17 @@ export const BoardField = observer(function BoardField({board: {editor}, viewpor
     <InteractiveField
       viewport={viewport}
       layout={layout}
-      labels={createLabelOptions(entry, markers)}
+      labels={{
+        ...createLabelOptions(layout, projection, entry),
+        isPriorityOnly: projection.pointsPerMetre < MIN_FULLY_LABELLED_SCALE,
+      }}
       marks={<PointLines layout={layout} projection={projection} markers={markers} lanes={entry.lanes} />}
       onTap={handleTap}
       onDragStart={handleDragStart}
     >
       <SelectionRings editor={editor} projection={projection} markers={markers} />
       {markers.map(marker => (
-        <PlayerMarker key={marker.player.slot} {...marker} isAnimated />
+        <AnimatedPlayerMarker key={marker.player.slot} {...marker} />
       ))}
       <DragOverlay editor={editor} projection={projection} markers={markers} />
     </InteractiveField>

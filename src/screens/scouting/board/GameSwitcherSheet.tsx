@@ -61,9 +61,13 @@ function GameOptions({overview, currentGameId, onSelect}: GameOptionsProps): Rea
   const drafts = useQuery(() => pointDraftRepository.observeDrafts(), [pointDraftRepository]).value ?? [];
   const teamNames = new Map(overview.teams.map(team => [team.id, team.name]));
   const pointsByGameId = groupBy(overview.points, point => point.gameId);
+  // With the current game first, the game that alternates with it is always the second row.
+  const games = sortGamesByActivity(overview).sort(
+    (first, second) => Number(second.id === currentGameId) - Number(first.id === currentGameId),
+  );
   return (
     <FormCard>
-      {sortGamesByActivity(overview).map(game => (
+      {games.map(game => (
         <MenuRow
           key={game.id}
           role="radio"

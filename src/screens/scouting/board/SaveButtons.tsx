@@ -16,7 +16,7 @@ export const SaveButtons = observer(function SaveButtons({board}: BoardProps) {
   const {noticeStore} = useServices();
   const navigation = useAppNavigation();
   const size = useScreenLayout().isShort ? 'small' : 'medium';
-  const {game, pointNumber} = board.data;
+  const {team, game, pointNumber} = board.data;
   const disableGuard = useDiscardGuard({
     hasUnsavedChanges: board.hasUnsavedChanges,
     message: `Point ${pointNumber} has changes that are not saved.`,
@@ -27,7 +27,7 @@ export const SaveButtons = observer(function SaveButtons({board}: BoardProps) {
     const isSaved = await board.savePoint();
     if (!isSaved) return;
     if (nextStep === 'nextPoint') return board.openNextPoint(game.id);
-    noticeStore.showNotice(`Point ${pointNumber} saved`);
+    noticeStore.showNotice(`Point ${pointNumber} saved for ${team.name}`);
     disableGuard();
     navigation.goBack();
   });

@@ -7,7 +7,7 @@ import {findItemPoint} from '../../../domain/scouting/markers';
 import {useAppTheme} from '../../../theme/useAppTheme';
 import type {OverlayProps} from './BoardProps';
 
-const RING_MARGIN = 4;
+const RING_MARGIN = 3;
 
 /** Circles the selected player, and the end of the selected lane. */
 export const SelectionRings = observer(function SelectionRings({editor, projection, markers}: OverlayProps) {
@@ -18,7 +18,7 @@ export const SelectionRings = observer(function SelectionRings({editor, projecti
   return (
     <>
       <Ring centre={marker.centre} radius={marker.radius + RING_MARGIN} />
-      {laneEnd && <Ring centre={laneEnd} radius={marker.radius + RING_MARGIN} />}
+      {laneEnd && <Ring centre={laneEnd} radius={marker.radius + RING_MARGIN / 2} />}
     </>
   );
 });

@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
 import {v4 as createUuid} from 'uuid';
 
+import {validateTeamName} from '../../../domain/scouting/eventEdits';
 import {useServices} from '../../../services/ServicesContext';
 import {NameSheet} from '../../common/NameSheet';
 import type {EventSheetProps} from './EventSheetProps';
 
-export function AddTeamSheet({overview: {event}, onClose}: EventSheetProps): ReactElement {
+export function AddTeamSheet({overview: {event, teams}, onClose}: EventSheetProps): ReactElement {
   const {eventRepository, noticeStore, clock} = useServices();
 
   async function addTeam(name: string): Promise<void> {
@@ -18,5 +19,13 @@ export function AddTeamSheet({overview: {event}, onClose}: EventSheetProps): Rea
     noticeStore.showNotice(`${name} added`);
   }
 
-  return <NameSheet title="Add team" initialName="" onSubmit={addTeam} onClose={onClose} />;
+  return (
+    <NameSheet
+      title="Add team"
+      initialName=""
+      validateName={name => validateTeamName(name, teams)}
+      onSubmit={addTeam}
+      onClose={onClose}
+    />
+  );
 }

@@ -7,6 +7,7 @@ import type {ScoutingEvent} from '../../../domain/scouting/scoutingEvent';
 import {formatCount} from '../../../domain/text/numbers';
 import type {LocalDate} from '../../../domain/time/localDate';
 import {useServices} from '../../../services/ServicesContext';
+import {useFileExport} from '../../backup/useFileExport';
 import {NameSheet} from '../../common/NameSheet';
 import {useSave} from '../../common/useSave';
 import {useAppNavigation} from '../../routes';
@@ -17,6 +18,7 @@ import type {EventSheetProps} from './EventSheetProps';
 export function EventMenu({overview: {event, teams, games, points}, onClose}: EventSheetProps): ReactElement {
   const {eventRepository, clock} = useServices();
   const navigation = useAppNavigation();
+  const {exportFile, isExporting} = useFileExport();
   const [editedProperty, setEditedProperty] = useState<'name' | 'date' | null>(null);
 
   const saveChanges = (changes: Partial<ScoutingEvent>): Promise<void> =>
@@ -58,6 +60,14 @@ export function EventMenu({overview: {event, teams, games, points}, onClose}: Ev
         icon="calendar-blank-outline"
         trailing={null}
         onPress={() => setEditedProperty('date')}
+      />
+      <MenuRow
+        label="Share event file"
+        description="For a teammate who has this app"
+        icon="share-variant-outline"
+        trailing={null}
+        disabled={isExporting}
+        onPress={() => exportFile({kind: 'event', id: event.id}).then(onClose)}
       />
       <DeleteRow
         label="Delete event"

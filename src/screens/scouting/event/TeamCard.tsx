@@ -32,7 +32,7 @@ export function TeamCard({team, games, pointsByGameId, onAddGamePress, onMenuPre
       <FormCard>
         <Row gap={0} style={styles.header}>
           <View style={layoutStyles.fill}>
-            <AppText role="heading" variant="title" numberOfLines={3}>
+            <AppText role="heading" variant="title">
               {team.name}
             </AppText>
             <AppText variant="caption" color="secondaryText">

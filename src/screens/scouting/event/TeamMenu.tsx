@@ -2,7 +2,7 @@ import {type ReactElement, useState} from 'react';
 
 import {MenuRow} from '../../../components/MenuRow';
 import {MenuSheet} from '../../../components/MenuSheet';
-import {reviseRecord} from '../../../domain/scouting/eventEdits';
+import {reviseRecord, validateTeamName} from '../../../domain/scouting/eventEdits';
 import type {Team} from '../../../domain/scouting/scoutingEvent';
 import {formatCount} from '../../../domain/text/numbers';
 import {useServices} from '../../../services/ServicesContext';
@@ -24,10 +24,12 @@ export function TeamMenu({overview, team, onClose}: EventSheetProps & {team: Tea
   }
 
   if (isRenaming) {
+    const otherTeams = overview.teams.filter(({id}) => id !== team.id);
     return (
       <NameSheet
         title="Rename team"
         initialName={team.name}
+        validateName={name => validateTeamName(name, otherTeams)}
         onSubmit={name => eventRepository.saveTeam(reviseRecord(team, {name}, clock.getWallTimeMs()))}
         onClose={onClose}
       />

@@ -14,7 +14,7 @@ import {spacing} from '../../../theme/layout';
 
 export function EventCard({summary, onPress}: {summary: EventSummary; onPress: () => void}): ReactElement {
   const {name, date, layout} = summary.event;
-  const thumbnailWidth = useScreenLayout().isNarrow ? 88 : 120;
+  const thumbnailWidth = useScreenLayout().isShort ? 80 : 120;
   return (
     <TouchableCard
       accessibilityLabel={name}

@@ -1,0 +1,81 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {pressControl, renderApp} from '../../../../test/renderApp';
+import {buildPoint, prepareEvent} from '../../../../test/scoutingBuilders';
+
+let app;
+
+beforeEach(async () => {
+  app = await renderApp({records: prepareEvent([buildPoint(1)])});
+  for (const name of ['Scouting', 'Spring Open', 'Northside, Prelim 1', 'Add Point'])
+    await pressControl(name);
+  await activateTargets('Home');
+});
+
+async function activateTargets(...names) {
+  for (const name of names) await fireEvent(await screen.findByLabelText(name), 'accessibilityTap');
+}
+
+it('asks for the result when it is missing', async () => {
+  await pressControl('Save');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Choose Won, Lost or No point before you save.');
+});
+
+it("gives a removed player's number to the next one", async () => {
+  await activateTargets('Can', 'Home');
+
+  await pressControl('Remove player');
+  await activateTargets('God');
+
+  expect(screen.getByText('1 · God')).toBeOnTheScreen();
+});
+
+it('records an elimination after the break, with a gap from the list', async () => {
+  await pressControl('Elimination', 'radio');
+  await activateTargets('Home');
+
+  await pressControl('After', 'radio');
+  await pressControl('Gap, No gap');
+  await pressControl('Centre gap', 'radio');
+
+  expect(screen.getByRole('radio', {name: 'After'})).toBeChecked();
+  expect(screen.getByRole('button', {name: 'Gap, Centre gap'})).toBeOnTheScreen();
+});
+
+it('removes a secondary and keeps its player', async () => {
+  await pressControl('Secondary', 'radio');
+  await activateTargets('Home', 'Brick');
+
+  await pressControl('Remove secondary');
+  await activateTargets('Home');
+
+  expect(screen.getByText('Tap the bunker they moved to.')).toBeOnTheScreen();
+});
+
+it('stays on the board when the discard is declined', async () => {
+  await pressControl('Back');
+  await pressControl('Keep editing');
+
+  expect(screen.getByText('1 · Home')).toBeOnTheScreen();
+});
+
+it('opens empty after a confirmed discard', async () => {
+  await pressControl('Back');
+  await pressControl('Discard');
+  await pressControl('Add Point');
+
+  expect(await screen.findByText('0 of 5 players')).toBeOnTheScreen();
+});
+
+it('keeps the board when the disk is full', async () => {
+  await pressControl('Won', 'radio');
+  await app.storage.setFull(true);
+
+  await pressControl('Save');
+
+  expect(
+    await screen.findByText('Storage full — nothing was lost from the current screen'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('1 · Home')).toBeOnTheScreen();
+});
