@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {type PropsWithChildren, useMemo} from 'react';
+import {type PropsWithChildren, useLayoutEffect, useMemo} from 'react';
 import {StatusBar, View} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 
@@ -10,11 +10,17 @@ import {createTheme} from '../theme/createTheme';
 import {getPalette} from '../theme/palettes';
 import {useIsMotionReduced} from './useIsMotionReduced';
 
-/** Provides the theme that the settings select. */
+/** Provides the theme that the settings select, and applies its variant to the system's bars, keyboard and sheets. */
 export const AppThemeProvider = observer(function AppThemeProvider({children}: PropsWithChildren) {
-  const {themeId, darkMode, dynamicBg} = useServices().settingsStore.settings;
+  const {settingsStore, setColorScheme} = useServices();
+  const {themeId, darkMode, dynamicBg} = settingsStore.settings;
   const isMotionReduced = useIsMotionReduced();
   const theme = useMemo(() => createTheme(getPalette(themeId), darkMode), [themeId, darkMode]);
+
+  useLayoutEffect(() => {
+    setColorScheme(darkMode ? 'dark' : 'light');
+  }, [darkMode, setColorScheme]);
+
   return (
     <PaperProvider theme={theme}>
       <StatusBar barStyle={darkMode ? 'light-content' : 'dark-content'} />

@@ -24,7 +24,7 @@ export function applyOpacity(color: string, opacity: number): string {
 
 /** `ratio` is the share of `overlay`, 0-1. */
 export function mixColors(base: string, overlay: string, ratio: number): string {
-  return colord(base).mix(overlay, ratio).toHex();
+  return colord(base).mix(overlay, ratio, 'rgb').toHex();
 }
 
 /** Returns the hue of `color` at the given lightness and chroma. */

@@ -49,6 +49,16 @@ describe.each(VARIANTS)('%s', (_, theme) => {
     ).toBeGreaterThanOrEqual(4.5);
   });
 
+  it('has 1.2:1 between accentControl and the fills behind it', () => {
+    expect(getMinContrast([colors.accentControl], [colors.accent, colors.board])).toBeGreaterThanOrEqual(1.2);
+  });
+
+  it('has 3:1 for a player marker on the turf', () => {
+    const {turf, turfStripe} = theme.fieldColors;
+
+    expect(getMinContrast([colors.accent], [turf, turfStripe])).toBeGreaterThanOrEqual(3);
+  });
+
   it('has 7:1 for the clock in every tone on the background and every glow', () => {
     const clockColors = TONE_COLORS.map(tone => createClockColor(theme, tone));
 

@@ -1,9 +1,18 @@
-import {applyOpacity, ensureContrast, mixColors, setShade, shiftShade} from './colorMath';
+import {
+  applyOpacity,
+  ensureContrast,
+  getContrastRatio,
+  mixUpToContrast,
+  setShade,
+  shiftShade,
+} from './colorMath';
 import {getBackdropContrast, MIN_CLOCK_CONTRAST, MIN_TEXT_CONTRAST} from './contrast';
 import type {Palette} from './palettes';
 
 const WHITE = '#ffffff';
 const BLACK = '#000000';
+const NEAR_BLACK_CONTRAST = 2;
+const ACCENT_CONTROL_CONTRAST = 1.3;
 
 /** Colours with the same meaning in every theme. */
 export const SIGNAL_COLORS = {
@@ -85,6 +94,12 @@ function createLightNeutrals(background: string): Neutrals {
   };
 }
 
+/** Returns a darker shade of `board`, or a lighter one where `board` is too close to black for that. */
+function createAccentControl(board: string): string {
+  const overlay = getContrastRatio(board, BLACK) < NEAR_BLACK_CONTRAST ? WHITE : BLACK;
+  return mixUpToContrast(board, overlay, ACCENT_CONTROL_CONTRAST);
+}
+
 export function createColors(palette: Palette, isDark: boolean): Colors {
   const variant = isDark ? 'dark' : 'light';
   const {background} = palette[variant];
@@ -113,7 +128,7 @@ export function createColors(palette: Palette, isDark: boolean): Colors {
     halftime: createTone(signalColors.halftime),
     error: createTone(signalColors.error),
     board,
-    accentControl: isDark ? mixColors(accent, BLACK, 0.12) : mixColors(board, BLACK, 0.17),
+    accentControl: createAccentControl(board),
     backdrop: applyOpacity(BLACK, isDark ? 0.7 : 0.45),
   };
 }

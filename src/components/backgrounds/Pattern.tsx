@@ -82,7 +82,8 @@ function LayerDrawing({layers, color}: {layers: readonly PatternLayer[]; color: 
           gradientUnits="userSpaceOnUse"
           gradientTransform={`scale(${CANVAS_WIDTH / CANVAS_HEIGHT} 1)`}
         >
-          <Stop offset={0.45} stopColor={color} />
+          <Stop offset={0.4} stopColor={color} />
+          <Stop offset={0.68} stopColor={color} stopOpacity={0.22} />
           <Stop offset={0.95} stopColor={color} stopOpacity={0} />
         </RadialGradient>
       </Defs>

@@ -20,6 +20,12 @@ it('starts with "Pro dark mode" on', () => {
   expect(screen.getByRole('switch', {name: 'Pro dark mode'})).toBeChecked();
 });
 
+it('sets the system scheme to "light" when "Pro dark mode" is switched off', async () => {
+  await pressControl('Pro dark mode', 'switch');
+
+  expect(app.setColorScheme).toHaveBeenLastCalledWith('light');
+});
+
 it('plays a beep and the start horn on "Test sound"', async () => {
   await pressControl('Test sound');
 
