@@ -66,7 +66,7 @@ const points = createList({
     5,
   ),
   lanes: createList({targetId: fc.constantFrom('home', 'wire'), outcome: fc.constantFrom('kill', 'none')}),
-});
+}).map(list => list.map(point => (point.players.length > 0 ? point : {...point, lanes: []})));
 const games = createList({updatedAt: timestamp, label: fc.oneof(text, fc.constant('')), points});
 const eventTrees = createNamedList({layout, teams: createNamedList({games})});
 

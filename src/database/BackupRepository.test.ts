@@ -18,6 +18,7 @@ import {parseBackup} from '../domain/backup/parseBackup';
 import {createBuiltInFieldTemplates} from '../domain/field/builtInFieldTemplates';
 import {BackupRepository} from './BackupRepository';
 import {DraftRepository} from './DraftRepository';
+import {PointDraftRepository} from './scouting/PointDraftRepository';
 
 const EVENT_DATA = buildEventData({points: [buildPoint('stored', {players: [{}, {}], lanes: [{}]})]});
 
@@ -28,9 +29,9 @@ async function createPhone(data = createBackupData()) {
   return {database, repository, readTables: () => readAllTables(database)};
 }
 
-async function transferBackup(source, target) {
+async function transferBackup(source, target, modifyText = text => text) {
   const text = buildFileText(await source.repository.exportData({kind: 'all'}));
-  await target.repository.importData((await parseBackup(text)).data, buildAnswers());
+  await target.repository.importData((await parseBackup(modifyText(text))).data, buildAnswers());
 }
 
 describe('a full backup', () => {
@@ -128,6 +129,22 @@ it.each([
   expect(await readTables()).toMatchObject({playerMarks: point.players, laneMarks: []});
 });
 
+it('deletes the draft of a point that loses a conflict', async () => {
+  const {database, repository, readTables} = await createPhone(EVENT_DATA);
+  await new PointDraftRepository(database).saveDraft({
+    gameId: 'game',
+    pointId: 'stored',
+    entry: EVENT_DATA.points[0],
+  });
+
+  await repository.importData(
+    buildEventData({points: [buildPoint('incoming')]}),
+    buildAnswers({incoming: 'incoming'}),
+  );
+
+  expect((await readTables()).drafts).toEqual([]);
+});
+
 it('stores the answer to a conflict', async () => {
   const {repository} = await createPhone(EVENT_DATA);
   const incoming = buildEventData({points: [buildPoint('incoming')]});
@@ -158,6 +175,19 @@ it.each([
   const {repository} = await createPhone(EVENT_DATA);
 
   await expect(repository.importData(incoming, buildAnswers())).rejects.toMatchObject({code: 'idCollision'});
+});
+
+it.each([
+  ['newerVersion', text => text.replace('"version":1', '"version":2')],
+  ['invalidJson', text => text.slice(0, -1)],
+  ['unknownFormat', () => '{"workouts": []}'],
+])('changes nothing when a file is refused as "%s"', async (code, modifyText) => {
+  const [source, target] = [await createPhone(EVENT_DATA), await createPhone()];
+  const originalTables = await target.readTables();
+
+  await expect(transferBackup(source, target, modifyText)).rejects.toMatchObject({code});
+
+  expect(await target.readTables()).toEqual(originalTables);
 });
 
 it('leaves the records of a fresh install after deleteAllRecords', async () => {

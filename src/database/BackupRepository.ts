@@ -19,6 +19,7 @@ import type {AppDatabase} from './AppDatabase';
 import {prepareInitialRecords} from './openDatabase';
 import {prepareDelete, prepareSave, type WriteOperation} from './operations';
 import {TABLES} from './schema';
+import {PointDraftRepository} from './scouting/PointDraftRepository';
 import {attachMarks} from './scouting/pointQueries';
 import type {Table} from './Table';
 import {settingsTable} from './tables/appTables';
@@ -105,7 +106,11 @@ function prepareChanges(stored: BackupData, merged: BackupData): WriteOperation[
 
 /** Reads and writes across all tables: export, import and "Delete all data". */
 export class BackupRepository {
-  constructor(private readonly database: AppDatabase) {}
+  private readonly pointDrafts: PointDraftRepository;
+
+  constructor(private readonly database: AppDatabase) {
+    this.pointDrafts = new PointDraftRepository(database);
+  }
 
   observeRecordCounts(): Observable<Record<CollectionName, number>> {
     return this.database.observeQuery(Object.values(COLLECTION_TABLES), async () => {
@@ -130,7 +135,11 @@ export class BackupRepository {
   importData(incoming: BackupData, answers: MergeAnswers): Promise<void> {
     return this.database.writeBatch(async () => {
       const stored = await this.readAffectedData(incoming);
-      return prepareChanges(stored, mergeBackup(stored, incoming, answers).data);
+      const merged = mergeBackup(stored, incoming, answers).data;
+      const draftDeletions = diffRecords(stored.points, merged.points).removed.map(({id, gameId}) =>
+        this.pointDrafts.prepareDeleteDraft({gameId, pointId: id}),
+      );
+      return [...prepareChanges(stored, merged), ...draftDeletions];
     });
   }
 

@@ -100,6 +100,9 @@ export const integritySchema = z.custom<BackupData>().superRefine((data, context
   checkRule('points', 'the slot of a player is not unique', point =>
     point.players.map(player => player.slot).every(createUniquenessCheck()),
   );
+  checkRule('points', 'the slot of a lane has no player', ({players, lanes}) =>
+    lanes.every(lane => players.some(player => player.slot === lane.slot)),
+  );
   for (const markKind of ['players', 'lanes'] as const) {
     const isUnique = createUniquenessCheck();
     checkRule('points', 'the id of a mark is not unique', point =>

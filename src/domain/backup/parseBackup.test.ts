@@ -64,6 +64,7 @@ it.each([
   ['data.points[0]: gameId names no game', {points: [buildPoint('a', {gameId: 'missing'})]}],
   ['data.points[1]: number is not unique', {points: [buildPoint('a'), buildPoint('b')]}],
   ['data.points[0]: the slot of a player', {points: [buildPoint('a', {players: [{}, {slot: 1}]})]}],
+  ['data.points[0]: the slot of a lane', {points: [buildPoint('a', {lanes: [{slot: 2}]})]}],
   ['data.points[0]: the id of a mark', {points: [buildPoint('a', {lanes: [{id: 'lane'}, {id: 'lane'}]})]}],
   ['data.points[0]: a mark names no bunker', {points: [buildPoint('a', {players: [{bunkerId: 'wire'}]})]}],
   [

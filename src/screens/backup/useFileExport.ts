@@ -24,7 +24,7 @@ const FAILURE_REQUEST: ConfirmationRequest = {
 
 interface FileExport {
   isExporting: boolean;
-  exportFile: (scope: ExportScope) => Promise<void>;
+  exportFile: (scope: ExportScope) => void;
 }
 
 /** Shares everything, one event or one field as a file. It reports progress and failure itself. */
@@ -51,13 +51,14 @@ export function useFileExport(): FileExport {
     }
   }
 
-  async function exportFile(scope: ExportScope): Promise<void> {
+  function exportFile(scope: ExportScope): void {
     if (isExportingRef.current) return;
     isExportingRef.current = true;
     setIsExporting(true);
-    await shareWithRetry(scope);
-    isExportingRef.current = false;
-    setIsExporting(false);
+    shareWithRetry(scope).finally(() => {
+      isExportingRef.current = false;
+      setIsExporting(false);
+    });
   }
 
   return {isExporting, exportFile};
