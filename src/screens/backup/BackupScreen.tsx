@@ -19,7 +19,7 @@ export function BackupScreen({navigation}: ScreenProps<'Backup'>): ReactElement 
   const startImport = useFileImport();
   const closeSheet = (): void => setOpenSheet(null);
 
-  function exportSelection(scope: ExportScope): void {
+  function startExport(scope: ExportScope): void {
     closeSheet();
     exportFile(scope);
   }
@@ -35,7 +35,7 @@ export function BackupScreen({navigation}: ScreenProps<'Backup'>): ReactElement 
           fill="accent"
           size="large"
           disabled={isExporting}
-          onPress={() => exportFile({kind: 'all'})}
+          onPress={() => startExport({kind: 'all'})}
         />
       }
     >
@@ -70,8 +70,8 @@ export function BackupScreen({navigation}: ScreenProps<'Backup'>): ReactElement 
         />
       </FormCard>
 
-      {openSheet === 'event' && <EventPickerSheet onSelect={exportSelection} onClose={closeSheet} />}
-      {openSheet === 'field' && <FieldPickerSheet onSelect={exportSelection} onClose={closeSheet} />}
+      {openSheet === 'event' && <EventPickerSheet onSelect={startExport} onClose={closeSheet} />}
+      {openSheet === 'field' && <FieldPickerSheet onSelect={startExport} onClose={closeSheet} />}
       {openSheet === 'delete' && (
         <DeleteAllSheet onDeleted={() => navigation.reset({routes: [{name: 'Home'}]})} onClose={closeSheet} />
       )}

@@ -24,7 +24,7 @@ const FAILURE_REQUEST: ConfirmationRequest = {
 
 interface FileExport {
   isExporting: boolean;
-  exportFile: (scope: ExportScope) => void;
+  exportFile: (scope: ExportScope) => Promise<void>;
 }
 
 /** Shares everything, one event or one field as a file. It reports progress and failure itself. */
@@ -51,14 +51,13 @@ export function useFileExport(): FileExport {
     }
   }
 
-  function exportFile(scope: ExportScope): void {
+  async function exportFile(scope: ExportScope): Promise<void> {
     if (isExportingRef.current) return;
     isExportingRef.current = true;
     setIsExporting(true);
-    shareWithRetry(scope).finally(() => {
-      isExportingRef.current = false;
-      setIsExporting(false);
-    });
+    await shareWithRetry(scope);
+    isExportingRef.current = false;
+    setIsExporting(false);
   }
 
   return {isExporting, exportFile};
