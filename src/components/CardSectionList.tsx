@@ -5,16 +5,17 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../theme/layout';
 import {CardSlice} from './CardSlice';
 
+/** Swipeable rows are costly to mount, so fewer than the default are kept beyond the screen. */
+const DRAW_DISTANCE = 150;
+
 export interface CardSection<Item> {
   items: readonly Item[];
   /** Called only while the section's first row is on screen. */
   renderHeading: () => ReactElement;
 }
 
-interface ListRow<Item> {
-  section: CardSection<Item>;
-  item: Item;
-}
+/** The header is a row: FlashList mounts a full screen of rows below a ListHeaderComponent of any height. */
+type ListRow<Item> = 'header' | {section: CardSection<Item>; item: Item};
 
 interface Props<Item> {
   /** Scrolls with the list. */
@@ -34,7 +35,10 @@ export function CardSectionList<Item extends {id: string}>({
 }: Props<Item>): ReactElement {
   const listRef = useRef<FlashListRef<ListRow<Item>>>(null);
   const rows = useMemo(
-    () => sections.flatMap(section => section.items.map(item => ({section, item}))),
+    (): ListRow<Item>[] => [
+      'header',
+      ...sections.flatMap(section => section.items.map(item => ({section, item}))),
+    ],
     [sections],
   );
 
@@ -42,7 +46,9 @@ export function CardSectionList<Item extends {id: string}>({
     listRef.current?.scrollToTop({animated: false});
   }, [scrollResetKey]);
 
-  function renderRow({section, item}: ListRow<Item>): ReactElement {
+  function renderRow(row: ListRow<Item>): ReactElement {
+    if (row === 'header') return <View style={styles.header}>{header}</View>;
+    const {section, item} = row;
     const isFirst = item === section.items[0];
     const isLast = item === section.items.at(-1);
     return (
@@ -59,9 +65,11 @@ export function CardSectionList<Item extends {id: string}>({
     <FlashList
       ref={listRef}
       data={rows}
-      keyExtractor={row => row.item.id}
+      drawDistance={DRAW_DISTANCE}
+      keyExtractor={row => (row === 'header' ? row : row.item.id)}
+      getItemType={row => (row === 'header' ? row : 'item')}
       renderItem={({item: row}) => renderRow(row)}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+
       maintainVisibleContentPosition={{disabled: true}}
     />
   );

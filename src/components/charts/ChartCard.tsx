@@ -38,8 +38,8 @@ export function ChartCard({
   const {colors} = useAppTheme();
   return (
     <Card style={styles.card}>
-      <Row>
-        <AppText role="heading" variant="overline" color="secondaryText" style={layoutStyles.fill}>
+      <Row justify="space-between" style={styles.titleRow}>
+        <AppText role="heading" variant="overline" color="secondaryText" style={layoutStyles.shrink}>
           {title}
         </AppText>
         {headline}
@@ -82,6 +82,7 @@ function AxisLabel({text}: {text: string}): ReactElement {
 
 const styles = StyleSheet.create({
   card: {gap: spacing.small, paddingVertical: spacing.gap},
+  titleRow: {flexWrap: 'wrap'},
   grid: {height: PLOT_HEIGHT, justifyContent: 'space-between'},
   gridLine: {flex: 1, height: 1},
   valueAxis: {width: VALUE_AXIS_WIDTH},

@@ -1,5 +1,11 @@
 import {buildDrillSession} from '../../../test/trainingBuilders';
-import {groupSessionsByDay, listPresetTotals, listTrainingDays, listTrainingWeeks} from './drillStats';
+import {
+  formatTrainingTime,
+  groupSessionsByDay,
+  listPresetTotals,
+  listTrainingDays,
+  listTrainingWeeks,
+} from './drillStats';
 
 function buildSessions(...localTimes) {
   return localTimes.map(localTime => buildDrillSession({createdAt: new Date(localTime).getTime()}));
@@ -42,4 +48,11 @@ it('splits sessions into days at local midnight', () => {
   const sessions = buildSessions('2027-03-13T09:00', '2027-03-13T00:00', '2027-03-12T23:59');
 
   expect([...groupSessionsByDay(sessions).values()].map(day => day.length)).toEqual([2, 1]);
+});
+
+it.each([
+  [3_599_000, '59:59'],
+  [12_240_000, '3.4 h'],
+])('formats a training time of %i ms as "%s"', (totalMs, expected) => {
+  expect(formatTrainingTime(totalMs)).toBe(expected);
 });

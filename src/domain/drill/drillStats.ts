@@ -4,9 +4,11 @@ import {startOfDay} from 'date-fns/startOfDay';
 import {startOfISOWeek} from 'date-fns/startOfISOWeek';
 
 import {groupBy} from '../groupBy';
+import {formatDuration, MINUTE_MS} from '../time/duration';
 import {type LocalDate, toLocalDate} from '../time/localDate';
 import type {DrillSession} from './drillSession';
 
+const HOUR_MS = 60 * MINUTE_MS;
 const DAYS_PER_WEEK = 7;
 const CHART_WEEK_COUNT = 8;
 
@@ -57,6 +59,11 @@ export function groupSessionsByDay(sessions: readonly DrillSession[]): Map<numbe
     if (createdAt < dayStartMs) dayStartMs = startOfDay(createdAt).getTime();
     return dayStartMs;
   });
+}
+
+/** Returns m:ss below one hour, and from then on hours such as "3.4 h". */
+export function formatTrainingTime(totalMs: number): string {
+  return totalMs < HOUR_MS ? formatDuration(totalMs) : `${(totalMs / HOUR_MS).toFixed(1)} h`;
 }
 
 export function formatAverageRating({ratingSum, sessionCount}: DrillTotals): string {

@@ -9,6 +9,7 @@ import type {DrillSession} from '../../../domain/drill/drillSession';
 import {
   computeDrillTotals,
   formatAverageRating,
+  formatTrainingTime,
   groupSessionsByDay,
   listPresetTotals,
   listTrainingWeeks,
@@ -91,7 +92,7 @@ function OverallTotals({sessions}: {sessions: DrillSession[]}): ReactElement {
     <StatsCard
       stats={[
         {label: 'Sessions', value: String(totals.sessionCount)},
-        {label: 'Time trained', value: formatDuration(totals.totalMs), color: 'accent'},
+        {label: 'Time trained', value: formatTrainingTime(totals.totalMs), color: 'accent'},
         {label: 'Rating', value: formatAverageRating(totals)},
       ]}
     />

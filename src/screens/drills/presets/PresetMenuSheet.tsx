@@ -9,7 +9,7 @@ import {useSave} from '../../common/useSave';
 import {useAppNavigation} from '../../routes';
 
 export function PresetMenuSheet({preset, onClose}: {preset: DrillPreset; onClose: () => void}): ReactElement {
-  const {drillPresetRepository, confirmationStore} = useServices();
+  const {drillPresetRepository, confirmationStore, tapGuard} = useServices();
   const navigation = useAppNavigation();
 
   const deletePreset = useSave(async () => {
@@ -43,7 +43,7 @@ export function PresetMenuSheet({preset, onClose}: {preset: DrillPreset; onClose
             icon="trash-can-outline"
             color="error"
             trailing={null}
-            onPress={confirmDeletion}
+            onPress={tapGuard.guardHandler(confirmDeletion)}
           />
         </FormCard>
       </SheetContent>

@@ -43,5 +43,5 @@ export const PresetsFooter = observer(function PresetsFooter({isListEmpty}: {isL
 
 const styles = StyleSheet.create({
   buttons: {flexWrap: 'wrap'},
-  button: {flexGrow: 1},
+  button: {flexGrow: 1, maxWidth: '100%'},
 });

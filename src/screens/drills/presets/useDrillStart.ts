@@ -4,12 +4,12 @@ import {useTimerStart} from '../../common/useTimerStart';
 import {useAppNavigation} from '../../routes';
 
 /** Returns a function that starts a drill and shows the runner. It asks before replacing an unsaved drill. */
-export function useDrillStart(): (preset: DrillPreset) => Promise<void> {
+export function useDrillStart(): (preset: DrillPreset) => void {
   const {drillStore, confirmationStore} = useServices();
   const navigation = useAppNavigation();
   const startTimer = useTimerStart();
 
-  return async preset => {
+  async function confirmAndStart(preset: DrillPreset): Promise<void> {
     if (drillStore.status === 'ended') {
       const isConfirmed = await confirmationStore.requestConfirmation({
         title: 'Your last drill is not saved',
@@ -23,5 +23,9 @@ export function useDrillStart(): (preset: DrillPreset) => Promise<void> {
       drillStore.startDrill(preset);
       navigation.navigate('DrillRunner');
     });
+  }
+
+  return preset => {
+    confirmAndStart(preset);
   };
 }

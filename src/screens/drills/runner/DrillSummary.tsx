@@ -2,7 +2,6 @@ import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../../components/Button';
-import {layoutStyles} from '../../../components/layoutStyles';
 import {Row} from '../../../components/Row';
 import {Screen} from '../../../components/Screen';
 import {SectionHeader} from '../../../components/SectionHeader';
@@ -59,7 +58,7 @@ export function DrillSummary({header}: {header: ReactElement}): ReactElement {
   }
 
   const footer = (
-    <Row align="stretch">
+    <Row align="stretch" style={styles.buttons}>
       <Button label="Discard" onPress={tapGuard.guardHandler(discardSession)} style={styles.grow} />
       <Button
         label="Save session"
@@ -73,10 +72,10 @@ export function DrillSummary({header}: {header: ReactElement}): ReactElement {
   return (
     <Screen backdropColor={PHASE_STYLES.done.color} header={header} footer={footer}>
       <View style={[styles.stack, styles.grow, isLandscape && styles.columns]}>
-        <View style={[styles.stack, isLandscape ? layoutStyles.fill : styles.grow]}>
+        <View style={[styles.stack, isLandscape ? styles.column : styles.grow]}>
           <DrillResult />
         </View>
-        <View style={[styles.stack, isLandscape && styles.formColumn]}>
+        <View style={[styles.stack, isLandscape && [styles.column, styles.formColumn]]}>
           <SectionHeader title="How did it go?" />
           <RatingPicker
             value={rating}
@@ -102,6 +101,8 @@ const styles = StyleSheet.create({
   stack: {gap: spacing.small},
   grow: {flexGrow: 1},
   columns: {flexDirection: 'row', gap: spacing.section},
-  formColumn: {flex: 1, minWidth: 280, justifyContent: 'flex-end'},
+  column: {flexGrow: 1, flexShrink: 1, flexBasis: '50%'},
+  formColumn: {minWidth: 280, justifyContent: 'flex-end'},
+  buttons: {flexWrap: 'wrap'},
   saveButton: {flexGrow: 3},
 });

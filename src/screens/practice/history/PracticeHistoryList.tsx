@@ -60,7 +60,11 @@ export function PracticeHistoryList({allPoints}: {allPoints: PracticePoint[]}): 
   const [breakoutId, setBreakoutId] = useState<string | null>(null);
   const [editedPoint, setEditedPoint] = useState<PracticePoint | null>(null);
 
-  const breakouts = useMemo(() => listBreakouts(allPoints), [allPoints]);
+  const needsBreakouts = tab === 'breakouts' || breakoutId !== null;
+  const breakouts = useMemo(
+    () => (needsBreakouts ? listBreakouts(allPoints) : []),
+    [needsBreakouts, allPoints],
+  );
   const breakout = breakouts.find(({id}) => id === breakoutId);
   const points = breakout?.points ?? allPoints;
   const days = useMemo(() => groupPointsByDay(points), [points]);

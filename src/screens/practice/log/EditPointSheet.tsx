@@ -4,13 +4,13 @@ import {Button} from '../../../components/Button';
 import type {PointEntry, PracticePoint} from '../../../domain/practice/practicePoint';
 import {formatDuration} from '../../../domain/time/duration';
 import {useServices} from '../../../services/ServicesContext';
+import {useSheetDiscardGuard} from '../../common/useSheetDiscardGuard';
 import {usePointDeletion} from '../usePointDeletion';
 import {PointSheet} from './PointSheet';
-import {useDraftGuard} from './useDraftGuard';
 
 export function EditPointSheet({point, onClose}: {point: PracticePoint; onClose: () => void}): ReactElement {
   const {practiceRepository, clock, tapGuard} = useServices();
-  const {markEdited, guardDiscard} = useDraftGuard();
+  const {setEdited, requestClose} = useSheetDiscardGuard(onClose);
   const deletePoint = tapGuard.guardHandler(usePointDeletion(onClose));
 
   async function savePoint(entry: PointEntry): Promise<void> {
@@ -25,9 +25,9 @@ export function EditPointSheet({point, onClose}: {point: PracticePoint; onClose:
       secondaryButton={
         <Button label="Delete" icon="trash-can-outline" color="error" onPress={() => deletePoint(point)} />
       }
-      onEdit={markEdited}
+      onEdit={() => setEdited(true)}
       onSave={savePoint}
-      onDismiss={guardDiscard(onClose)}
+      onDismiss={tapGuard.guardHandler(requestClose)}
     />
   );
 }

@@ -53,7 +53,7 @@ function PointForm({title, initialDraft, secondaryButton, onEdit, onSave, onDism
   }
 
   const footer = (
-    <Row align="stretch">
+    <Row align="stretch" style={styles.buttons}>
       {secondaryButton}
       <Button
         label="Save"
@@ -86,5 +86,6 @@ function PointForm({title, initialDraft, secondaryButton, onEdit, onSave, onDism
 }
 
 const styles = StyleSheet.create({
+  buttons: {flexWrap: 'wrap'},
   saveButton: {flexGrow: 3},
 });
