@@ -24,6 +24,8 @@ test('theme 17 and dark mode are active after a reload', async ({app}) => {
 
   await expect(app.getControl('Theme 17, Midnight', 'radio')).toBeChecked();
   await expect(app.getControl('Pro dark mode', 'switch')).toBeChecked();
+  await app.tapControl('Back');
+  await expect(app.getText('Paintball')).toHaveCSS('color', 'rgb(195, 204, 255)');
 });
 
 test('the switches and the unit are stored across a reload', async ({app}) => {

@@ -4,12 +4,14 @@ import path from 'node:path';
 /** Packages that a library depends on but that are not part of the app, such as build tools. */
 const UNSHIPPED_PACKAGE_PATTERNS = [
   /^@babel\/(?!runtime$)/,
-  /^@(types|jridgewell)\//,
+  /^@(jridgewell|types)\//,
   /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
-  /^(babel-plugin-.*|commander|convert-source-map|find-up|hermes-compiler|metro-source-map)$/,
-  /^(picocolors|plist|react-devtools-core|sf-symbols-typescript|tinyglobby|ws|yargs)$/,
-  // Only WatermelonDB's JSI mode compiles this copy of SQLite.
-  /^@nozbe\/sqlite$/,
+  /^(babel-plugin-.*|commander|convert-source-map|find-up|hermes-compiler|loose-envify|metro-source-map)$/,
+  /^(picocolors|plist|react-devtools-core|sf-symbols-typescript|tinyglobby|type-fest|ws|yargs)$/,
+  // React Native loads these in development only.
+  /^(anser|ansi-regex|pretty-format|react-refresh)$/,
+  // These serve react-native-svg/css and WatermelonDB's browser and JSI modes, which the app does not use.
+  /^(css-select|css-tree|@nozbe\/(lokijs|sqlite))$/,
 ];
 const LICENSE_FILE_PATTERN = /^licen[cs]e/i;
 const COPYRIGHT_PATTERN = /^[ \t]*Copyright:? (\(c\)|©|\d).*$/gim;

@@ -9,11 +9,12 @@ export interface BackdropColors {
   pattern: string;
 }
 
+/** `accent` and `live` select the palette's paint, so that a running clock shows the theme. */
 export function createBackdropColors({colors, dark, palette}: AppTheme, tone: ToneColor): BackdropColors {
   const contrast = getBackdropContrast(dark);
   const {paint} = dark ? palette.dark : palette.light;
   // Light variants use the bright colours too, because a thin layer of a dark colour looks grey.
-  const brightColor = {...colors, ...SIGNAL_COLORS.dark, accent: paint}[tone];
+  const brightColor = {...colors, ...SIGNAL_COLORS.dark, accent: paint, live: paint}[tone];
   const tint = ensureContrast(brightColor, colors.background, contrast.pattern);
   return {
     glow: mixUpToContrast(colors.background, tint, contrast.glow),

@@ -53,7 +53,7 @@ export const CueVolumeRow = observer(function CueVolumeRow() {
 });
 
 const styles = StyleSheet.create({
-  container: {gap: spacing.tiny, paddingVertical: spacing.small},
+  container: {gap: spacing.tiny, paddingVertical: 6},
   row: {flexWrap: 'wrap', rowGap: 0},
   narrowLabel: {
     width: '100%',
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingBottom: spacing.tiny,
   },
-  controls: {flexGrow: 1, flexBasis: 200},
+  controls: {flexGrow: 1, flexBasis: 190},
 });

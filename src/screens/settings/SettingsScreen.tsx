@@ -1,55 +1,63 @@
-import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 
-import {FormCard} from '../../components/FormCard';
 import {IconButton} from '../../components/IconButton';
-import {MenuRow} from '../../components/MenuRow';
+import {layoutStyles} from '../../components/layoutStyles';
+import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {SwitchRow} from '../../components/SwitchRow';
-import {useServices} from '../../services/ServicesContext';
-import type {ScreenProps} from '../routes';
-import {CueVolumeRow} from './CueVolumeRow';
-import {LengthUnitRow} from './LengthUnitRow';
+import {useScreenLayout} from '../../components/useScreenLayout';
+import {MAX_CONTENT_WIDTH, spacing} from '../../theme/layout';
+import {useAppNavigation} from '../routes';
+import {PreferencesCard} from './PreferencesCard';
 import {ThemeGallery} from './ThemeGallery';
 
-export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElement {
-  const aboutButton = (
-    <IconButton
-      icon="information-outline"
-      accessibilityLabel="About"
-      onPress={() => navigation.navigate('About')}
-    />
-  );
+export function SettingsScreen(): ReactElement {
+  const {width} = useWindowDimensions();
+  const {isLandscape} = useScreenLayout();
   return (
     <Screen
       backdropColor="accent"
-      header={<ScreenHeader title="Settings" onBack={navigation.goBack} actions={aboutButton} />}
+      header={<SettingsHeader />}
+      isScrollable={!isLandscape}
+      isFullWidth={isLandscape}
     >
-      <FormCard>
-        <SettingSwitch label="Pro dark mode" settingName="darkMode" />
-        <SettingSwitch label="Dynamic background" settingName="dynamicBg" />
-        <CueVolumeRow />
-        <LengthUnitRow />
-        <MenuRow label="Backups and data" onPress={() => navigation.navigate('Backup')} />
-      </FormCard>
-      <ThemeGallery />
+      {isLandscape ? (
+        <Row gap={spacing.margin} align="stretch" style={layoutStyles.fill}>
+          <ScrollView style={styles.column}>
+            <PreferencesCard />
+          </ScrollView>
+          <ScrollView style={styles.column}>
+            <ThemeGallery maxWidth={width / 2} />
+          </ScrollView>
+        </Row>
+      ) : (
+        <>
+          <PreferencesCard />
+          <ThemeGallery maxWidth={Math.min(width, MAX_CONTENT_WIDTH)} />
+        </>
+      )}
     </Screen>
   );
 }
 
-interface SettingSwitchProps {
-  label: string;
-  settingName: 'darkMode' | 'dynamicBg';
-}
-
-const SettingSwitch = observer(function SettingSwitch({label, settingName}: SettingSwitchProps) {
-  const {settingsStore} = useServices();
+function SettingsHeader(): ReactElement {
+  const navigation = useAppNavigation();
   return (
-    <SwitchRow
-      label={label}
-      value={settingsStore.settings[settingName]}
-      onChange={value => settingsStore.updateSettings({[settingName]: value})}
+    <ScreenHeader
+      title="Settings"
+      onBack={navigation.goBack}
+      actions={
+        <IconButton
+          icon="information-outline"
+          accessibilityLabel="About"
+          onPress={() => navigation.navigate('About')}
+        />
+      }
     />
   );
+}
+
+const styles = StyleSheet.create({
+  column: {flexGrow: 1, flexBasis: 0},
 });

@@ -4,7 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {SectionHeader} from '../../components/SectionHeader';
 import {useServices} from '../../services/ServicesContext';
-import {MAX_CONTENT_WIDTH} from '../../theme/layout';
+import {spacing} from '../../theme/layout';
 import {PALETTES} from '../../theme/palettes';
 import {ThemeTile} from './ThemeTile';
 
@@ -14,26 +14,27 @@ const CELL_PADDING = 5;
 const COLUMN_COUNTS = [5, 3];
 const MIN_COLUMN_COUNT = 2;
 
-function useColumnCount(): number {
-  const {width, fontScale} = useWindowDimensions();
-  const maxColumnCount = Math.min(width, MAX_CONTENT_WIDTH) / (MIN_COLUMN_WIDTH * fontScale);
+function useColumnCount(maxWidth: number): number {
+  const {fontScale} = useWindowDimensions();
+  const maxColumnCount = maxWidth / (MIN_COLUMN_WIDTH * fontScale);
   return COLUMN_COUNTS.find(count => count <= maxColumnCount) ?? MIN_COLUMN_COUNT;
 }
 
-export const ThemeGallery = observer(function ThemeGallery() {
+/** `maxWidth` selects the number of columns. The tiles share the actual width. */
+export const ThemeGallery = observer(function ThemeGallery({maxWidth}: {maxWidth: number}) {
   const {settingsStore} = useServices();
   const {themeId, darkMode} = settingsStore.settings;
   // The switch answers first, and the 30 previews follow in a render that a tap can interrupt.
   const isDark = useDeferredValue(darkMode);
   // Slightly under an equal share, so that rounding never wraps a row early. Cells grow to fill the rest.
-  const cellWidth = `${99 / useColumnCount()}%` as const;
+  const cellWidth = `${99 / useColumnCount(maxWidth)}%` as const;
   const selectTheme = useCallback(
     (id: number) => settingsStore.updateSettings({themeId: id}),
     [settingsStore],
   );
 
   return (
-    <>
+    <View>
       <SectionHeader title="Theme" detail={`${PALETTES.length} themes`} />
       <View role="radiogroup" aria-label="Theme" style={styles.grid}>
         {PALETTES.map(palette => (
@@ -47,11 +48,11 @@ export const ThemeGallery = observer(function ThemeGallery() {
           </View>
         ))}
       </View>
-    </>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING, marginTop: -CELL_PADDING},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING, marginTop: spacing.tiny},
   cell: {flexGrow: 1, padding: CELL_PADDING},
 });
