@@ -1,11 +1,14 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import type {ColorName} from '../theme/createColors';
 import {CLOCK_CONTROL_SIZE, MIN_TOUCH_SIZE, radius, spacing} from '../theme/layout';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {getContentColor, Touchable, type TouchableProps} from './Touchable';
+
+/** With larger text, the label needs the icon's width. */
+const MAX_ICON_FONT_SCALE = 1.5;
 
 const SIZES = {
   small: {minHeight: MIN_TOUCH_SIZE, fontSize: 17, lineHeight: 21},
@@ -33,6 +36,7 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
+  const {fontScale} = useWindowDimensions();
   const {minHeight, ...font} = SIZES[size];
   return (
     <Touchable
@@ -41,7 +45,9 @@ export function Button({
       fill={fill}
       style={[styles.button, {minHeight}, style]}
     >
-      {icon && <Icon name={icon} color={color} size={font.fontSize + 2} />}
+      {icon && fontScale <= MAX_ICON_FONT_SCALE && (
+        <Icon name={icon} color={color} size={font.fontSize + 2} />
+      )}
       <AppText variant="button" color={color} isCentered style={[styles.label, font]}>
         {label}
       </AppText>

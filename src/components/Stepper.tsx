@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {ToneColor} from '../theme/createColors';
 import {spacing} from '../theme/layout';
@@ -8,6 +8,9 @@ import {FieldError} from './FieldError';
 import {IconButton} from './IconButton';
 import {Row} from './Row';
 import {Touchable} from './Touchable';
+
+/** Fits the longest word of any label. With less room, the buttons wrap below the label. */
+const MIN_LABEL_WIDTH = 86;
 
 interface Props {
   label: string;
@@ -30,6 +33,7 @@ export function Stepper({
   onIncrease,
   onValuePress,
 }: Props): ReactElement {
+  const {fontScale} = useWindowDimensions();
   const valueLabel = `${label}, ${valueText}`;
   const value = (
     <AppText variant="number" color={error ? 'error' : 'text'}>
@@ -38,8 +42,12 @@ export function Stepper({
   );
   return (
     <View style={styles.stepper}>
-      <Row justify="flex-end" style={styles.row}>
-        <AppText color={labelColor} numberOfLines={2} style={styles.label}>
+      <Row gap={0} justify="flex-end" style={styles.row}>
+        <AppText
+          color={labelColor}
+          numberOfLines={2}
+          style={[styles.label, {flexBasis: MIN_LABEL_WIDTH * fontScale}]}
+        >
           {label}
         </AppText>
         <Row gap={0}>
@@ -81,6 +89,6 @@ export function Stepper({
 const styles = StyleSheet.create({
   stepper: {paddingVertical: 5},
   row: {flexWrap: 'wrap'},
-  label: {flexGrow: 1, flexBasis: 76},
+  label: {flexGrow: 1},
   value: {minWidth: 72, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.tiny},
 });

@@ -32,7 +32,9 @@ export function HomeTile({title, icon, picture, figure, caption, onPress}: Props
         <View style={styles.picture}>{picture}</View>
       </Row>
       <View>
-        <AppText variant="title">{title}</AppText>
+        <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </AppText>
         <AppText variant="caption" color="secondaryText">
           {figure !== undefined && <AppText variant="label" style={styles.figure}>{`${figure} `}</AppText>}
           {caption}

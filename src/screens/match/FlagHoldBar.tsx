@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Row} from '../../components/Row';
+import {useScreenLayout} from '../../components/useScreenLayout';
 import {type FlagSegment, getFlagHoldMs} from '../../domain/match/flagHold';
 import type {TeamSide} from '../../domain/match/matchRecord';
 import {formatDuration} from '../../domain/time/duration';
@@ -18,13 +19,14 @@ interface Props {
 /** Both teams' hold times, on either side of a bar of `segments`. */
 export function FlagHoldBar({segments, isCompact}: Props): ReactElement {
   const {colors} = useAppTheme();
+  const {isNarrow} = useScreenLayout();
 
   function renderHoldTime(team: TeamSide): ReactElement {
     const holdTime = formatDuration(getFlagHoldMs(segments, team));
     return (
       <AppText
         aria-label={`Flag time ${team}, ${holdTime}`}
-        variant={isCompact ? 'number' : 'numberLarge'}
+        variant={isCompact || isNarrow ? 'number' : 'numberLarge'}
         color={getTeamColor(team)}
       >
         {holdTime}
@@ -36,7 +38,7 @@ export function FlagHoldBar({segments, isCompact}: Props): ReactElement {
     <Row gap={spacing.gap}>
       {renderHoldTime('A')}
       <View style={styles.center}>
-        <AppText variant="overline" color="secondaryText" isCentered>
+        <AppText variant="overline" color="secondaryText" isCentered numberOfLines={1} adjustsFontSizeToFit>
           Flag held
         </AppText>
         <View style={[styles.bar, {backgroundColor: colors.outline}]}>

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
@@ -17,6 +17,7 @@ import {useAppNavigation} from '../routes';
 import {useMatchStart} from './useMatchStart';
 import {useMatchValue} from './useMatchValue';
 
+const SET_UP_BUTTON_WIDTH = 82;
 const PRIMARY_LABELS = {idle: 'Start', running: 'Resume match', ended: 'See result'};
 
 export const MatchTile = observer(function MatchTile() {
@@ -26,6 +27,9 @@ export const MatchTile = observer(function MatchTile() {
   const startMatch = useMatchStart();
   const lastSetup = useQuery(() => matchSetupRepository.observeSetups(), [matchSetupRepository]).value
     ?.lastSetup;
+  // Without a basis, Yoga measures a row with a growing child at full width and always wraps it.
+  const secondaryActionsWidth =
+    CLOCK_CONTROL_SIZE + spacing.small + SET_UP_BUTTON_WIDTH * useWindowDimensions().fontScale;
   const isIdle = matchStore.status === 'idle';
   const setupText = lastSetup ? joinLabels([formatMatchTitle(lastSetup), formatTiming(lastSetup)]) : ' ';
   const openClock = tapGuard.guardHandler(() => navigation.navigate('MatchClock'));
@@ -56,7 +60,7 @@ export const MatchTile = observer(function MatchTile() {
             onPress={isIdle ? () => lastSetup && startMatch(lastSetup) : openClock}
             style={styles.primaryAction}
           />
-          <Row align="stretch" style={styles.secondaryAction}>
+          <Row align="stretch" style={[styles.secondaryAction, {flexBasis: secondaryActionsWidth}]}>
             <Button
               label="Set up"
               fill="accentControl"

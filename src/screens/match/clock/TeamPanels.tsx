@@ -214,6 +214,6 @@ const styles = StyleSheet.create({
   },
   tallButton: {minHeight: 96},
   pointLabel: {fontSize: 30, lineHeight: 36},
-  timeoutButton: {minWidth: 88},
+  timeoutButton: {flexBasis: 88},
   timeoutLabel: {letterSpacing: 0.5, fontSize: 17, lineHeight: 21},
 });
