@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
 
 import {pressControl, renderApp, typeText} from '../../../../test/renderApp';
 import {buildPoint, prepareEvent} from '../../../../test/scoutingBuilders';
@@ -9,6 +9,11 @@ beforeEach(async () => {
   await pressControl('Scouting');
   await pressControl('Spring Open');
 });
+
+/** `pressControl` awaits the handler's promise, which stays pending until the dialog is answered. */
+async function openConfirmation(buttonName) {
+  await userEvent.press(await screen.findByRole('button', {name: buttonName}));
+}
 
 async function submitName(name) {
   await typeText('Name', name);
@@ -36,7 +41,7 @@ it('asks before it discards a typed opponent', async () => {
   await pressControl('Add game');
   await typeText('Opponent', 'Static');
 
-  await pressControl('Close');
+  await openConfirmation('Close');
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
@@ -73,13 +78,16 @@ it.each([
   ['Event options', 'Delete event', 'This also deletes its layout, 1 team, 2 games and 3 scouted points.'],
 ])('in "%s", "%s" names what goes with it', async (menuName, actionName, expected) => {
   await pressControl(menuName);
-  await pressControl(actionName);
+  await openConfirmation(actionName);
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 it('returns to the empty list after the event is deleted', async () => {
-  for (const name of ['Event options', 'Delete event', 'Delete']) await pressControl(name);
+  await pressControl('Event options');
+  await openConfirmation('Delete event');
+
+  await pressControl('Delete');
 
   expect(await screen.findByText('No events yet')).toBeOnTheScreen();
 });
