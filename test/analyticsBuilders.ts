@@ -16,7 +16,9 @@ function buildPoint(layout, {side = 'left', players = [], lanes = [], ...overrid
   const pointId = `point-${index + 1}`;
 
   function findItem(name) {
-    const item = listItems(layout).find(candidate => formatItemName(layout, candidate, side) === name);
+    const item = listItems(layout).find(
+      candidate => name?.startsWith(candidate.name) && formatItemName(layout, candidate, side) === name,
+    );
     if (name !== undefined && !item) throw new Error(`layout has no item named "${name}"`);
     return item;
   }

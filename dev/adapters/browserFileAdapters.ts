@@ -22,7 +22,14 @@ export const browserFileAdapters: FileAdapters = {
       if (hasFault('capture')) throw new Error('captureView failed: fault=capture');
       // In react-native-web, the ref of a View is its DOM element.
       const element = view as unknown as HTMLElement;
-      const canvas = await html2canvas(element, {scale: size.width / element.offsetWidth, logging: false});
+      const canvas = await html2canvas(element, {
+        canvas: Object.assign(document.createElement('canvas'), size),
+        scale: devicePixelRatio,
+        logging: false,
+        // html2canvas clones the whole document unless told otherwise, covered screens included.
+        ignoreElements: other =>
+          document.body.contains(other) && !other.contains(element) && !element.contains(other),
+      });
       return canvas.toDataURL('image/png');
     },
   },

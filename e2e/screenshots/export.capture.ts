@@ -1,4 +1,4 @@
-import {getMenuItem, openSampleEvent, openSampleTeam, shareImages} from '../support/analyticsSteps';
+import {openSampleEvent, openSampleTeam, renameSampleTeam, shareImages} from '../support/analyticsSteps';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {tapControls} from '../support/scoutingSteps';
@@ -20,6 +20,8 @@ test('export of a game', async ({app, page}) => {
   await openSampleEvent(app, ['Northside, Prelim 2', 'Export']);
   await captureScreen(page, 'export-game');
   await saveImages(app);
+  await app.tapControl('Zoom in');
+  await captureScreen(page, 'export-zoomed');
   await app.setFault('capture');
   await app.tapControl('Share image');
   await captureScreen(page, 'export-failure');
@@ -34,10 +36,8 @@ test('export of a long game', async ({app, page}) => {
 });
 
 test('export with a long team name', async ({app}) => {
-  await openSampleEvent(app, ['Bayou Kings options']);
-  await getMenuItem(app, 'Rename').tap();
-  await app.typeText('Name', 'Łódź "A/B" <1> 🎯 WESTERN MOUNTAIN MAMBA');
-  await tapControls(app, ['Done', /^Łódź.*Prelim 2$/, 'Export']);
+  await renameSampleTeam(app, 'Bayou Kings', 'Łódź "A/B" <1> 🎯 WESTERN MOUNTAIN MAMBA');
+  await tapControls(app, [/^Łódź.*Prelim 2$/, 'Export']);
   await saveImages(app);
 });
 
@@ -51,7 +51,10 @@ test('export of a report', async ({app, page}) => {
 test('export of a match', async ({app, page}) => {
   await app.openApp({dataset: 'sample'});
   await app.tapControl('Match history');
-  await app.getControl(/^Red Tide/).first().tap();
+  await app
+    .getControl(/^Red Tide/)
+    .first()
+    .tap();
   await app.tapControl('Export');
   await captureScreen(page, 'export-match');
   await saveImages(app);

@@ -9,13 +9,15 @@ export async function openSampleEvent(app: AppDriver, controlNames: string[]) {
   await tapControls(app, ['Scouting', 'Spring Open', ...controlNames]);
 }
 
-export async function openSampleTeam(app: AppDriver, teamName: string, menuItemName: 'Analytics' | 'Scouting report') {
+export async function openSampleTeam(app: AppDriver, teamName: string, menuItemName: string) {
   await openSampleEvent(app, [`${teamName} options`]);
-  await getMenuItem(app, menuItemName).tap();
+  await app.page.getByRole('dialog').getByRole('button', {name: menuItemName}).tap();
 }
 
-export function getMenuItem(app: AppDriver, name: string) {
-  return app.page.getByRole('dialog').getByRole('button', {name});
+export async function renameSampleTeam(app: AppDriver, teamName: string, newName: string) {
+  await openSampleTeam(app, teamName, 'Rename');
+  await app.typeText('Name', newName);
+  await app.tapControl('Done');
 }
 
 export function getCard(app: AppDriver, title: string) {

@@ -32,7 +32,7 @@ export function computeOccupancy(points: readonly ResolvedPoint[]): ItemStatisti
   return counter.listFrequencies(points.length);
 }
 
-/** Per bunker: players who were not eliminated on the break ÷ players who broke to it. */
+/** Per bunker: players who were not eliminated on the break ÷ players who broke to it, lowest first. */
 export function computeBreakSurvival(points: readonly ResolvedPoint[]): ItemStatistic[] {
   const counter = new SubjectCounter<ResolvedItem>();
   for (const point of points) {
@@ -40,7 +40,7 @@ export function computeBreakSurvival(points: readonly ResolvedPoint[]): ItemStat
       if (bunker) counter.addObservation(bunker, point, !isOutOnBreak);
     }
   }
-  return counter.listRates();
+  return counter.listRates('ascending');
 }
 
 /** Per target: kills ÷ lanes shot. */
@@ -51,7 +51,7 @@ export function computeLaneEffectiveness(points: readonly ResolvedPoint[]): Item
       if (target) counter.addObservation(target, point, isKill);
     }
   }
-  return counter.listRates();
+  return counter.listRates('descending');
 }
 
 /** Returns the bunker that shoots at the target of `statistic` most often, or null if no bunker does. */

@@ -61,10 +61,11 @@ export class SubjectCounter<Counted extends Subject> {
     if (statistic.points[statistic.points.length - 1] !== point) statistic.points.push(point);
   }
 
-  /** Counted observations ÷ observations of the subject, highest rate first. */
-  listRates(): SubjectStatistic<Counted>[] {
+  /** Counted observations ÷ observations of the subject, sorted by that rate and then by the larger sample. */
+  listRates(order: 'ascending' | 'descending'): SubjectStatistic<Counted>[] {
+    const sign = order === 'ascending' ? 1 : -1;
     return [...this.statistics.values()].sort(
-      (first, second) => getRate(second) - getRate(first) || compareByCount(first, second),
+      (first, second) => sign * (getRate(first) - getRate(second)) || compareByCount(first, second),
     );
   }
 

@@ -1,6 +1,7 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 
+import {IconButton} from '../../components/IconButton';
 import {layoutStyles} from '../../components/layoutStyles';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -28,10 +29,19 @@ const SUBJECT_LABELS: Record<ExportSubject['kind'], string> = {
 export function ExportScreen({navigation, route: {params: subject}}: ScreenProps<'Export'>): ReactElement {
   const services = useServices();
   const query = useQuery(() => observeImages(services, subject), [services, subject]);
+  const [isZoomed, setIsZoomed] = useState(false);
   const sharing = useImageSharing();
   const {state} = sharing;
   const images = query.value ?? [];
   const subtitle = joinLabels([SUBJECT_LABELS[subject.kind], images.length > 1 && `${images.length} images`]);
+
+  const zoomButton = (
+    <IconButton
+      icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+      accessibilityLabel={isZoomed ? 'Zoom out' : 'Zoom in'}
+      onPress={() => setIsZoomed(!isZoomed)}
+    />
+  );
 
   return (
     <View style={layoutStyles.fill}>
@@ -40,7 +50,14 @@ export function ExportScreen({navigation, route: {params: subject}}: ScreenProps
       )}
       <Screen
         isScrollable={false}
-        header={<ScreenHeader title="Export" subtitle={subtitle} onBack={navigation.goBack} />}
+        header={
+          <ScreenHeader
+            title="Export"
+            subtitle={subtitle}
+            onBack={navigation.goBack}
+            actions={images.length > 0 && zoomButton}
+          />
+        }
         footer={
           query.value &&
           (images.length > 0 ? <ShareFooter images={images} sharing={sharing} /> : <BackButton />)
@@ -49,7 +66,7 @@ export function ExportScreen({navigation, route: {params: subject}}: ScreenProps
         <QueryView query={query}>
           {() =>
             images.length > 0 ? (
-              <ImagePreviewList images={images} />
+              <ImagePreviewList images={images} isZoomed={isZoomed} />
             ) : (
               <NoPointsState icon="image-outline" title="Nothing to export" />
             )

@@ -28,7 +28,7 @@ export function ImageCaptureView({image, onReady}: Props): ReactElement {
   }, [onReady]);
 
   return (
-    <View aria-hidden style={[layoutStyles.overlay, styles.container]}>
+    <View aria-hidden testID="image-capture" style={[layoutStyles.overlay, styles.container]}>
       <ScaledImage
         viewRef={viewRef}
         image={image}

@@ -1,5 +1,5 @@
 import {memo, type ReactElement} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, ScrollView, StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {layoutStyles} from '../../components/layoutStyles';
@@ -12,18 +12,28 @@ import type {ExportImage} from './ExportImage';
 import {ScaledImage} from './ScaledImage';
 
 const BORDER_WIDTH = 1;
+const MIN_ZOOM = 1.5;
 
-export const ImagePreviewList = memo(function ImagePreviewList({images}: {images: readonly ExportImage[]}) {
+interface Props {
+  images: readonly ExportImage[];
+  /** Shows each image at least at its own size, scrolling sideways. */
+  isZoomed: boolean;
+}
+
+export const ImagePreviewList = memo(function ImagePreviewList({images, isZoomed}: Props) {
   const {colors} = useAppTheme();
   const [size, handleLayout] = useMeasuredSize();
 
   function renderPreview(image: ExportImage, index: number, width: number): ReactElement {
+    const imageWidth = isZoomed ? Math.max(image.size.width, MIN_ZOOM * width) : width - 2 * BORDER_WIDTH;
     const pixelSize = getPixelSize(image.size);
     return (
       <View style={styles.preview}>
-        <View style={[styles.border, {borderColor: colors.outline}]}>
-          <ScaledImage image={image} width={width - 2 * BORDER_WIDTH} />
-        </View>
+        <ScrollView horizontal scrollEnabled={isZoomed}>
+          <View style={[styles.border, {borderColor: colors.outline}]}>
+            <ScaledImage image={image} width={imageWidth} />
+          </View>
+        </ScrollView>
         <AppText variant="caption" color="secondaryText" isCentered>
           {joinLabels([
             images.length > 1 && `Image ${index + 1} of ${images.length}`,

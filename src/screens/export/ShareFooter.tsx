@@ -33,7 +33,7 @@ export function ShareFooter({images, sharing: {state, shareImages, cancelSharing
         fill="accent"
         size={isShort ? 'medium' : 'large'}
         disabled={state.status === 'rendering'}
-        onPress={() => shareImages(images)}
+        onPress={() => void shareImages(images)}
       />
     </>
   );
@@ -72,7 +72,7 @@ function FailureMessage(): ReactElement {
             Image could not be created
           </AppText>
           <AppText variant="caption" color="secondaryText">
-            Check that the phone has free space, then try again.
+            Check your free space and try again.
           </AppText>
         </View>
       </Row>

@@ -86,7 +86,7 @@ const ShootingCards = memo(function ShootingCards({event, analytics}: CardProps)
       <StatisticCard
         event={event}
         title="Break survival"
-        caption="Players who reached each bunker alive"
+        caption="Players who got there alive, lowest first"
         emptyMessage={NO_PLAYERS_MESSAGE}
         statistics={analytics.breakSurvival}
         color="live"
@@ -114,7 +114,7 @@ const MovementCards = memo(function MovementCards({event, analytics}: CardProps)
       <StatisticCard
         event={event}
         title="Run-and-gun frequency"
-        caption="Points with a run-and-gun, per starting end and per zone"
+        caption="Points with a run-and-gun, by end and zone"
         statistics={[...analytics.runAndGunBySide, ...analytics.runAndGunByZone]}
         color="accent"
         renderDiagram={diagramProps =>
@@ -147,7 +147,7 @@ const ResultCards = memo(function ResultCards({event, analytics}: CardProps) {
       <StatisticCard
         event={event}
         title="Common breakouts"
-        caption="The whole team’s first bunkers. The field shows the top one."
+        caption="The top 5. The field shows the first."
         emptyMessage="No player was placed in these points."
         statistics={analytics.breakouts}
         color="accent"

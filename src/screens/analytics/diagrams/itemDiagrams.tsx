@@ -40,26 +40,26 @@ export function BunkerDiagram({statistics, ...diagramProps}: Props<ItemStatistic
 
 /** Joins each target to the bunker that shoots it most often. */
 export function LaneDiagram({statistics, ...diagramProps}: Props<ItemStatistic>): ReactElement {
+  const lanes = statistics.flatMap(statistic => {
+    const origin = findCommonLaneOrigin(statistic);
+    return origin ? {origin: origin.item, statistic} : [];
+  });
   return (
     <StatisticDiagram
       {...diagramProps}
       showsGaps
       badges={createPercentBadges(statistics)}
+      labelledItems={lanes.map(lane => lane.origin)}
       renderMarks={projection =>
-        statistics.map(statistic => {
-          const origin = findCommonLaneOrigin(statistic);
-          return (
-            origin && (
-              <LaneLine
-                key={statistic.subject.key}
-                start={toViewPoint(projection, getItemCentre(origin.item))}
-                end={toViewPoint(projection, getItemCentre(statistic.subject.item))}
-                strokeWidth={2 + 2 * getRate(statistic)}
-                outcome={statistic.count > 0 ? 'kill' : 'none'}
-              />
-            )
-          );
-        })
+        lanes.map(({origin, statistic}) => (
+          <LaneLine
+            key={statistic.subject.key}
+            start={toViewPoint(projection, getItemCentre(origin))}
+            end={toViewPoint(projection, getItemCentre(statistic.subject.item))}
+            strokeWidth={2 + 2 * getRate(statistic)}
+            outcome={statistic.count > 0 ? 'kill' : 'none'}
+          />
+        ))
       }
     />
   );
@@ -87,8 +87,13 @@ export function ZoneDiagram({
     const bounds = getBounds(listVertices(item));
     const width = bounds.x < CENTRE_LINE_X ? Math.min(bounds.width, CENTRE_LINE_X - bounds.x) : bounds.width;
     const position = getRectCentre({...bounds, width});
-    return {position, itemId: null, text: formatRatio(statistic).value, weight: statistic.count / maxCount};
+    return {
+      position,
+      itemId: null,
+      caption: item.name,
+      text: formatRatio(statistic).value,
+      weight: statistic.count / maxCount,
+    };
   });
-  const zones = statistics.flatMap(({subject}) => subject.item ?? []);
-  return <StatisticDiagram {...diagramProps} showsZones badges={badges} labelledItems={zones} />;
+  return <StatisticDiagram {...diagramProps} showsZones badges={badges} />;
 }

@@ -4,13 +4,15 @@ import {getItemCentre} from '../../../domain/field/itemGeometry';
 import {type FieldProjection, toViewPoint} from '../../../domain/field/projection';
 import {clampToRange} from '../../../domain/range';
 
-const MAX_SHOWN_BADGE_COUNT = 10;
+const MAX_SHOWN_BADGE_COUNT = 12;
 
 /** A figure drawn on the field. */
 export interface Badge {
   position: FieldPosition;
-  /** The item whose name goes beside the badge; null in open field. */
+  /** The item whose name goes beside the badge, if any. */
   itemId: string | null;
+  /** Printed under a badge that is not at its item's centre. */
+  caption?: string;
   /** Null draws a player. */
   text: string | null;
   /** 0-1. Sets the size of the halo, and fills the badge from 0.5. */
@@ -27,7 +29,7 @@ export function createItemBadge(item: LayoutItem, text: string | null, weight: n
   return {position: getItemCentre(item), itemId: item.id, text, weight};
 }
 
-/** Keeps each badge inside the view, and shows the first ten that overlap no earlier one. */
+/** Keeps each badge inside the view, and shows the first twelve that overlap no earlier one. */
 export function placeBadges(
   badges: readonly Badge[],
   projection: FieldProjection,

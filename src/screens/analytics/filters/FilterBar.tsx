@@ -1,7 +1,6 @@
-import {type ReactElement, useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 
-import {Chip} from '../../../components/Chip';
 import type {AnalyticsFilter} from '../../../domain/analytics/analyticsFilter';
 import type {EventOverview} from '../../../domain/scouting/eventData';
 import {SIDE_LABELS} from '../../../domain/scouting/pointResults';
@@ -10,9 +9,8 @@ import {formatLocalDate} from '../../../domain/time/localDate';
 import {useServices} from '../../../services/ServicesContext';
 import {spacing} from '../../../theme/layout';
 import {useQuery} from '../../common/useQuery';
-import {type Option, type OptionListProps, OptionSheet} from './OptionSheet';
-
-const MAX_CHIP_WIDTH = 220;
+import {FilterButton} from './FilterButton';
+import type {Option} from './OptionSheet';
 
 const SIDE_OPTIONS: Option<FieldSide | undefined>[] = [
   {value: undefined, label: 'Both ends'},
@@ -48,9 +46,9 @@ export function FilterBar({
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={styles.buttons}
     >
-      <FilterChip
+      <FilterButton
         title="Event"
         options={events.map(({id, name, date}) => ({
           value: id,
@@ -61,7 +59,7 @@ export function FilterBar({
         isHighlighted={false}
         onSelect={onChangeEvent}
       />
-      <FilterChip
+      <FilterButton
         title="Team"
         options={[
           {value: undefined, label: 'All teams'},
@@ -70,14 +68,15 @@ export function FilterBar({
         value={filter.teamId}
         onSelect={teamId => onChangeFilter({teamId, side: filter.side})}
       />
-      <FilterChip
+      <FilterButton
         title="Game"
         options={[{value: undefined, label: 'All games'}, ...gameOptions]}
         value={filter.gameId}
         onSelect={gameId => onChangeFilter({...filter, gameId})}
       />
-      <FilterChip
+      <FilterButton
         title="Starting end"
+        caption="End"
         options={SIDE_OPTIONS}
         value={filter.side}
         onSelect={side => onChangeFilter({...filter, side})}
@@ -86,30 +85,8 @@ export function FilterBar({
   );
 }
 
-function FilterChip<Value extends string | undefined>({
-  isHighlighted,
-  ...listProps
-}: OptionListProps<Value> & {isHighlighted?: boolean}): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  const {title, options, value} = listProps;
-  const label = options.find(option => option.value === value)?.label ?? title;
-  return (
-    <View style={styles.chip}>
-      <Chip
-        label={label}
-        accessibilityLabel={`${title}, ${label}`}
-        trailingIcon="menu-down"
-        isSelected={isHighlighted ?? value !== undefined}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <OptionSheet {...listProps} onClose={() => setIsOpen(false)} />}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  // The chips scroll under the screen margins.
+  // Buttons that do not fit scroll under the screen margins.
   bar: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.margin},
-  chips: {gap: spacing.small, paddingHorizontal: spacing.margin, paddingBottom: spacing.gap},
-  chip: {maxWidth: MAX_CHIP_WIDTH},
+  buttons: {flexGrow: 1, gap: 6, paddingHorizontal: spacing.margin, paddingBottom: spacing.gap},
 });

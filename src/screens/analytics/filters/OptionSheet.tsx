@@ -26,21 +26,21 @@ export function OptionSheet<Value extends string | undefined>({
   onClose,
 }: OptionListProps<Value> & {onClose: () => void}): ReactElement {
   return (
-<MenuSheet title={title} onClose={onClose}>
-{options.map(option => (
-            <MenuRow
-              key={option.value ?? ''}
-              role="radio"
-              aria-checked={option.value === value}
-              label={option.label}
-              description={option.description}
-              trailing={option.value === value ? <Icon name="check" color="accent" /> : null}
-              onPress={() => {
-                onClose();
-                onSelect(option.value);
-              }}
-            />
-          ))}
-        </MenuSheet>
+    <MenuSheet title={title} onClose={onClose}>
+      {options.map(option => (
+        <MenuRow
+          key={option.value ?? ''}
+          role="radio"
+          aria-checked={option.value === value}
+          label={option.label}
+          description={option.description}
+          trailing={option.value === value ? <Icon name="check" color="accent" /> : null}
+          onPress={() => {
+            onClose();
+            onSelect(option.value);
+          }}
+        />
+      ))}
+    </MenuSheet>
   );
 }

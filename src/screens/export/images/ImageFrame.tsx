@@ -8,6 +8,7 @@ import {formatLocalDate, type LocalDate} from '../../../domain/time/localDate';
 import {FittedText, ImageText} from './ImageText';
 
 const PAGE_LABEL_WIDTH = 120;
+const RECORD_WIDTH = 310;
 
 interface Props {
   width: number;
@@ -16,6 +17,8 @@ interface Props {
   date: LocalDate;
   title: string;
   subtitle: string;
+  /** Won and lost points, beside the title of a wide image. */
+  record?: string;
   /** Null for the only image of an export. */
   pageLabel: string | null;
   children: ReactNode;
@@ -28,11 +31,13 @@ export function ImageFrame({
   date,
   title,
   subtitle,
+  record,
   pageLabel,
   children,
 }: Props): ReactElement {
   const contentWidth = width - 2 * IMAGE_MARGIN;
   const contextWidth = pageLabel === null ? contentWidth : contentWidth - PAGE_LABEL_WIDTH;
+  const titleWidth = record === undefined ? contentWidth : contentWidth - RECORD_WIDTH;
   return (
     <View style={styles.frame}>
       <View style={styles.header}>
@@ -50,7 +55,10 @@ export function ImageFrame({
             </ImageText>
           )}
         </Row>
-        <FittedText text={title} variant="title" width={contentWidth} maxFontSize={39} />
+        <Row gap={0} justify="space-between">
+          <FittedText text={title} variant="title" width={titleWidth} maxFontSize={39} />
+          {record !== undefined && <ImageText variant="number">{record}</ImageText>}
+        </Row>
         <FittedText
           text={subtitle}
           variant="overline"

@@ -9,8 +9,8 @@ const LINE_HEIGHT_EM = 1.25;
 const OVERHANG_WIDTH = 4;
 
 /** Text in an exported image, which ignores the system font scale. */
-export function ImageText(props: AppTextProps): ReactElement {
-  return <AppText {...props} allowFontScaling={false} />;
+export function ImageText({style, ...textProps}: AppTextProps): ReactElement {
+  return <AppText {...textProps} allowFontScaling={false} style={[styles.text, style]} />;
 }
 
 interface FittedTextProps extends Pick<AppTextProps, 'color' | 'isCentered'> {
@@ -33,5 +33,6 @@ export function FittedText({text, width, maxFontSize, ...textProps}: FittedTextP
 }
 
 const styles = StyleSheet.create({
+  text: {fontVariant: ['proportional-nums']},
   fitted: {textTransform: 'none', letterSpacing: 0},
 });

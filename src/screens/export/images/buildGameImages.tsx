@@ -28,6 +28,7 @@ const LABEL_SIZE_PER_WIDTH = 0.036;
 interface GridOptions {
   points: readonly MarkedPoint[];
   subtitle: string;
+  record?: string;
   pageLabel: string | null;
   fileNameSuffix: string;
 }
@@ -35,9 +36,15 @@ interface GridOptions {
 /** Returns no image for a game without points. */
 export function buildGameImages(data: GameData): ExportImage[] {
   if (data.points.length === 0) return [];
-  const subtitle = joinLabels([data.game.label, formatResults(data.points)]);
+  const record = data.points.length > 1 ? formatResults(data.points) : undefined;
   return splitIntoPages(data.points, MAX_DIAGRAMS_PER_IMAGE).map(({items, label}) =>
-    buildGridImage(data, {points: items, subtitle, pageLabel: label, fileNameSuffix: label ?? ''}),
+    buildGridImage(data, {
+      points: items,
+      subtitle: data.game.label,
+      record,
+      pageLabel: label,
+      fileNameSuffix: label ?? '',
+    }),
   );
 }
 
@@ -84,7 +91,7 @@ function GridCell({data: {event, team, game}, point, diagramSize}: CellProps): R
   const {width, height} = diagramSize;
   return (
     <View>
-      <View accessible style={styles.cellHeader}>
+      <View accessible testID="diagram-header" style={styles.cellHeader}>
         <Row>
           <ImageText variant="title">Point {point.number}</ImageText>
           <ImageText variant="label" color="secondaryText" style={layoutStyles.fill}>

@@ -1,6 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {Icon} from '../../../components/Icon';
+import {layoutStyles} from '../../../components/layoutStyles';
+import {Row} from '../../../components/Row';
 import type {Finding} from '../../../domain/analytics/findings';
 import {NO_FINDINGS_MESSAGE, type ScoutingReport} from '../../../domain/analytics/scoutingReport';
 import {
@@ -12,6 +15,7 @@ import {
 import {estimateWidthEm} from '../../../domain/text/estimateWidthEm';
 import {createFileName} from '../../../domain/text/fileName';
 import {joinLabels} from '../../../domain/text/joinLabels';
+import {spacing} from '../../../theme/layout';
 import {BreakoutDiagram} from '../../analytics/diagrams/BreakoutDiagram';
 import {FindingRow} from '../../analytics/report/FindingRow';
 import type {ExportImage} from '../ExportImage';
@@ -39,7 +43,15 @@ export function buildReportImage(report: ScoutingReport): ExportImage {
         <View>
           <View style={styles.caption}>
             <ImageText variant="titleSmall">Most common breakout</ImageText>
-            <ImageText color="secondaryText">{report.breakoutSummary}</ImageText>
+            <Row gap={spacing.tiny}>
+              <ImageText color="secondaryText" style={layoutStyles.fill}>
+                {report.breakoutSummary}
+              </ImageText>
+              <Icon name="run" size={18} color="accent" />
+              <ImageText variant="caption" color="secondaryText">
+                Player off the break
+              </ImageText>
+            </Row>
           </View>
           <View style={REPORT_DIAGRAM_SIZE}>
             <BreakoutDiagram
