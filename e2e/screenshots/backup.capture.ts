@@ -1,10 +1,4 @@
-import {
-  createSecondScoutFile,
-  deleteAllData,
-  downloadFile,
-  openBackupScreen,
-  pickFile,
-} from '../support/backupSteps';
+import {createSecondScoutFile, downloadFile, openBackupScreen, pickFile} from '../support/backupSteps';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 
@@ -25,9 +19,8 @@ test('backup screen and its sheets', async ({app, page}) => {
 
 test('restore into an empty app', async ({app, page}) => {
   const {text} = await downloadFile(app, 'Back up everything');
-  await deleteAllData(app);
+  await app.openApp();
   await openBackupScreen(app);
-  await app.advanceTime(5000);
   await app.tapControl('Share an event');
   await captureScreen(page, 'backup-no-events');
   await app.tapControl('Close');

@@ -1,9 +1,10 @@
 import {type ReactElement, useState} from 'react';
 
 import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
+import {Chip} from '../../../components/Chip';
 import {EmptyState} from '../../../components/EmptyState';
 import {IconPicture} from '../../../components/IconPicture';
+import {Row} from '../../../components/Row';
 import type {BackupError, BackupErrorCode} from '../../../domain/backup/BackupError';
 import {MAX_FILE_SIZE_MB} from '../../../domain/backup/backupFile';
 
@@ -62,12 +63,8 @@ function TechnicalDetail({text}: {text: string}): ReactElement {
       {text}
     </AppText>
   ) : (
-    <Button
-      label="Show details"
-      size="small"
-      fill="background"
-      color="secondaryText"
-      onPress={() => setIsVisible(true)}
-    />
+    <Row justify="center">
+      <Chip label="Show details" onPress={() => setIsVisible(true)} />
+    </Row>
   );
 }
