@@ -1,7 +1,7 @@
 import type {StoredRecord} from '../record';
 import {collectIds} from './recordIds';
 
-export interface RecordChanges<Entity> {
+interface RecordChanges<Entity> {
   added: Entity[];
   updated: Entity[];
   removed: Entity[];

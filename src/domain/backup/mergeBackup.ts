@@ -29,7 +29,7 @@ export interface GameConflicts {
   conflicts: PointConflict[];
 }
 
-export interface MergeResult {
+interface MergeResult {
   /** Replaces the stored data. A record that does not change is the same object as the stored one. */
   data: BackupData;
   conflictingGames: GameConflicts[];
