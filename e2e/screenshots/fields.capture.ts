@@ -1,6 +1,7 @@
 import {captureScreen} from '../support/captureScreen';
 import {
   getFieldPoint,
+  moveFingers,
   openEditor,
   openFields,
   openFieldsTab,
@@ -75,4 +76,14 @@ test('a new field', async ({app, page}) => {
   ])
     await tapField(app, depthFt, offsetFt);
   await captureScreen(page, 'field-editor-new-zone');
+});
+
+test('dragging', async ({app, page}) => {
+  await openFields(app);
+  await openEditor(app, 'Switchback');
+  await app.tapControl('Gap', 'radio');
+  await captureScreen(page, 'field-editor-gaps');
+  await app.tapControl('Select', 'radio');
+  await moveFingers(app, [[await getFieldPoint(app, 46, 58), await getFieldPoint(app, 22, 62)]]);
+  await captureScreen(page, 'field-editor-drag');
 });

@@ -8,7 +8,6 @@ import type {BunkerColors} from '../../theme/fieldColors';
 import {useAppTheme} from '../../theme/useAppTheme';
 import {type Tone, TONES} from './bunkerFacets';
 import {type BunkerPaths, getBunkerPaths} from './bunkerPaths';
-import {formatTransform} from './svgPaths';
 
 const SHADOW_WIDTH_METRES = 0.28;
 
@@ -34,7 +33,7 @@ export const BunkerLayer = memo(function BunkerLayer({bunkers, projection, isFar
   const paths = bunkers.map(bunker => getBunkerPaths(projection.fieldSize, bunker));
   const dimmedHalf = isFarHalfDimmed ? getOppositeEnd(projection.nearEnd) : null;
   return (
-    <G transform={formatTransform(projection)}>
+    <G transform={[...projection.matrix]}>
       <Path
         d={mergePaths(paths, 'dark')}
         fill="none"

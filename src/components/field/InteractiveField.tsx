@@ -32,6 +32,8 @@ export function InteractiveField({
   const {fieldColors} = useAppTheme();
   const {projection, baseProjection, bounds, transform, liveTransform, isMeasured, handleLayout} = viewport;
   const {layout, isFarHalfDimmed} = diagramProps;
+  // Label placement is the costliest step, and its result for an unmeasured frame would be discarded.
+  const labels = isMeasured ? diagramProps.labels : undefined;
   const gesture = useFieldGestures(viewport, {onTap, onDragStart});
 
   const surroundStyle = {backgroundColor: fieldColors.surround};
@@ -63,7 +65,7 @@ export function InteractiveField({
               />
             )}
             <View style={[styles.layer, surroundStyle, inverseStyle]}>
-              <FieldDiagram {...diagramProps} projection={projection} borderRadius={0}>
+              <FieldDiagram {...diagramProps} labels={labels} projection={projection} borderRadius={0}>
                 <TargetButtons layout={layout} projection={projection} onTap={onTap} />
                 {children}
               </FieldDiagram>

@@ -24,11 +24,6 @@ export function formatOutline(projection: FieldProjection, outline: readonly Fie
   return formatPolygon(outline.map(position => toViewPoint(projection, position)));
 }
 
-/** Returns the SVG transform of a group whose children are drawn in metres. */
-export function formatTransform(projection: FieldProjection): string {
-  return `matrix(${projection.matrix.join(' ')})`;
-}
-
 /** Returns the width in points of the field's lines: thinner on a thumbnail, thicker when zoomed in. */
 export function getLineWidth(projection: FieldProjection): number {
   return clampToRange(projection.pointsPerMetre * LINE_WIDTH_METRES, LINE_WIDTH_RANGE_PT);

@@ -32,12 +32,12 @@ export function getDistanceToSegment(point: Point, start: Point, end: Point): nu
 }
 
 /** Includes the closing edge from the last vertex to the first. */
-export function listEdges(polygon: readonly Point[]): [Point, Point][] {
+function listEdges(polygon: readonly Point[]): [Point, Point][] {
   return polygon.map((vertex, index) => [vertex, polygon[(index + 1) % polygon.length] ?? vertex]);
 }
 
 /** Uses the even-odd rule, with a ray towards +x. */
-export function isPointInPolygon(point: Point, polygon: readonly Point[]): boolean {
+function isPointInPolygon(point: Point, polygon: readonly Point[]): boolean {
   const crossedEdges = listEdges(polygon).filter(
     ([start, end]) =>
       start.y > point.y !== end.y > point.y &&

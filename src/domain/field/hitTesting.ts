@@ -21,7 +21,7 @@ export interface FieldDrag {
 const EDGE_TOLERANCE = 1e-9;
 
 /** Returns the item whose outline is nearest to `touch`, or null if none is within its radius. The nearer centre breaks a tie. */
-export function findNearestItem<Item extends LayoutItem>(
+function findNearestItem<Item extends LayoutItem>(
   size: FieldSize,
   items: readonly Item[],
   touch: FieldTouch,

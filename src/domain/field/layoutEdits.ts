@@ -29,7 +29,7 @@ function removeItem(layout: FieldLayout, itemId: string): FieldLayout {
 }
 
 /** Returns the mirror of `item`, or its source if it is a mirror. */
-export function findCounterpart(layout: FieldLayout, item: LayoutItem): LayoutItem | null {
+function findCounterpart(layout: FieldLayout, item: LayoutItem): LayoutItem | null {
   return listItems(layout).find(other => other.mirrorOf === item.id || other.id === item.mirrorOf) ?? null;
 }
 

@@ -16,6 +16,8 @@ import {useServices} from '../../services/ServicesContext';
 import {spacing} from '../../theme/layout';
 
 const MAX_SHORT_NAME_LENGTH = 12;
+/** Above this scale a one-word name breaks beside the thumbnail. */
+const MAX_NAME_FONT_SCALE = 1.5;
 
 interface Props {
   field: NamedLayout;
@@ -45,7 +47,11 @@ export const FieldCard = observer(function FieldCard({field: {name, layout}, onP
               {draftLabel}
             </AppText>
           )}
-          <AppText variant={name.length > MAX_SHORT_NAME_LENGTH ? 'titleSmall' : 'title'} numberOfLines={3}>
+          <AppText
+            variant={name.length > MAX_SHORT_NAME_LENGTH ? 'titleSmall' : 'title'}
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+          >
             {name}
           </AppText>
           <AppText variant="numberSmall" color="accent" style={styles.count}>

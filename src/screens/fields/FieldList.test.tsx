@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
 
 import {pressControl, renderApp, typeText} from '../../../test/renderApp';
 import {prepareDelete, prepareSave} from '../../database/operations';
@@ -12,6 +12,11 @@ async function openFields(records = []) {
   await pressControl('Scouting');
   await pressControl('Fields', 'radio');
   return app;
+}
+
+/** pressControl awaits the press handler, which would in turn wait for the answer. */
+async function openConfirmation(buttonName) {
+  await userEvent.press(await screen.findByRole('button', {name: buttonName}));
 }
 
 it('shows the empty state when no template is stored', async () => {
@@ -60,7 +65,7 @@ describe('the menu of a template', () => {
   it('asks before it discards a typed name', async () => {
     await pressControl('Rename');
     await typeText('Name', 'Spring Open');
-    await pressControl('Close');
+    await openConfirmation('Close');
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
@@ -77,7 +82,7 @@ describe('the menu of a template', () => {
   });
 
   it('deletes it after a confirmation', async () => {
-    await pressControl('Delete');
+    await openConfirmation('Delete');
     await pressControl('Delete field');
 
     await waitFor(() => expect(screen.queryByText('56 bunkers')).toBeNull());
@@ -86,7 +91,7 @@ describe('the menu of a template', () => {
   it('keeps it in the list when the deletion fails', async () => {
     await app.storage.setFull(true);
 
-    await pressControl('Delete');
+    await openConfirmation('Delete');
     await pressControl('Delete field');
 
     await screen.findByText(/^Storage full/);

@@ -1,11 +1,11 @@
 import {observer} from 'mobx-react-lite';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Path} from 'react-native-svg';
 
 import {BunkerLayer} from '../../../components/field/BunkerLayer';
 import {FieldOverlay} from '../../../components/field/FieldOverlay';
 import {formatOutline} from '../../../components/field/svgPaths';
-import {type FieldPosition, findItem, isBunker} from '../../../domain/field/fieldLayout';
+import {type FieldPosition, findItem, isBunker, type LayoutItem} from '../../../domain/field/fieldLayout';
 import {getItemOutline} from '../../../domain/field/itemGeometry';
 import {type FieldProjection, toViewPoint} from '../../../domain/field/projection';
 import {useAppTheme} from '../../../theme/useAppTheme';
@@ -53,7 +53,6 @@ const PendingCorners = observer(function PendingCorners({editor, projection}: Pr
 
 /** The selected item, or the dragged one. This is the only component that renders at each move of a drag. */
 const ActiveItem = observer(function ActiveItem({editor, projection}: Props) {
-  const {fieldColors} = useAppTheme();
   const {layout, draggedItem, selectedItem} = editor;
   const item = draggedItem ?? selectedItem;
   const storedItem = draggedItem && findItem(layout, draggedItem.id);
@@ -62,11 +61,7 @@ const ActiveItem = observer(function ActiveItem({editor, projection}: Props) {
     <>
       {storedItem && isBunker(item) && (
         <>
-          <Path
-            d={formatOutline(projection, getItemOutline(layout, storedItem))}
-            fill={fieldColors.turf}
-            fillOpacity={0.75}
-          />
+          <DragOrigin item={storedItem} projection={projection} />
           <GuideLines position={item} projection={projection} />
           <BunkerLayer bunkers={[item]} projection={projection} />
         </>
@@ -74,6 +69,19 @@ const ActiveItem = observer(function ActiveItem({editor, projection}: Props) {
       <SelectionMarks item={item} projection={projection} />
     </>
   );
+});
+
+/** Fades the dragged bunker where the diagram still draws it. */
+const DragOrigin = memo(function DragOrigin({
+  item,
+  projection,
+}: {
+  item: LayoutItem;
+  projection: FieldProjection;
+}) {
+  const {fieldColors} = useAppTheme();
+  const outline = getItemOutline(projection.fieldSize, item);
+  return <Path d={formatOutline(projection, outline)} fill={fieldColors.turf} fillOpacity={0.75} />;
 });
 
 /** Lines across the field through `position`, which the finger hides. */

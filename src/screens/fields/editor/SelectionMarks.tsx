@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Circle, G, Path} from 'react-native-svg';
 
 import {formatOutline, formatPolyline} from '../../../components/field/svgPaths';
@@ -34,11 +34,11 @@ export function listHandleBounds(projection: FieldProjection, item: LayoutItem):
   );
 }
 
-export function Handle({kind, centre}: HandleProps): ReactElement {
+const HandleSymbol = memo(function HandleSymbol({kind}: Pick<HandleProps, 'kind'>) {
   const {colors, fieldColors} = useAppTheme();
   const {radius, symbol} = HANDLE_STYLES[kind];
   return (
-    <G transform={`translate(${centre.x} ${centre.y})`}>
+    <>
       <Circle r={radius} fill={colors.accent} stroke={fieldColors.markerOutline} strokeWidth={1.5} />
       {symbol !== undefined && (
         <Path
@@ -50,6 +50,14 @@ export function Handle({kind, centre}: HandleProps): ReactElement {
           strokeLinejoin="round"
         />
       )}
+    </>
+  );
+});
+
+export function Handle({kind, centre}: HandleProps): ReactElement {
+  return (
+    <G transform={[1, 0, 0, 1, centre.x, centre.y]}>
+      <HandleSymbol kind={kind} />
     </G>
   );
 }
