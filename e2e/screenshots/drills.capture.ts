@@ -70,7 +70,7 @@ test('no sessions and no presets', async ({app, page}) => {
       .getControl(/^Options for/)
       .first()
       .tap();
-    await app.tapControl('Delete');
+    await tapAfterDelay(app, 1000, 'Delete');
     await app.tapControl('Delete drill');
     await app.getControl('Duplicate').waitFor({state: 'hidden'});
   }

@@ -1,6 +1,8 @@
 import {observer} from 'mobx-react-lite';
+import {StyleSheet, View} from 'react-native';
 
 import {BarPlot} from '../../components/charts/BarPlot';
+import {PLOT_INSET} from '../../components/charts/PlotArea';
 import {getWeekStart, listTrainingDays} from '../../domain/drill/drillStats';
 import {useServices} from '../../services/ServicesContext';
 import {useComputed} from '../common/useComputed';
@@ -43,9 +45,17 @@ export const DrillsTile = observer(function DrillsTile() {
     <HomeTile
       title="Drills"
       icon="metronome"
-      picture={<BarPlot values={dayTotalsMs} domain={[0, Math.max(1, ...dayTotalsMs)]} />}
+      picture={
+        <View style={styles.chart}>
+          <BarPlot values={dayTotalsMs} domain={[0, Math.max(1, ...dayTotalsMs)]} />
+        </View>
+      }
       {...getTexts()}
       onPress={openDrills}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  chart: {flex: 1, marginVertical: -PLOT_INSET},
 });

@@ -55,6 +55,7 @@ export const RepControls = observer(function RepControls({timeLimit, onLogPress}
               {...primaryProps}
               label="Stop"
               icon="stop"
+              fill="error"
               onPress={tapGuard.guardHandler(() => practiceStore.stopRep())}
             />
           </>
