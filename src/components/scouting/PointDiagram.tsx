@@ -2,7 +2,7 @@ import {memo} from 'react';
 
 import type {FieldLayout} from '../../domain/field/fieldLayout';
 import {createProjection} from '../../domain/field/projection';
-import {placeMarkers} from '../../domain/scouting/markers';
+import {computeMarkers} from '../../domain/scouting/markers';
 import type {PointMarks} from '../../domain/scouting/scoutPoint';
 import {radius} from '../../theme/layout';
 import {FieldDiagram} from '../field/FieldDiagram';
@@ -33,7 +33,7 @@ export const PointDiagram = memo(function PointDiagram({
   ...limits
 }: Props) {
   const projection = createProjection(layout, {...limits, maxWidth: width, nearEnd: marks.side});
-  const markers = placeMarkers(layout, projection, marks.players);
+  const markers = computeMarkers(layout, projection, marks.players);
   const isDetailed = projection.viewSize.width >= MIN_DETAILED_WIDTH;
   const labels = isDetailed
     ? {...createLabelOptions(layout, projection, marks), isPriorityOnly: true, fontSize: labelFontSize}

@@ -3,7 +3,7 @@ import type {FieldLayout} from '../../domain/field/fieldLayout';
 import {getCircleBounds} from '../../domain/field/geometry';
 import type {FieldProjection} from '../../domain/field/projection';
 import {listReferencedItemIds} from '../../domain/scouting/itemReferences';
-import {findItemPoint, getMarkerRadius, placeMarkers} from '../../domain/scouting/markers';
+import {computeMarkers, findItemPoint, getMarkerRadius} from '../../domain/scouting/markers';
 import type {PointMarks} from '../../domain/scouting/scoutPoint';
 
 /** Names the items that `marks` use before any other, and keeps all labels off the markers and the lanes' ends. */
@@ -13,7 +13,7 @@ export function createLabelOptions(
   marks: PointMarks,
 ): LabelOptions {
   const centres = [
-    ...placeMarkers(layout, projection, marks.players).map(marker => marker.centre),
+    ...computeMarkers(layout, projection, marks.players).map(marker => marker.centre),
     ...marks.lanes.flatMap(lane => findItemPoint(layout, projection, lane.targetId) ?? []),
   ];
   return {

@@ -13,7 +13,7 @@ import {
   toPlayerLocation,
 } from './boardModes';
 import {addPlayer, findFreeSlot} from './entryEdits';
-import {findItemPoint, type Marker, placeMarkers} from './markers';
+import {computeMarkers, findItemPoint, type Marker} from './markers';
 import type {PointEntry} from './pointDraft';
 import type {Lane, Player} from './scoutPoint';
 
@@ -36,7 +36,7 @@ function findNearestInRange<Item>(
 
 export function findNearestMarker({layout, projection, entry}: BoardView, touch: FieldTouch): Marker | null {
   const point = toViewPoint(projection, touch.position);
-  return findNearestInRange(placeMarkers(layout, projection, entry.players), marker =>
+  return findNearestInRange(computeMarkers(layout, projection, entry.players), marker =>
     getDistance(point, marker.centre),
   );
 }
@@ -44,7 +44,7 @@ export function findNearestMarker({layout, projection, entry}: BoardView, touch:
 /** A lane's end takes precedence over a line, because a longer lane can pass through it. */
 function findNearestLane({layout, projection, entry}: BoardView, touch: FieldTouch): Lane | null {
   const point = toViewPoint(projection, touch.position);
-  const markers = placeMarkers(layout, projection, entry.players);
+  const markers = computeMarkers(layout, projection, entry.players);
   const segments = entry.lanes.flatMap(lane => {
     const start = markers.find(marker => marker.player.slot === lane.slot)?.centre;
     const end = findItemPoint(layout, projection, lane.targetId);

@@ -2,12 +2,12 @@ import {buildEntry, getItemId, LAYOUT} from '../../../test/scoutingBuilders';
 import {getDistance} from '../field/geometry';
 import {createProjection} from '../field/projection';
 import {createPlayer} from './entryEdits';
-import {placeMarkers} from './markers';
+import {computeMarkers} from './markers';
 
 const PROJECTION = createProjection(LAYOUT, {maxWidth: 360});
 
 it.each([2, 3, 4, 5])('does not overlap the markers of %i players in one bunker', playerCount => {
-  const markers = placeMarkers(LAYOUT, PROJECTION, buildEntry(Array(playerCount).fill('Home')).players);
+  const markers = computeMarkers(LAYOUT, PROJECTION, buildEntry(Array(playerCount).fill('Home')).players);
 
   const distances = markers.slice(1).map(marker => getDistance(marker.centre, markers[0].centre));
 
@@ -15,7 +15,7 @@ it.each([2, 3, 4, 5])('does not overlap the markers of %i players in one bunker'
 });
 
 it('keeps a marker in the corner inside the field', () => {
-  const [{centre, radius}] = placeMarkers(LAYOUT, PROJECTION, [
+  const [{centre, radius}] = computeMarkers(LAYOUT, PROJECTION, [
     createPlayer(1, {bunkerId: null, x: 1, y: 0}),
   ]);
 
@@ -27,7 +27,7 @@ it('draws a player at the corrected position of the bunker', () => {
     bunker.id === getItemId('Home') ? {...bunker, x: 0.2, y: 0.25} : bunker,
   );
 
-  const [{centre}] = placeMarkers({...LAYOUT, bunkers}, PROJECTION, buildEntry(['Home']).players);
+  const [{centre}] = computeMarkers({...LAYOUT, bunkers}, PROJECTION, buildEntry(['Home']).players);
 
   expect(centre).toEqual({x: expect.closeTo(90), y: expect.closeTo(360)});
 });

@@ -36,7 +36,7 @@ export function findItemPoint(
 }
 
 /** Players at one position form a ring around it, and no marker crosses the field's boundary. */
-export function placeMarkers(
+export function computeMarkers(
   layout: FieldLayout,
   projection: FieldProjection,
   players: readonly Player[],

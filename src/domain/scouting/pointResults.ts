@@ -5,7 +5,7 @@ import type {FieldSide, PointResult, ScoutPoint} from './scoutPoint';
 export const RESULT_LABELS: Record<PointResult, string> = {won: 'Won', lost: 'Lost', noPoint: 'No point'};
 export const SIDE_LABELS: Record<FieldSide, string> = {left: 'Left end', right: 'Right end'};
 
-export function countResults(points: readonly ScoutPoint[]): Record<PointResult, number> {
+function countResults(points: readonly ScoutPoint[]): Record<PointResult, number> {
   const counts = {won: 0, lost: 0, noPoint: 0};
   for (const {result} of points) counts[result]++;
   return counts;

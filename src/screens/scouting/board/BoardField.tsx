@@ -7,7 +7,7 @@ import {AnimatedPlayerMarker} from '../../../components/scouting/PlayerMarker';
 import {createLabelOptions} from '../../../components/scouting/pointLabels';
 import {PointLines} from '../../../components/scouting/PointLines';
 import type {FieldDrag, FieldTouch} from '../../../domain/field/hitTesting';
-import {placeMarkers} from '../../../domain/scouting/markers';
+import {computeMarkers} from '../../../domain/scouting/markers';
 import type {BoardViewportProps} from './BoardProps';
 import {DragOverlay} from './DragOverlay';
 import {SelectionRings} from './SelectionRings';
@@ -18,7 +18,7 @@ const MIN_FULLY_LABELLED_SCALE = 7;
 export const BoardField = observer(function BoardField({board: {editor}, viewport}: BoardViewportProps) {
   const {layout, entry} = editor;
   const {projection} = viewport;
-  const markers = placeMarkers(layout, projection, entry.players);
+  const markers = computeMarkers(layout, projection, entry.players);
   const handleTap = useCallback(
     (touch: FieldTouch) => editor.handleTap(touch, projection),
     [editor, projection],

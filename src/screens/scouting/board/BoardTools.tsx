@@ -10,13 +10,24 @@ import {IconButton} from '../../../components/IconButton';
 import {Touchable, type TouchableProps} from '../../../components/Touchable';
 import {isEntryEmpty} from '../../../domain/scouting/pointDraft';
 import {SIDE_LABELS} from '../../../domain/scouting/pointResults';
-import {radius, spacing} from '../../../theme/layout';
+import type {ColorName} from '../../../theme/createColors';
+import {radius} from '../../../theme/layout';
+import {fontFamilies} from '../../../theme/typography';
 import {useComputed} from '../../common/useComputed';
 import type {BoardProps} from './BoardProps';
 
 const TOGGLE_ZOOM = 2;
 
 type ToolProps = Pick<TouchableProps, 'style'>;
+
+/** Condensed, so that five labelled buttons fit a 320 pt screen. */
+export function ToolLabel({label, color}: {label: string; color?: ColorName}): ReactElement {
+  return (
+    <AppText variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit style={styles.toolLabel}>
+      {label}
+    </AppText>
+  );
+}
 
 export const EndButton = observer(function EndButton({
   board,
@@ -33,7 +44,7 @@ export const EndButton = observer(function EndButton({
       style={[styles.endButton, isWide && styles.wideEndButton, style]}
     >
       <Icon name={isWide ? 'swap-horizontal' : 'swap-vertical'} size={20} />
-      <AppText variant={isWide ? 'bodyStrong' : 'label'}>{label}</AppText>
+      {isWide ? <AppText variant="bodyStrong">{label}</AppText> : <ToolLabel label={label} />}
     </Touchable>
   );
 });
@@ -75,11 +86,12 @@ export function RemoveButton({label, onPress}: {label: string; onPress: () => vo
 
 const styles = StyleSheet.create({
   endButton: {
-    minWidth: 66,
+    minWidth: 54,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.tiny,
+    paddingHorizontal: 2,
     borderRadius: radius.control,
   },
+  toolLabel: {fontFamily: fontFamilies.condensedSemiBold, fontSize: 13.5},
   wideEndButton: {flexDirection: 'row', gap: 6},
 });

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {memo} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Circle, Path} from 'react-native-svg';
 
@@ -7,6 +7,7 @@ import {AppText} from '../../../components/AppText';
 import {FieldOverlay} from '../../../components/field/FieldOverlay';
 import {formatOutline, formatPolyline} from '../../../components/field/svgPaths';
 import {PlayerMarker} from '../../../components/scouting/PlayerMarker';
+import type {Point} from '../../../domain/field/geometry';
 import {getItemCentre, getItemOutline} from '../../../domain/field/itemGeometry';
 import {formatItemName} from '../../../domain/field/mirroring';
 import {type FieldProjection, toViewPoint} from '../../../domain/field/projection';
@@ -14,6 +15,7 @@ import {clampToRange} from '../../../domain/range';
 import type {Target} from '../../../domain/scouting/boardModes';
 import {radius, spacing} from '../../../theme/layout';
 import {useAppTheme} from '../../../theme/useAppTheme';
+import {useComputed} from '../../common/useComputed';
 import type {OverlayProps} from './BoardProps';
 
 /** The halo and the name stay visible around a fingertip. */
@@ -21,27 +23,34 @@ const HALO_RADIUS = 30;
 const NAME_OFFSET = 52;
 const NAME_BOX_SIZE = {width: 150, height: 30};
 
-/** The only component that renders while a finger moves: the drag's line and its nearest valid target. */
+/** The drag's line and its nearest valid target. It renders only when the target changes. */
 export const DragOverlay = observer(function DragOverlay({editor, projection, markers}: OverlayProps) {
-  const {fieldColors} = useAppTheme();
-  const drop = editor.pendingDrop;
-  const marker = markers.find(({player}) => player === drop?.player);
-  if (!drop || !marker) return null;
+  const slot = useComputed(() => editor.pendingDrop?.player.slot);
+  const target = useComputed(() => editor.pendingDrop?.target);
+  const marker = markers.find(({player}) => player.slot === slot);
+  if (!marker) return null;
   return (
     <>
       <FieldOverlay projection={projection}>
-        {drop.target && <TargetHighlight target={drop.target} projection={projection} />}
-        <Path
-          d={formatPolyline([marker.centre, toViewPoint(projection, drop.position)])}
-          stroke={fieldColors.highlight}
-          strokeWidth={2.5}
-          strokeLinecap="round"
-        />
+        {target && <TargetHighlight target={target} projection={projection} />}
+        <DragLine editor={editor} projection={projection} start={marker.centre} />
       </FieldOverlay>
       <PlayerMarker {...marker} />
-      {drop.target && <TargetName target={drop.target} projection={projection} />}
+      {target && <TargetName target={target} projection={projection} />}
     </>
   );
+});
+
+/** The only component that renders at every move of the finger. */
+const DragLine = observer(function DragLine({
+  editor,
+  projection,
+  start,
+}: Omit<OverlayProps, 'markers'> & {start: Point}) {
+  const {highlight} = useAppTheme().fieldColors;
+  if (!editor.pendingDrop) return null;
+  const end = toViewPoint(projection, editor.pendingDrop.position);
+  return <Path d={formatPolyline([start, end])} stroke={highlight} strokeWidth={2.5} strokeLinecap="round" />;
 });
 
 interface TargetProps {
@@ -49,7 +58,7 @@ interface TargetProps {
   projection: FieldProjection;
 }
 
-const TargetHighlight = memo(function TargetHighlight({target, projection}: TargetProps) {
+function TargetHighlight({target, projection}: TargetProps): ReactElement {
   const {highlight} = useAppTheme().fieldColors;
   const {x, y} = toViewPoint(projection, getItemCentre(target));
   return (
@@ -65,9 +74,9 @@ const TargetHighlight = memo(function TargetHighlight({target, projection}: Targ
       />
     </>
   );
-});
+}
 
-const TargetName = memo(function TargetName({target, projection}: TargetProps) {
+function TargetName({target, projection}: TargetProps): ReactElement {
   const {colors} = useAppTheme();
   const {x, y} = toViewPoint(projection, getItemCentre(target));
   const {width, height} = NAME_BOX_SIZE;
@@ -82,7 +91,7 @@ const TargetName = memo(function TargetName({target, projection}: TargetProps) {
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   nameBox: {...NAME_BOX_SIZE, position: 'absolute', alignItems: 'center', pointerEvents: 'none'},

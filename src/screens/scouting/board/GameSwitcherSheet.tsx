@@ -75,7 +75,7 @@ function GameOptions({overview, currentGameId, onSelect}: GameOptionsProps): Rea
           label={joinLabels([teamNames.get(game.teamId) ?? null, game.label])}
           description={joinLabels([
             formatResults(pointsByGameId.get(game.id) ?? []),
-            drafts.some(draft => draft.gameId === game.id) && 'Unsaved point kept',
+            drafts.some(draft => draft.gameId === game.id) && 'Unsaved point',
           ])}
           trailing={game.id === currentGameId && <Icon name="check-circle" color="accent" />}
           onPress={() => onSelect(game.id)}

@@ -10,7 +10,7 @@ import {findLane, removeLane, removePlayer, setLane, updatePlayer} from '../../.
 import type {InspectorProps} from './BoardProps';
 import {RemoveButton} from './BoardTools';
 import {EliminationInspector} from './EliminationInspector';
-import {getModeHint} from './modeHints';
+import {getModeHint, getSelectedPositionHint} from './modeHints';
 import {StatusText} from './StatusText';
 
 const OUTCOME_OPTIONS = [
@@ -31,7 +31,11 @@ function PlayerStatus({
 const PositionInspector = observer(function PositionInspector({editor, player}: InspectorProps) {
   return (
     <>
-      <PlayerStatus editor={editor} player={player} hint={getModeHint('position', editor.entry)} />
+      <PlayerStatus
+        editor={editor}
+        player={player}
+        hint={getSelectedPositionHint(editor.entry, player.slot)}
+      />
       <RemoveButton
         label="Remove player"
         onPress={() => editor.setEntry(removePlayer(editor.entry, player.slot))}

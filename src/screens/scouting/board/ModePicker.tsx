@@ -1,15 +1,14 @@
 import {observer} from 'mobx-react-lite';
 import {StyleSheet} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
 import {Icon, type IconName} from '../../../components/Icon';
 import {Row} from '../../../components/Row';
 import {getContentColor, Touchable} from '../../../components/Touchable';
 import {useScreenLayout} from '../../../components/useScreenLayout';
 import {BOARD_MODES, type BoardMode} from '../../../domain/scouting/boardModes';
 import {radius, spacing} from '../../../theme/layout';
-import {fontFamilies} from '../../../theme/typography';
 import type {BoardProps} from './BoardProps';
+import {ToolLabel} from './BoardTools';
 
 const MODE_BUTTONS: Record<BoardMode, {label: string; icon: IconName}> = {
   position: {label: 'Position', icon: 'map-marker-outline'},
@@ -37,15 +36,7 @@ export const ModePicker = observer(function ModePicker({board: {editor}}: BoardP
             style={[styles.button, isShort && styles.shortButton]}
           >
             <Icon name={icon} color={getContentColor(fill)} />
-            <AppText
-              variant="label"
-              color={getContentColor(fill)}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={styles.label}
-            >
-              {label}
-            </AppText>
+            <ToolLabel label={label} color={getContentColor(fill)} />
           </Touchable>
         );
       })}
@@ -64,5 +55,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   shortButton: {paddingVertical: spacing.tiny},
-  label: {fontFamily: fontFamilies.condensedSemiBold, fontSize: 13.5},
 });

@@ -11,7 +11,7 @@ import {useSave} from '../../common/useSave';
 import {useAppNavigation} from '../../routes';
 import type {BoardProps} from './BoardProps';
 
-/** The ways off a point: the two saves, and the question before an unsaved one is discarded. */
+/** The two save actions, and the discard guard that a successful save disables. */
 export const SaveButtons = observer(function SaveButtons({board}: BoardProps) {
   const {noticeStore} = useServices();
   const navigation = useAppNavigation();

@@ -14,3 +14,11 @@ export function getModeHint(mode: BoardMode, marks: PointMarks): string {
   const slot = findFreeSlot(marks);
   return mode === 'position' && slot !== null ? `Tap where player ${slot} broke to.` : MODE_HINTS[mode];
 }
+
+/** The hint of Position mode while the player in `selectedSlot` is selected. */
+export function getSelectedPositionHint(marks: PointMarks, selectedSlot: number): string {
+  const freeSlot = findFreeSlot(marks);
+  if (freeSlot === null) return 'Drag, or tap a bunker, to move them.';
+  const isLatestPlayer = selectedSlot === freeSlot - 1;
+  return isLatestPlayer ? getModeHint('position', marks) : `Tap again to add player ${freeSlot} here.`;
+}

@@ -10,6 +10,7 @@ import {useMeasuredSize} from '../../../components/useMeasuredSize';
 import type {GameData} from '../../../domain/scouting/eventData';
 import {formatResults, formatScore} from '../../../domain/scouting/pointResults';
 import type {MarkedPoint} from '../../../domain/scouting/scoutPoint';
+import {formatCount} from '../../../domain/text/numbers';
 import {spacing} from '../../../theme/layout';
 import {useAppNavigation} from '../../routes';
 import {PointCard} from './PointCard';
@@ -63,7 +64,7 @@ function GameSummaryCard({data: {game, points}}: {data: GameData}): ReactElement
       <View accessible aria-label={formatResults(points)} style={styles.score}>
         <AppText variant="numberLarge">{formatScore(points)}</AppText>
         <AppText variant="caption" color="secondaryText">
-          {formatResults(points)}
+          {formatCount(points.length, 'point')}
         </AppText>
       </View>
       <ToolButton
