@@ -44,7 +44,9 @@ export function ScoutingTile(): ReactElement {
         <View style={styles.textColumn}>
           <Icon name="binoculars" size={28} color="accent" />
           <View>
-            <AppText variant="title">Scouting</AppText>
+            <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+              Scouting
+            </AppText>
             {latest && (
               <AppText variant="bodyStrong" numberOfLines={2}>
                 {latest.event.name}

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
-import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import type {FieldViewport} from '../../../components/field/useFieldViewport';
@@ -17,6 +17,8 @@ import {useComputed} from '../../common/useComputed';
 import type {BoardProps} from './BoardProps';
 
 const TOGGLE_ZOOM = 2;
+/** At font scale 1, two segments of this total width hold their longest word. */
+const MIN_PICKER_WIDTH = 96;
 
 type ToolProps = Pick<TouchableProps, 'style'>;
 
@@ -79,6 +81,12 @@ export const ClearButton = observer(function ClearButton({
     />
   );
 });
+
+/** Sizes the SegmentedControl of an inspector. */
+export function PickerFrame({width, children}: {width: number; children: ReactNode}): ReactElement {
+  const {fontScale} = useWindowDimensions();
+  return <View style={{width: Math.max(width, MIN_PICKER_WIDTH * fontScale)}}>{children}</View>;
+}
 
 export function RemoveButton({label, onPress}: {label: string; onPress: () => void}): ReactElement {
   return <IconButton icon="trash-can-outline" accessibilityLabel={label} fill="control" onPress={onPress} />;

@@ -12,7 +12,7 @@ import {formatItemName, isInFarHalf} from '../../../domain/field/mirroring';
 import {NOT_ELIMINATED, updatePlayer} from '../../../domain/scouting/entryEdits';
 import type {FieldSide, Player} from '../../../domain/scouting/scoutPoint';
 import type {InspectorProps} from './BoardProps';
-import {RemoveButton} from './BoardTools';
+import {PickerFrame, RemoveButton} from './BoardTools';
 
 const PHASE_OPTIONS = [
   {value: 'break', label: 'Break', fill: 'error'},
@@ -43,14 +43,14 @@ export function EliminationInspector({editor, player}: InspectorProps): ReactEle
 
   return (
     <>
-      <View style={layoutStyles.fill}>
+      <PickerFrame width={120}>
         <SegmentedControl
           accessibilityLabel={`When player ${player.slot} was eliminated`}
           options={PHASE_OPTIONS}
           value={player.elimPhase}
           onChange={elimPhase => changePlayer({elimPhase})}
         />
-      </View>
+      </PickerFrame>
       <View style={layoutStyles.fill}>
         <Chip
           label={selectedOption.label}

@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react-lite';
 import type {ComponentType, ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {findItem} from '../../../domain/field/fieldLayout';
@@ -8,7 +7,7 @@ import {formatItemName} from '../../../domain/field/mirroring';
 import type {BoardMode} from '../../../domain/scouting/boardModes';
 import {findLane, removeLane, removePlayer, setLane, updatePlayer} from '../../../domain/scouting/entryEdits';
 import type {InspectorProps} from './BoardProps';
-import {RemoveButton} from './BoardTools';
+import {PickerFrame, RemoveButton} from './BoardTools';
 import {EliminationInspector} from './EliminationInspector';
 import {getModeHint, getSelectedPositionHint} from './modeHints';
 import {StatusText} from './StatusText';
@@ -52,14 +51,14 @@ const LaneInspector = observer(function LaneInspector({editor, player}: Inspecto
   return (
     <>
       <PlayerStatus editor={editor} player={player} hint={`to ${findItem(layout, lane.targetId)?.name}`} />
-      <View style={styles.outcomePicker}>
+      <PickerFrame width={156}>
         <SegmentedControl
           accessibilityLabel="Lane outcome"
           options={OUTCOME_OPTIONS}
           value={lane.outcome}
           onChange={outcome => editor.setEntry(setLane(entry, {...lane, outcome}), selection)}
         />
-      </View>
+      </PickerFrame>
       <RemoveButton label="Remove lane" onPress={() => editor.setEntry(removeLane(entry, lane))} />
     </>
   );
@@ -94,7 +93,3 @@ export const MARK_INSPECTORS: Record<BoardMode, ComponentType<InspectorProps>> =
   secondary: SecondaryInspector,
   elimination: EliminationInspector,
 };
-
-const styles = StyleSheet.create({
-  outcomePicker: {width: '48%', minWidth: 152},
-});

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {FormCard} from '../../../components/FormCard';
@@ -15,6 +15,9 @@ import type {Game, Team} from '../../../domain/scouting/scoutingEvent';
 import type {ScoutPoint} from '../../../domain/scouting/scoutPoint';
 import {spacing} from '../../../theme/layout';
 import {useAppNavigation} from '../../routes';
+
+/** With larger text, a game's label needs the width of the result strip. */
+const MAX_STRIP_FONT_SCALE = 1.4;
 
 interface Props {
   team: Team;
@@ -67,6 +70,7 @@ export function TeamCard({team, games, pointsByGameId, onAddGamePress, onMenuPre
 
 function GameRow({team, game, points}: {team: Team; game: Game; points: ScoutPoint[]}): ReactElement {
   const navigation = useAppNavigation();
+  const {fontScale} = useWindowDimensions();
   return (
     <Touchable
       accessibilityLabel={`${team.name}, ${game.label}`}
@@ -77,7 +81,7 @@ function GameRow({team, game, points}: {team: Team; game: Game; points: ScoutPoi
       <AppText numberOfLines={2} style={layoutStyles.fill}>
         {game.label}
       </AppText>
-      <ResultStrip results={points.map(point => point.result)} />
+      {fontScale <= MAX_STRIP_FONT_SCALE && <ResultStrip results={points.map(point => point.result)} />}
       <AppText variant="numberSmall" style={styles.score}>
         {formatScore(points)}
       </AppText>

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {TouchableCard} from '../../../components/Card';
@@ -26,7 +26,8 @@ interface Props {
 
 export function TemplatePicker({templates, selectedId, onSelect, onCreate}: Props): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
-  const columnCount = size ? Math.ceil(size.width / MAX_CARD_WIDTH) : 0;
+  const {fontScale} = useWindowDimensions();
+  const columnCount = size ? Math.ceil(size.width / (MAX_CARD_WIDTH * fontScale)) : 0;
   const width = size && Math.floor((size.width + spacing.gap) / columnCount - spacing.gap - 0.5);
   return (
     <View onLayout={handleLayout} style={styles.grid}>
