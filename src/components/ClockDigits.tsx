@@ -5,7 +5,8 @@ import {createClockColor} from '../theme/backdropColors';
 import {type ColorName, isToneColor} from '../theme/createColors';
 import {useAppTheme} from '../theme/useAppTheme';
 import {AppText} from './AppText';
-import {type Size, useMeasuredSize} from './useMeasuredSize';
+import type {Size} from '../domain/field/geometry';
+import {useMeasuredSize} from './useMeasuredSize';
 
 // Metrics of Barlow Condensed Bold with tabular figures, in em.
 const DIGIT_WIDTH = 0.5;

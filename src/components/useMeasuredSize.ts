@@ -1,10 +1,7 @@
 import {useCallback, useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 
-export interface Size {
-  width: number;
-  height: number;
-}
+import type {Size} from '../domain/field/geometry';
 
 /** Returns a view's size, null before its first layout, and the `onLayout` handler that measures it. */
 export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => void] {
