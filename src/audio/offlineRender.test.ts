@@ -43,12 +43,12 @@ function listOnsetTimesMs(samples) {
 }
 
 function measureAmplitude(samples, frequencyHz) {
-  const correlate = wave =>
+  const computeCorrelation = wave =>
     samples.reduce(
       (sum, sample, index) => sum + sample * wave((2 * Math.PI * frequencyHz * index) / SAMPLE_RATE),
       0,
     );
-  return (2 * Math.hypot(correlate(Math.sin), correlate(Math.cos))) / samples.length;
+  return (2 * Math.hypot(computeCorrelation(Math.sin), computeCorrelation(Math.cos))) / samples.length;
 }
 
 it('starts the beeps at 7, 8 and 9 s and the horn at 10 s, each within 1 ms', async () => {

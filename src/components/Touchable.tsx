@@ -33,7 +33,7 @@ export function Touchable({
       {...pressableProps}
       role={role}
       disabled={disabled}
-      onPress={() => onPress?.()}
+      onPress={() => void onPress?.()}
       style={({pressed}) => [
         styles.touchable,
         fill && {backgroundColor: colors[fill]},

@@ -1,4 +1,4 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {pressControl, renderApp, typeText} from '../../../test/renderApp';
 import {prepareDelete, prepareSave} from '../../database/operations';
@@ -12,11 +12,6 @@ async function openFields(records = []) {
   await pressControl('Scouting');
   await pressControl('Fields', 'radio');
   return app;
-}
-
-/** pressControl awaits the press handler, which would in turn wait for the answer. */
-async function openConfirmation(buttonName) {
-  await userEvent.press(await screen.findByRole('button', {name: buttonName}));
 }
 
 it('shows the empty state when no template is stored', async () => {
@@ -65,7 +60,7 @@ describe('the menu of a template', () => {
   it('asks before it discards a typed name', async () => {
     await pressControl('Rename');
     await typeText('Name', 'Spring Open');
-    await openConfirmation('Close');
+    await pressControl('Close');
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
@@ -82,7 +77,7 @@ describe('the menu of a template', () => {
   });
 
   it('deletes it after a confirmation', async () => {
-    await openConfirmation('Delete');
+    await pressControl('Delete');
     await pressControl('Delete field');
 
     await waitFor(() => expect(screen.queryByText('56 bunkers')).toBeNull());
@@ -91,7 +86,7 @@ describe('the menu of a template', () => {
   it('keeps it in the list when the deletion fails', async () => {
     await app.storage.setFull(true);
 
-    await openConfirmation('Delete');
+    await pressControl('Delete');
     await pressControl('Delete field');
 
     await screen.findByText(/^Storage full/);

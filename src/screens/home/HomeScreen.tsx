@@ -13,6 +13,7 @@ import {MatchTile} from '../match/MatchTile';
 import {PracticeTile} from '../practice/PracticeTile';
 import type {ScreenProps} from '../routes';
 import {ScoutingTile} from '../scouting/ScoutingTile';
+import {UnsavedPoints} from '../scouting/UnsavedPoints';
 
 export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
   return (
@@ -20,6 +21,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
       backdropColor="accent"
       header={<HomeHeader onSettingsPress={() => navigation.navigate('Settings')} />}
     >
+      <UnsavedPoints />
       <MatchTile />
       <Row gap={spacing.gap} align="stretch" style={styles.trainingTiles}>
         <PracticeTile />

@@ -12,7 +12,6 @@ import {formatEventCounts, type LatestEvent} from '../../domain/scouting/eventDa
 import {useServices} from '../../services/ServicesContext';
 import {spacing} from '../../theme/layout';
 import {useAppNavigation} from '../routes';
-import {UnsavedPoints} from './UnsavedPoints';
 import {useFocusedQuery} from './useFocusedQuery';
 
 /** The picture's size as fractions of the window's longer side. */
@@ -33,35 +32,32 @@ export function ScoutingTile(): ReactElement {
   const caption = latest ? formatEventCounts(latest) : 'Log every breakout, point by point';
 
   return (
-    <>
-      <UnsavedPoints />
-      <TouchableCard
-        accessibilityLabel="Scouting"
-        accessibilityHint={caption}
-        onPress={() => navigation.navigate('Scouting')}
-        style={styles.tile}
-      >
-        <View style={styles.textColumn}>
-          <Icon name="binoculars" size={28} color="accent" />
-          <View>
-            <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
-              Scouting
+    <TouchableCard
+      accessibilityLabel="Scouting"
+      accessibilityHint={caption}
+      onPress={() => navigation.navigate('Scouting')}
+      style={styles.tile}
+    >
+      <View style={styles.textColumn}>
+        <Icon name="binoculars" size={28} color="accent" />
+        <View>
+          <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+            Scouting
+          </AppText>
+          {latest && (
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {latest.event.name}
             </AppText>
-            {latest && (
-              <AppText variant="bodyStrong" numberOfLines={2}>
-                {latest.event.name}
-              </AppText>
-            )}
-            <AppText variant="caption" color="secondaryText">
-              {query.status === 'loading' ? ' ' : caption}
-            </AppText>
-          </View>
+          )}
+          <AppText variant="caption" color="secondaryText">
+            {query.status === 'loading' ? ' ' : caption}
+          </AppText>
         </View>
-        <View style={[styles.picture, pictureSize]}>
-          {query.status !== 'loading' && <TilePicture latest={latest} {...pictureSize} />}
-        </View>
-      </TouchableCard>
-    </>
+      </View>
+      <View style={[styles.picture, pictureSize]}>
+        {query.status !== 'loading' && <TilePicture latest={latest} {...pictureSize} />}
+      </View>
+    </TouchableCard>
   );
 }
 

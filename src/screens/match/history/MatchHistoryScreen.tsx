@@ -11,10 +11,10 @@ import {SectionHeader} from '../../../components/SectionHeader';
 import {SwipeToDelete} from '../../../components/SwipeToDelete';
 import type {MatchRecord} from '../../../domain/match/matchRecord';
 import {formatRelativeDate, toLocalDate} from '../../../domain/time/localDate';
-import {useServices} from '../../../services/ServicesContext';
 import {radius, spacing} from '../../../theme/layout';
 import {QueryView} from '../../common/QueryView';
 import {useQuery} from '../../common/useQuery';
+import {useToday} from '../../common/useToday';
 import {type ScreenProps, useAppNavigation} from '../../routes';
 import {useMatchDeletion} from '../useMatchDeletion';
 import {MatchCard} from './MatchCard';
@@ -68,7 +68,7 @@ function MatchList({
 }): ReactElement {
   const navigation = useAppNavigation();
   const deleteMatch = useMatchDeletion();
-  const today = toLocalDate(useServices().clock.getWallTimeMs());
+  const today = useToday();
 
   function renderRecord({item: record, index}: {item: MatchRecord; index: number}): ReactElement {
     const date = toLocalDate(record.startedAt);

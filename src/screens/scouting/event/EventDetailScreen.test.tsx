@@ -1,4 +1,4 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {pressControl, renderApp, typeText} from '../../../../test/renderApp';
 import {buildPoint, prepareEvent} from '../../../../test/scoutingBuilders';
@@ -9,11 +9,6 @@ beforeEach(async () => {
   await pressControl('Scouting');
   await pressControl('Spring Open');
 });
-
-/** `pressControl` awaits the handler's promise, which stays pending until the dialog is answered. */
-async function openConfirmation(buttonName) {
-  await userEvent.press(await screen.findByRole('button', {name: buttonName}));
-}
 
 async function submitName(name) {
   await typeText('Name', name);
@@ -41,7 +36,7 @@ it('asks before it discards a typed opponent', async () => {
   await pressControl('Add game');
   await typeText('Opponent', 'Static');
 
-  await openConfirmation('Close');
+  await pressControl('Close');
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
@@ -78,14 +73,14 @@ it.each([
   ['Event options', 'Delete event', 'This also deletes its layout, 1 team, 2 games and 3 scouted points.'],
 ])('in "%s", "%s" names what goes with it', async (menuName, actionName, expected) => {
   await pressControl(menuName);
-  await openConfirmation(actionName);
+  await pressControl(actionName);
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 it('returns to the empty list after the event is deleted', async () => {
   await pressControl('Event options');
-  await openConfirmation('Delete event');
+  await pressControl('Delete event');
 
   await pressControl('Delete');
 
