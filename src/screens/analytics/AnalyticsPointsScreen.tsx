@@ -1,8 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
 import {type ReactElement, useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {AppText} from '../../components/AppText';
+import {AppText, MAX_FONT_SCALE} from '../../components/AppText';
 import {TouchableCard} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {layoutStyles} from '../../components/layoutStyles';
@@ -21,6 +21,8 @@ import {type ScreenProps, useAppNavigation} from '../routes';
 import {useEventData} from './useEventData';
 
 const THUMBNAIL_SIZE = {width: 120, maxHeight: 150};
+/** With less room beside the thumbnail, the text goes below it. */
+const MIN_TEXT_WIDTH = 90;
 
 /** The points behind one row of Analytics. */
 export function AnalyticsPointsScreen({navigation, route}: ScreenProps<'AnalyticsPoints'>): ReactElement {
@@ -54,6 +56,7 @@ export function AnalyticsPointsScreen({navigation, route}: ScreenProps<'Analytic
 
 function PointRow({data: {event, teams, games}, point}: {data: EventData; point: MarkedPoint}): ReactElement {
   const navigation = useAppNavigation();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const game = games.find(({id}) => id === point.gameId);
   const team = teams.find(({id}) => id === game?.teamId);
   const title = `Point ${point.number}`;
@@ -65,7 +68,7 @@ function PointRow({data: {event, teams, games}, point}: {data: EventData; point:
       style={styles.row}
     >
       <PointDiagram layout={event.layout} marks={point} {...THUMBNAIL_SIZE} />
-      <View style={layoutStyles.fill}>
+      <View style={[layoutStyles.fill, {minWidth: MIN_TEXT_WIDTH * fontScale}]}>
         <AppText variant="overline" color={RESULT_COLORS[point.result]}>
           {RESULT_LABELS[point.result]}
         </AppText>
@@ -74,7 +77,10 @@ function PointRow({data: {event, teams, games}, point}: {data: EventData; point:
           {team?.name}
         </AppText>
         <AppText variant="caption" color="secondaryText">
-          {joinLabels([game?.label ?? null, SIDE_LABELS[point.side]])}
+          {game?.label}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {SIDE_LABELS[point.side]}
         </AppText>
       </View>
       <Icon name="chevron-right" color="secondaryText" />
@@ -85,6 +91,7 @@ function PointRow({data: {event, teams, games}, point}: {data: EventData; point:
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.gap,
     padding: spacing.small,

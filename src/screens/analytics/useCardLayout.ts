@@ -1,13 +1,14 @@
 import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useScreenLayout} from '../../components/useScreenLayout';
 import {MAX_CONTENT_WIDTH, spacing} from '../../theme/layout';
 
 const CARD_BORDER_WIDTH = 1;
 const MIN_TWO_COLUMN_WIDTH = 480;
 
 interface CardLayout {
-  /** Whether text fits beside the diagram at the system font scale. */
+  /** Whether text goes beside the diagram: in landscape, if it fits at the system font scale. */
   isWide: boolean;
   diagramWidth: number;
 }
@@ -15,9 +16,10 @@ interface CardLayout {
 /** Sizes the diagram of a full-width Card in a Screen. It needs no layout pass, so the first frame is complete. */
 export function useCardLayout(): CardLayout {
   const {width, fontScale} = useWindowDimensions();
+  const {isLandscape} = useScreenLayout();
   const {left, right} = useSafeAreaInsets();
   const cardWidth = Math.min(width - left - right, MAX_CONTENT_WIDTH) - 2 * spacing.margin;
   const contentWidth = cardWidth - 2 * (spacing.margin + CARD_BORDER_WIDTH);
-  const isWide = contentWidth / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const isWide = isLandscape && contentWidth / fontScale >= MIN_TWO_COLUMN_WIDTH;
   return {isWide, diagramWidth: isWide ? contentWidth / 2 : contentWidth};
 }

@@ -5,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
+import {IconButton} from '../../components/IconButton';
 import {layoutStyles} from '../../components/layoutStyles';
 import {Row} from '../../components/Row';
 import {SegmentBar} from '../../components/SegmentBar';
@@ -47,16 +48,21 @@ interface ProgressProps {
 
 function RenderProgress({imageIndex, imageCount, onCancel}: ProgressProps): ReactElement {
   const {colors} = useAppTheme();
+  const {isNarrow} = useScreenLayout();
   const label = imageCount === 1 ? 'Creating image' : `Creating image ${imageIndex + 1} of ${imageCount}`;
   return (
     <Card style={styles.card}>
       <Row gap={spacing.gap}>
-        <ActivityIndicator aria-hidden color={colors.accent} />
+        {!isNarrow && <ActivityIndicator aria-hidden color={colors.accent} />}
         <View accessible role="progressbar" aria-label={label} aria-live="polite" style={styles.progress}>
           <AppText variant="label">{label}</AppText>
           <SegmentBar segmentCount={imageCount} filledCount={imageIndex + 0.5} color="accent" />
         </View>
-        <Button label="Cancel" size="small" onPress={onCancel} />
+        {isNarrow ? (
+          <IconButton icon="close" accessibilityLabel="Cancel" fill="control" onPress={onCancel} />
+        ) : (
+          <Button label="Cancel" size="small" onPress={onCancel} />
+        )}
       </Row>
     </Card>
   );

@@ -31,7 +31,7 @@ export const AnalyticsCards = memo(function AnalyticsCards({event, analytics}: C
       <StatisticCard
         event={event}
         title="Breakout occupancy"
-        caption="Points in which a player broke to each bunker"
+        caption="Points with a player in each bunker"
         emptyMessage={NO_PLAYERS_MESSAGE}
         statistics={analytics.occupancy}
         color="accent"

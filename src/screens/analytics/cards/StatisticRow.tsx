@@ -61,7 +61,7 @@ export function StatisticRow({label, value, counts, note, fraction, color, onPre
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.tiny, paddingVertical: spacing.small},
-  description: {flex: 1, gap: 3},
+  description: {flex: 1, gap: 3, paddingRight: spacing.tiny},
   track: {height: 7, borderRadius: radius.pill},
   figure: {minWidth: 48, textAlign: 'right'},
 });

@@ -5,13 +5,13 @@ import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import type {ToneColor} from '../../../theme/createColors';
 import {useAppTheme} from '../../../theme/useAppTheme';
-import type {PlacedBadge} from './placeBadges';
+import type {PositionedBadge} from './badges';
 
 const MIN_FILLED_WEIGHT = 0.5;
 const CAPTION_WIDTH = 84;
 
 interface Props {
-  badge: PlacedBadge;
+  badge: PositionedBadge;
   radius: number;
   color: ToneColor;
 }

@@ -7,7 +7,7 @@ import {getStartPosition} from '../../../domain/field/fieldSize';
 import {reflectPosition} from '../../../domain/field/mirroring';
 import {toViewPoint} from '../../../domain/field/projection';
 import {groupBy} from '../../../domain/groupBy';
-import {type Badge, createItemBadge} from './placeBadges';
+import {type Badge, createItemBadge} from './badges';
 import {type DiagramProps, StatisticDiagram} from './StatisticDiagram';
 
 const START_POSITION = getStartPosition('left');

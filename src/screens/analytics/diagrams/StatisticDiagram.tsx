@@ -10,8 +10,8 @@ import {createProjection, type FieldProjection} from '../../../domain/field/proj
 import {clampToRange} from '../../../domain/range';
 import type {ToneColor} from '../../../theme/createColors';
 import {useAppTheme} from '../../../theme/useAppTheme';
+import {type Badge, positionBadges} from './badges';
 import {BadgeView} from './BadgeView';
-import {type Badge, placeBadges} from './placeBadges';
 
 const VISIBLE_FRACTION_RANGE = {min: 0.56, max: 1};
 /** The fraction of the field's length that stays visible beyond the furthest mark. */
@@ -56,8 +56,8 @@ export function StatisticDiagram({
   const visibleFraction = clampToRange(maxX + CROP_MARGIN, VISIBLE_FRACTION_RANGE);
   const projection = createProjection(layout, {maxWidth, maxHeight, visibleFraction});
   const radius = clampToRange(projection.viewSize.width * BADGE_RADIUS_PER_WIDTH, BADGE_RADIUS_RANGE);
-  const placedBadges = placeBadges(badges, projection, radius);
-  const shownBadges = placedBadges.filter(badge => badge.isShown);
+  const positionedBadges = positionBadges(badges, projection, radius);
+  const shownBadges = positionedBadges.filter(badge => badge.isShown);
 
   return (
     <View aria-hidden style={styles.diagram}>
@@ -77,7 +77,7 @@ export function StatisticDiagram({
         }}
         marks={
           <>
-            {placedBadges.map(({centre, weight}, index) => (
+            {positionedBadges.map(({centre, weight}, index) => (
               <Circle
                 key={index}
                 cx={centre.x}

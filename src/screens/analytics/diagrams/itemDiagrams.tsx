@@ -17,7 +17,7 @@ import {getItemCentre, listVertices} from '../../../domain/field/itemGeometry';
 import {CENTRE_LINE_X} from '../../../domain/field/mirroring';
 import {toViewPoint} from '../../../domain/field/projection';
 import type {ToneColor} from '../../../theme/createColors';
-import {type Badge, createItemBadge} from './placeBadges';
+import {type Badge, createItemBadge} from './badges';
 import {type DiagramProps, StatisticDiagram} from './StatisticDiagram';
 
 interface Props<Row> extends DiagramProps {

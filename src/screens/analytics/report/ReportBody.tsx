@@ -6,13 +6,14 @@ import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {layoutStyles} from '../../../components/layoutStyles';
 import {Row} from '../../../components/Row';
+import {useScreenLayout} from '../../../components/useScreenLayout';
 import {NO_FINDINGS_MESSAGE, type ScoutingReport} from '../../../domain/analytics/scoutingReport';
 import {spacing} from '../../../theme/layout';
 import {BreakoutDiagram} from '../diagrams/BreakoutDiagram';
 import {useCardLayout} from '../useCardLayout';
 import {FindingRow} from './FindingRow';
 
-const MAX_DIAGRAM_HEIGHT = 260;
+const MAX_DIAGRAM_HEIGHT = 420;
 
 export function ReportBody({report}: {report: ScoutingReport}): ReactElement {
   const {isWide, diagramWidth} = useCardLayout();
@@ -46,12 +47,15 @@ export function ReportBody({report}: {report: ScoutingReport}): ReactElement {
 }
 
 function ReportHeading({report: {team, summary, sampleWarning}}: {report: ScoutingReport}): ReactElement {
+  const {isShort} = useScreenLayout();
   return (
     <View>
-      <AppText role="heading" variant="headline" color="accent" numberOfLines={2}>
-        {team.name}
-      </AppText>
-      <AppText color="secondaryText">{summary}</AppText>
+      <View style={isShort && styles.compactHeading}>
+        <AppText role="heading" variant={isShort ? 'title' : 'headline'} color="accent" numberOfLines={2}>
+          {team.name}
+        </AppText>
+        <AppText color="secondaryText">{summary}</AppText>
+      </View>
       {sampleWarning !== null && (
         <Row gap={6}>
           <Icon name="alert" size={18} color="break" />
@@ -65,6 +69,7 @@ function ReportHeading({report: {team, summary, sampleWarning}}: {report: Scouti
 }
 
 const styles = StyleSheet.create({
+  compactHeading: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.gap},
   card: {gap: spacing.margin},
   wideCard: {flexDirection: 'row'},
   breakout: {gap: spacing.small},

@@ -19,7 +19,7 @@ export interface Badge {
   weight: number;
 }
 
-export interface PlacedBadge extends Badge {
+export interface PositionedBadge extends Badge {
   centre: Point;
   /** False leaves only the halo. */
   isShown: boolean;
@@ -30,11 +30,11 @@ export function createItemBadge(item: LayoutItem, text: string | null, weight: n
 }
 
 /** Keeps each badge inside the view, and shows the first twelve that overlap no earlier one. */
-export function placeBadges(
+export function positionBadges(
   badges: readonly Badge[],
   projection: FieldProjection,
   radius: number,
-): PlacedBadge[] {
+): PositionedBadge[] {
   const {width, height} = projection.viewSize;
   const shownCentres: Point[] = [];
   return badges.map(badge => {
