@@ -88,5 +88,5 @@ export function resolveEvent({event: {layout}, games, points}: EventData): Resol
   }
 
   const zones = layout.zones.flatMap(zone => resolvers.left.findItem(zone.id) ?? []);
-  return {points: resolvedPoints, nearZones: zones.filter(zone => !zone.isFar)};
+  return {points: resolvedPoints, nearZones: zones.filter(zone => !zone.isFarZone)};
 }

@@ -2,6 +2,7 @@ import {
   type FieldEnd,
   type FieldLayout,
   type FieldPosition,
+  isZone,
   type LayoutItem,
   listItems,
 } from '../field/fieldLayout';
@@ -14,7 +15,8 @@ import type {Subject} from './statistic';
 export interface ResolvedItem extends Subject {
   /** The item to draw, on a field whose near end is the left one. */
   item: LayoutItem;
-  isFar: boolean;
+  /** True for a zone in the opposing half. */
+  isFarZone: boolean;
   /** Distance from the team's own end line, 0-1. */
   depth: number;
 }
@@ -33,7 +35,7 @@ function resolveItem(layout: FieldLayout, item: LayoutItem, nearEnd: FieldEnd): 
     key: `${item.id}/${nearEnd}`,
     label: formatItemName(layout, item, nearEnd),
     item,
-    isFar: isInFarHalf(layout, item, nearEnd),
+    isFarZone: isZone(item) && isInFarHalf(layout, item, nearEnd),
     depth: nearEnd === 'left' ? x : 1 - x,
   };
 }
@@ -44,17 +46,22 @@ function createItemResolver(layout: FieldLayout, itemsById: Map<string | null, R
   function findZoneAt(position: FieldPosition): ResolvedItem | null {
     const zones = listZonesAt(layout, position).map(zone => findItem(zone.id));
     // A position on the centre line is in a zone and in its mirror. It counts for the near one.
-    return zones.find(zone => !zone?.isFar) ?? zones[0] ?? null;
+    return zones.find(zone => !zone?.isFarZone) ?? zones[0] ?? null;
   }
 
-  const zonesByBunkerId = new Map<string | null, ResolvedItem | null>(
-    layout.bunkers.map(bunker => [bunker.id, findZoneAt(bunker)]),
-  );
+  const zoneCache = new Map<string, ResolvedItem | null>();
   return {
     findItem,
     findZone(bunkerId, position) {
-      const bunkerZone = zonesByBunkerId.get(bunkerId);
-      return bunkerZone === undefined ? findZoneAt(position) : bunkerZone;
+      if (bunkerId === null) return findZoneAt(position);
+      let zone = zoneCache.get(bunkerId);
+      if (zone === undefined) {
+        const bunker = layout.bunkers.find(({id}) => id === bunkerId);
+        if (!bunker) return findZoneAt(position);
+        zone = findZoneAt(bunker);
+        zoneCache.set(bunkerId, zone);
+      }
+      return zone;
     },
   };
 }
