@@ -11,6 +11,7 @@ import {SectionHeader} from '../../../components/SectionHeader';
 import {SwipeToDelete} from '../../../components/SwipeToDelete';
 import type {MatchRecord} from '../../../domain/match/matchRecord';
 import {formatRelativeDate, toLocalDate} from '../../../domain/time/localDate';
+import {useServices} from '../../../services/ServicesContext';
 import {radius, spacing} from '../../../theme/layout';
 import {QueryView} from '../../common/QueryView';
 import {useQuery} from '../../common/useQuery';
