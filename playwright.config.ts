@@ -31,7 +31,7 @@ export default defineConfig({
       testDir: 'benchmarks/browser',
       testMatch: '*.bench.ts',
       timeout: 600_000,
-      use: {actionTimeout: 180_000},
+      use: {actionTimeout: 90_000},
     },
   ],
   webServer: {
