@@ -1,7 +1,7 @@
-import {getCard, openSampleTeam, selectFilter} from '../support/analyticsSteps';
+import {getCard, openSampleEvent, openSampleTeam, selectFilter} from '../support/analyticsSteps';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
-import {createEvent} from '../support/scoutingSteps';
+import {addGame, createEvent, tapControls} from '../support/scoutingSteps';
 
 const CARD_TITLES = {
   lanes: 'Lane effectiveness',
@@ -49,6 +49,13 @@ test('analytics without matching points', async ({app, page}) => {
 test('scouting report', async ({app, page}) => {
   await openSampleTeam(app, 'Northside', 'Scouting report');
   await captureScreen(page, 'report');
+});
+
+test('scouting report without points', async ({app, page}) => {
+  await openSampleEvent(app, []);
+  await addGame(app, 'Western Mountain Mamba Paintball Club', 'Prelim 1');
+  await tapControls(app, ['Back', 'Western Mountain Mamba Paintball Club options', 'Scouting report']);
+  await captureScreen(page, 'report-empty');
 });
 
 test('scouting report of a small sample', async ({app, page}) => {

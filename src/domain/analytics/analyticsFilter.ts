@@ -1,4 +1,5 @@
 import type {EventOverview} from '../scouting/eventData';
+import type {Game} from '../scouting/scoutingEvent';
 import type {FieldSide} from '../scouting/scoutPoint';
 import type {ResolvedPoint} from './resolveEvent';
 
@@ -9,15 +10,14 @@ export interface AnalyticsFilter {
   side?: FieldSide;
 }
 
-export function filterPoints(
-  points: readonly ResolvedPoint[],
-  {teamId, gameId, side}: AnalyticsFilter,
-): ResolvedPoint[] {
+export function matchesGame({teamId, gameId}: AnalyticsFilter, game: Game): boolean {
+  return (teamId === undefined || game.teamId === teamId) && (gameId === undefined || game.id === gameId);
+}
+
+export function filterPoints(points: readonly ResolvedPoint[], filter: AnalyticsFilter): ResolvedPoint[] {
   return points.filter(
     ({game, source}) =>
-      (teamId === undefined || game.teamId === teamId) &&
-      (gameId === undefined || game.id === gameId) &&
-      (side === undefined || source.side === side),
+      matchesGame(filter, game) && (filter.side === undefined || source.side === filter.side),
   );
 }
 

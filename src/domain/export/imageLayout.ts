@@ -5,7 +5,7 @@ const PIXELS_PER_POINT = 2;
 
 export const IMAGE_MARGIN = 24;
 export const IMAGE_GAP = 16;
-export const IMAGE_HEADER_HEIGHT = 96;
+export const IMAGE_HEADER_HEIGHT = 120;
 /** The content width of every image with one column. */
 export const SINGLE_COLUMN_WIDTH = 492;
 
@@ -15,7 +15,9 @@ const MAX_COLUMN_COUNT = 3;
 const GRID_COLUMN_WIDTH = 340;
 /** Height ÷ width of a tournament field. A field of other proportions is fitted into the same box. */
 const DIAGRAM_ASPECT_RATIO = 1.25;
-export const DIAGRAM_HEADER_HEIGHT = 54;
+const DIAGRAM_HEADER_HEIGHT = 54;
+/** A single diagram has one line, because the image's header directly above it names the team and the game. */
+const SINGLE_DIAGRAM_HEADER_HEIGHT = 38;
 const LEGEND_HEIGHT = 20;
 const TWO_LINE_LEGEND_HEIGHT = 46;
 
@@ -34,11 +36,12 @@ export function getPixelSize({width, height}: Size): Size {
 /** Adds the margins and the header to content whose sections are stacked with a gap above each. */
 function getImageSize(contentWidth: number, sectionHeights: readonly number[]): Size {
   const contentHeight = sectionHeights.reduce((sum, height) => sum + IMAGE_GAP + height, IMAGE_HEADER_HEIGHT);
-  return {width: contentWidth + 2 * IMAGE_MARGIN, height: contentHeight + 2 * IMAGE_MARGIN};
+  return {width: contentWidth + 2 * IMAGE_MARGIN, height: contentHeight + IMAGE_MARGIN};
 }
 
-interface GridLayout {
+export interface GridLayout {
   columnCount: number;
+  headerHeight: number;
   diagramSize: Size;
   imageSize: Size;
 }
@@ -49,10 +52,12 @@ export function getGridLayout(diagramCount: number): GridLayout {
   const columnCount = Math.ceil(diagramCount / rowCount);
   const width = columnCount === 1 ? SINGLE_COLUMN_WIDTH : GRID_COLUMN_WIDTH;
   const height = width * DIAGRAM_ASPECT_RATIO;
-  const rowHeights = Array.from({length: rowCount}, () => DIAGRAM_HEADER_HEIGHT + height);
+  const headerHeight = diagramCount === 1 ? SINGLE_DIAGRAM_HEADER_HEIGHT : DIAGRAM_HEADER_HEIGHT;
+  const rowHeights = Array.from({length: rowCount}, () => headerHeight + height);
   const legendHeight = columnCount < MAX_COLUMN_COUNT ? TWO_LINE_LEGEND_HEIGHT : LEGEND_HEIGHT;
   return {
     columnCount,
+    headerHeight,
     diagramSize: {width, height},
     imageSize: getImageSize(columnCount * (width + IMAGE_GAP) - IMAGE_GAP, [...rowHeights, legendHeight]),
   };

@@ -42,14 +42,14 @@ it('shows all points of another event when the event changes', async () => {
   expect(await screen.findByLabelText('Points scouted, 7')).toBeVisible();
 });
 
-it('offers to clear filters that match no point', async () => {
+it('keeps the game filter when an end without points is cleared', async () => {
   await renderAnalyticsRoute([EVENT], 'Analytics', {gameId: 'final'});
   await pressControl('Starting end, Both ends');
   await pressControl('Right end', 'radio');
 
-  await pressControl('Clear filters');
+  await pressControl('Show both ends');
 
-  expect(screen.getByLabelText('Points scouted, 4')).toBeVisible();
+  expect(screen.getByLabelText('Points scouted, 1')).toBeVisible();
 });
 
 it('shows a dash for an end without points', async () => {

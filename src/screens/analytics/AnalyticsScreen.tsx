@@ -4,16 +4,16 @@ import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {type AnalyticsFilter, normalizeFilter} from '../../domain/analytics/analyticsFilter';
+import {type AnalyticsFilter, filterPoints, normalizeFilter} from '../../domain/analytics/analyticsFilter';
 import {computeAnalytics} from '../../domain/analytics/computeAnalytics';
 import {resolveEvent} from '../../domain/analytics/resolveEvent';
 import type {EventData} from '../../domain/scouting/eventData';
 import {QueryView} from '../common/QueryView';
 import {type ScreenProps, useAppNavigation} from '../routes';
 import {AnalyticsActions} from './AnalyticsActions';
-import {BackButton} from './BackButton';
 import {AnalyticsCards} from './cards/AnalyticsCards';
 import {FilterBar} from './filters/FilterBar';
+import {FirstPointButton} from './FirstPointButton';
 import {NoPointsState} from './NoPointsState';
 import {useEventData} from './useEventData';
 
@@ -32,7 +32,7 @@ export function AnalyticsScreen({navigation, route}: ScreenProps<'Analytics'>): 
   }
   return (
     <Screen isScrollable={false} header={<ScreenHeader title="Analytics" onBack={navigation.goBack} />}>
-      <QueryView query={query}>{() => <NoPointsState icon="chart-bar" title="No points yet" />}</QueryView>
+      <QueryView query={query}>{() => <NoPointsState title="No points yet" />}</QueryView>
     </Screen>
   );
 }
@@ -49,14 +49,13 @@ function EventAnalytics({data, initialFilter, onChangeEvent}: Props): ReactEleme
   const filter = useMemo(() => normalizeFilter(data, selectedFilter), [data, selectedFilter]);
   const resolvedEvent = useMemo(() => resolveEvent(data), [data]);
   const analytics = useMemo(() => computeAnalytics(resolvedEvent, filter), [resolvedEvent, filter]);
-  const hasPoints = data.points.length > 0;
 
   const header = (
     <View>
       <ScreenHeader
         title="Analytics"
         onBack={navigation.goBack}
-        actions={hasPoints && <AnalyticsActions overview={data} filter={filter} />}
+        actions={analytics.points.length > 0 && <AnalyticsActions overview={data} filter={filter} />}
       />
       <FilterBar
         overview={data}
@@ -68,18 +67,23 @@ function EventAnalytics({data, initialFilter, onChangeEvent}: Props): ReactEleme
   );
 
   if (analytics.points.length === 0) {
-    const clearButton = (
+    const isHiddenBySide = filterPoints(resolvedEvent.points, {...filter, side: undefined}).length > 0;
+    const bothEndsButton = (
       <Button
-        label="Clear filters"
+        label="Show both ends"
         icon="filter-off-outline"
         fill="accent"
         size="large"
-        onPress={() => setSelectedFilter({})}
+        onPress={() => setSelectedFilter({...filter, side: undefined})}
       />
     );
     return (
-      <Screen isScrollable={false} header={header} footer={hasPoints ? clearButton : <BackButton />}>
-        <NoPointsState icon="chart-bar" title={hasPoints ? 'No points match' : 'No points yet'} />
+      <Screen
+        isScrollable={false}
+        header={header}
+        footer={isHiddenBySide ? bothEndsButton : <FirstPointButton overview={data} filter={filter} />}
+      >
+        <NoPointsState title={isHiddenBySide ? 'None from this end' : 'No points yet'} />
       </Screen>
     );
   }

@@ -1,9 +1,14 @@
+import {useCallback} from 'react';
+
 import type {EventData} from '../../domain/scouting/eventData';
 import {useServices} from '../../services/ServicesContext';
-import {type QueryResult, useQuery} from '../common/useQuery';
+import type {QueryResult} from '../common/useQuery';
+import {useFocusedQuery} from '../scouting/useFocusedQuery';
 
-/** Observes a whole event. The value is null if no event has `eventId`. */
+/** Observes a whole event while the screen is visible. The value is null if no event has `eventId`. */
 export function useEventData(eventId: string): QueryResult<EventData | null> {
   const {eventRepository} = useServices();
-  return useQuery(() => eventRepository.observeEventData(eventId), [eventRepository, eventId]);
+  return useFocusedQuery(
+    useCallback(() => eventRepository.observeEventData(eventId), [eventRepository, eventId]),
+  );
 }

@@ -1,4 +1,5 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {PixelRatio, StyleSheet} from 'react-native';
 
 import {buildEventData, repeatPoint} from '../../../test/analyticsBuilders';
 import {renderAnalyticsRoute} from '../../../test/renderAnalyticsRoute';
@@ -32,6 +33,8 @@ async function startCapture({imageCapture}) {
   return {finishCapture: () => act(async () => resolveCapture('file:///cache/capture.png'))};
 }
 
+afterEach(() => jest.spyOn(PixelRatio, 'get').mockRestore());
+
 it('shares a game of seven points as two numbered images', async () => {
   const services = await renderGameExport(7);
 
@@ -55,6 +58,19 @@ it('shows progress while an image is captured', async () => {
 
   expect(screen.getByRole('progressbar')).toHaveAccessibleName('Creating image 1 of 2');
 });
+
+it.each([1.33125, 2, 2.625, 3])(
+  'lays the captured view out at the PNG’s size at pixel ratio %p',
+  async pixelRatio => {
+    jest.spyOn(PixelRatio, 'get').mockReturnValue(pixelRatio);
+
+    await startCapture(await renderGameExport(3));
+
+    const [capturedView] = screen.getByTestId('image-capture', {includeHiddenElements: true}).children;
+    const {width, height} = StyleSheet.flatten(capturedView.props.style);
+    expect([width * pixelRatio, height * pixelRatio]).toEqual([expect.closeTo(2200), expect.closeTo(1350)]);
+  },
+);
 
 it('shares nothing when "Cancel" is pressed during a capture', async () => {
   const services = await renderGameExport(1);

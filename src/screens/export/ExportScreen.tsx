@@ -1,13 +1,16 @@
 import {type ReactElement, useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
+import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {layoutStyles} from '../../components/layoutStyles';
+import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {useScreenLayout} from '../../components/useScreenLayout';
 import {joinLabels} from '../../domain/text/joinLabels';
 import {useServices} from '../../services/ServicesContext';
-import {BackButton} from '../analytics/BackButton';
+import {spacing} from '../../theme/layout';
 import {NoPointsState} from '../analytics/NoPointsState';
 import {QueryView} from '../common/QueryView';
 import {useQuery} from '../common/useQuery';
@@ -29,6 +32,7 @@ const SUBJECT_LABELS: Record<ExportSubject['kind'], string> = {
 export function ExportScreen({navigation, route: {params: subject}}: ScreenProps<'Export'>): ReactElement {
   const services = useServices();
   const query = useQuery(() => observeImages(services, subject), [services, subject]);
+  const {isLandscape} = useScreenLayout();
   const [isZoomed, setIsZoomed] = useState(false);
   const sharing = useImageSharing();
   const {state} = sharing;
@@ -42,6 +46,9 @@ export function ExportScreen({navigation, route: {params: subject}}: ScreenProps
       onPress={() => setIsZoomed(!isZoomed)}
     />
   );
+  const backButton = <Button label="Go back" fill="accent" size="large" onPress={navigation.goBack} />;
+  const actions =
+    query.value && (images.length > 0 ? <ShareFooter images={images} sharing={sharing} /> : backButton);
 
   return (
     <View style={layoutStyles.fill}>
@@ -58,21 +65,29 @@ export function ExportScreen({navigation, route: {params: subject}}: ScreenProps
             actions={images.length > 0 && zoomButton}
           />
         }
-        footer={
-          query.value &&
-          (images.length > 0 ? <ShareFooter images={images} sharing={sharing} /> : <BackButton />)
-        }
+        backdropColor="accent"
+        isFullWidth={isLandscape}
+        footer={!isLandscape && actions}
       >
-        <QueryView query={query}>
-          {() =>
-            images.length > 0 ? (
-              <ImagePreviewList images={images} isZoomed={isZoomed} />
-            ) : (
-              <NoPointsState icon="image-outline" title="Nothing to export" />
-            )
-          }
-        </QueryView>
+        <Row gap={spacing.margin} align="stretch" style={layoutStyles.fill}>
+          <View style={layoutStyles.fill}>
+            <QueryView query={query}>
+              {() =>
+                images.length > 0 ? (
+                  <ImagePreviewList images={images} isZoomed={isZoomed} />
+                ) : (
+                  <NoPointsState title="Nothing to export" />
+                )
+              }
+            </QueryView>
+          </View>
+          {isLandscape && <View style={styles.sideColumn}>{actions}</View>}
+        </Row>
       </Screen>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  sideColumn: {width: '36%', justifyContent: 'flex-end', gap: spacing.gap},
+});

@@ -5,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {layoutStyles} from '../../components/layoutStyles';
 import {useMeasuredSize} from '../../components/useMeasuredSize';
 import {getPixelSize} from '../../domain/export/imageLayout';
+import type {Size} from '../../domain/field/geometry';
 import {joinLabels} from '../../domain/text/joinLabels';
 import {radius, spacing} from '../../theme/layout';
 import {useAppTheme} from '../../theme/useAppTheme';
@@ -13,6 +14,8 @@ import {ScaledImage} from './ScaledImage';
 
 const BORDER_WIDTH = 1;
 const MIN_ZOOM = 1.5;
+/** Kept free below a fitted image. */
+const CAPTION_HEIGHT = 42;
 
 interface Props {
   images: readonly ExportImage[];
@@ -20,16 +23,22 @@ interface Props {
   isZoomed: boolean;
 }
 
+/** Returns the largest width at which the whole image fits in `viewport`. */
+function getFittedWidth({width, height}: Size, viewport: Size): number {
+  return Math.min(viewport.width - 2 * BORDER_WIDTH, ((viewport.height - CAPTION_HEIGHT) * width) / height);
+}
+
 export const ImagePreviewList = memo(function ImagePreviewList({images, isZoomed}: Props) {
   const {colors} = useAppTheme();
   const [size, handleLayout] = useMeasuredSize();
 
-  function renderPreview(image: ExportImage, index: number, width: number): ReactElement {
-    const imageWidth = isZoomed ? Math.max(image.size.width, MIN_ZOOM * width) : width - 2 * BORDER_WIDTH;
+  function renderPreview(image: ExportImage, index: number, viewport: Size): ReactElement {
+    const fittedWidth = getFittedWidth(image.size, viewport);
+    const imageWidth = isZoomed ? Math.max(image.size.width, MIN_ZOOM * fittedWidth) : fittedWidth;
     const pixelSize = getPixelSize(image.size);
     return (
       <View style={styles.preview}>
-        <ScrollView horizontal scrollEnabled={isZoomed}>
+        <ScrollView horizontal scrollEnabled={isZoomed} contentContainerStyle={styles.centred}>
           <View style={[styles.border, {borderColor: colors.outline}]}>
             <ScaledImage image={image} width={imageWidth} />
           </View>
@@ -51,11 +60,11 @@ export const ImagePreviewList = memo(function ImagePreviewList({images, isZoomed
         <FlatList
           data={images}
           keyExtractor={image => image.fileName}
-          renderItem={({item, index}) => renderPreview(item, index, size.width)}
+          renderItem={({item, index}) => renderPreview(item, index, size)}
           initialNumToRender={1}
           maxToRenderPerBatch={1}
           windowSize={2}
-          contentContainerStyle={styles.list}
+          contentContainerStyle={styles.centred}
         />
       )}
     </View>
@@ -63,7 +72,7 @@ export const ImagePreviewList = memo(function ImagePreviewList({images, isZoomed
 });
 
 const styles = StyleSheet.create({
-  list: {flexGrow: 1, justifyContent: 'center'},
+  centred: {flexGrow: 1, justifyContent: 'center'},
   preview: {gap: spacing.small, paddingBottom: spacing.gap},
   border: {borderWidth: BORDER_WIDTH, borderRadius: radius.small, overflow: 'hidden'},
 });

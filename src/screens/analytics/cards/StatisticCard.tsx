@@ -16,7 +16,6 @@ import {useCardLayout} from '../useCardLayout';
 import {StatisticRow} from './StatisticRow';
 
 const COLLAPSED_ROW_COUNT = 5;
-const MAX_DIAGRAM_HEIGHT = 420;
 
 interface Props<Row> {
   event: ScoutingEvent;
@@ -49,7 +48,7 @@ export function StatisticCard<Row extends Statistic>({
 }: Props<Row>): ReactElement {
   const navigation = useAppNavigation();
   const [isShowingAll, setIsShowingAll] = useState(false);
-  const {isWide, diagramWidth: maxWidth} = useCardLayout();
+  const {isWide, diagramLimits} = useCardLayout();
   // The "Show all" button is as high as the one row that it would hide.
   const isCollapsible = !isExpanded && statistics.length > COLLAPSED_ROW_COUNT + 1;
   const rows = isCollapsible && !isShowingAll ? statistics.slice(0, COLLAPSED_ROW_COUNT) : statistics;
@@ -73,13 +72,7 @@ export function StatisticCard<Row extends Statistic>({
       </View>
       {statistics.length > 0 && (
         <View style={isWide ? styles.wideBody : styles.body}>
-          {renderDiagram?.({
-            layout: event.layout,
-            maxWidth,
-            maxHeight: MAX_DIAGRAM_HEIGHT,
-            statistics,
-            color,
-          })}
+          {renderDiagram?.({...diagramLimits, layout: event.layout, statistics, color})}
           <View style={isWide && layoutStyles.fill}>
             {rows.map((statistic, index) => (
               <StatisticRow

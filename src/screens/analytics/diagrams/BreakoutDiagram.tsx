@@ -24,7 +24,7 @@ function createPlayerBadges({players, source}: ResolvedPoint): Badge[] {
       text: null,
       weight: 0,
     }));
-  return [...bunkerBadges, ...openFieldBadges];
+  return [...bunkerBadges, ...openFieldBadges].map(badge => ({...badge, isAlwaysShown: true}));
 }
 
 /** Draws each player's run from the start station. Open-field players stand where they did in the latest point. */

@@ -17,6 +17,8 @@ export interface Badge {
   text: string | null;
   /** 0-1. Sets the size of the halo, and fills the badge from 0.5. */
   weight: number;
+  /** Keeps a badge that overlaps another, because a breakout must show every player. */
+  isAlwaysShown?: boolean;
 }
 
 export interface PositionedBadge extends Badge {
@@ -43,9 +45,10 @@ export function positionBadges(
       x: clampToRange(x, {min: radius, max: width - radius}),
       y: clampToRange(y, {min: radius, max: height - radius}),
     };
-    const isShown =
+    const hasRoom =
       shownCentres.length < MAX_SHOWN_BADGE_COUNT &&
       shownCentres.every(other => getDistance(centre, other) >= 2 * radius);
+    const isShown = badge.isAlwaysShown || hasRoom;
     if (isShown) shownCentres.push(centre);
     return {...badge, centre, isShown};
   });

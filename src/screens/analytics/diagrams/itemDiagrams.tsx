@@ -25,12 +25,13 @@ interface Props<Row> extends DiagramProps {
   color: ToneColor;
 }
 
-/** Where badges collide, the larger sample is shown. */
+/** Weights are relative to the highest rate. Where badges collide, the larger sample is shown. */
 function createPercentBadges(statistics: readonly ItemStatistic[]): Badge[] {
+  const maxRate = Math.max(...statistics.map(getRate)) || 1;
   return [...statistics]
     .sort((first, second) => second.total - first.total)
     .map(statistic =>
-      createItemBadge(statistic.subject.item, formatAsPercent(statistic).value, getRate(statistic)),
+      createItemBadge(statistic.subject.item, formatAsPercent(statistic).value, getRate(statistic) / maxRate),
     );
 }
 

@@ -1,54 +1,49 @@
 import {type ReactElement, useMemo} from 'react';
 
-import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
+import {useScreenLayout} from '../../../components/useScreenLayout';
 import {buildScoutingReport} from '../../../domain/analytics/scoutingReport';
 import {QueryView} from '../../common/QueryView';
 import type {ScreenProps} from '../../routes';
-import {BackButton} from '../BackButton';
+import {FirstPointButton} from '../FirstPointButton';
 import {NoPointsState} from '../NoPointsState';
 import {useEventData} from '../useEventData';
+import {ReportActions} from './ReportActions';
 import {ReportBody} from './ReportBody';
 
 export function ScoutingReportScreen({navigation, route}: ScreenProps<'ScoutingReport'>): ReactElement {
   const {eventId, teamId} = route.params;
+  const {isShort} = useScreenLayout();
   const query = useEventData(eventId);
-  const report = useMemo(
-    () => query.value && buildScoutingReport(query.value, teamId),
-    [query.value, teamId],
+  const data = query.value;
+  const report = useMemo(() => data && buildScoutingReport(data, teamId), [data, teamId]);
+
+  // On a short screen the actions move to the header, which leaves the height to the findings.
+  const header = (
+    <ScreenHeader
+      title={data?.teams.find(({id}) => id === teamId)?.name ?? ''}
+      subtitle="Scouting report"
+      onBack={navigation.goBack}
+      actions={report && isShort && <ReportActions {...route.params} isCompact />}
+    />
   );
 
-  const actions = report && (
-    <>
-      <IconButton
-        icon="chart-bar"
-        accessibilityLabel="Analytics"
-        onPress={() => navigation.navigate('Analytics', {eventId, teamId})}
-      />
-      <IconButton
-        icon="share-variant-outline"
-        accessibilityLabel="Export"
-        onPress={() => navigation.navigate('Export', {kind: 'report', eventId, teamId})}
-      />
-    </>
-  );
-
+  if (report) {
+    return (
+      <Screen backdropColor="accent" header={header} footer={!isShort && <ReportActions {...route.params} />}>
+        <ReportBody report={report} />
+      </Screen>
+    );
+  }
   return (
     <Screen
-      isScrollable={Boolean(report)}
-      header={<ScreenHeader title="Scouting report" onBack={navigation.goBack} actions={actions} />}
-      footer={report === null && <BackButton />}
+      isScrollable={false}
+      backdropColor="accent"
+      header={header}
+      footer={data && <FirstPointButton overview={data} filter={{teamId}} />}
     >
-      <QueryView query={query}>
-        {() =>
-          report ? (
-            <ReportBody report={report} />
-          ) : (
-            <NoPointsState icon="clipboard-text" title="No report yet" />
-          )
-        }
-      </QueryView>
+      <QueryView query={query}>{() => <NoPointsState title="No report yet" />}</QueryView>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import {Row} from '../../../components/Row';
 import {IMAGE_GAP, IMAGE_HEADER_HEIGHT, IMAGE_MARGIN} from '../../../domain/export/imageLayout';
 import {joinLabels} from '../../../domain/text/joinLabels';
 import {formatLocalDate, type LocalDate} from '../../../domain/time/localDate';
+import {useAppTheme} from '../../../theme/useAppTheme';
 import {FittedText, ImageText} from './ImageText';
 
 const PAGE_LABEL_WIDTH = 120;
@@ -35,44 +36,43 @@ export function ImageFrame({
   pageLabel,
   children,
 }: Props): ReactElement {
+  const {colors} = useAppTheme();
   const contentWidth = width - 2 * IMAGE_MARGIN;
   const contextWidth = pageLabel === null ? contentWidth : contentWidth - PAGE_LABEL_WIDTH;
   const titleWidth = record === undefined ? contentWidth : contentWidth - RECORD_WIDTH;
   return (
-    <View style={styles.frame}>
-      <View style={styles.header}>
+    <View>
+      <View style={[styles.header, {backgroundColor: colors.accent}]}>
         <Row gap={0} justify="space-between">
           <FittedText
             text={joinLabels([context, formatLocalDate(date)])}
             variant="overline"
-            color="accent"
+            color="onFill"
             width={contextWidth}
             maxFontSize={18}
           />
           {pageLabel !== null && (
-            <ImageText variant="overline" color="secondaryText">
+            <ImageText variant="overline" color="onFill">
               Image {pageLabel}
             </ImageText>
           )}
         </Row>
         <Row gap={0} justify="space-between">
-          <FittedText text={title} variant="title" width={titleWidth} maxFontSize={39} />
-          {record !== undefined && <ImageText variant="number">{record}</ImageText>}
+          <FittedText text={title} variant="title" color="onFill" width={titleWidth} maxFontSize={39} />
+          {record !== undefined && (
+            <ImageText variant="number" color="onFill">
+              {record}
+            </ImageText>
+          )}
         </Row>
-        <FittedText
-          text={subtitle}
-          variant="overline"
-          color="secondaryText"
-          width={contentWidth}
-          maxFontSize={19}
-        />
+        <FittedText text={subtitle} variant="overline" color="onFill" width={contentWidth} maxFontSize={19} />
       </View>
-      {children}
+      <View style={styles.content}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {padding: IMAGE_MARGIN, gap: IMAGE_GAP},
-  header: {height: IMAGE_HEADER_HEIGHT},
+  header: {height: IMAGE_HEADER_HEIGHT, justifyContent: 'center', paddingHorizontal: IMAGE_MARGIN},
+  content: {gap: IMAGE_GAP, paddingTop: IMAGE_GAP, paddingHorizontal: IMAGE_MARGIN},
 });

@@ -7,13 +7,12 @@ import {PointDiagram} from '../../../components/scouting/PointDiagram';
 import {PointLegend} from '../../../components/scouting/PointLegend';
 import {RESULT_COLORS} from '../../../components/scouting/resultColors';
 import {
-  DIAGRAM_HEADER_HEIGHT,
   getGridLayout,
+  type GridLayout,
   IMAGE_GAP,
   MAX_DIAGRAMS_PER_IMAGE,
 } from '../../../domain/export/imageLayout';
 import {splitIntoPages} from '../../../domain/export/splitIntoPages';
-import type {Size} from '../../../domain/field/geometry';
 import type {GameData} from '../../../domain/scouting/eventData';
 import {formatResults, RESULT_LABELS, SIDE_LABELS} from '../../../domain/scouting/pointResults';
 import type {MarkedPoint} from '../../../domain/scouting/scoutPoint';
@@ -27,7 +26,6 @@ const LABEL_SIZE_PER_WIDTH = 0.036;
 
 interface GridOptions {
   points: readonly MarkedPoint[];
-  subtitle: string;
   record?: string;
   pageLabel: string | null;
   fileNameSuffix: string;
@@ -40,7 +38,6 @@ export function buildGameImages(data: GameData): ExportImage[] {
   return splitIntoPages(data.points, MAX_DIAGRAMS_PER_IMAGE).map(({items, label}) =>
     buildGridImage(data, {
       points: items,
-      subtitle: data.game.label,
       record,
       pageLabel: label,
       fileNameSuffix: label ?? '',
@@ -49,29 +46,28 @@ export function buildGameImages(data: GameData): ExportImage[] {
 }
 
 export function buildPointImage(data: GameData, point: MarkedPoint): ExportImage {
-  const title = `Point ${point.number}`;
-  const subtitle = joinLabels([data.game.label, title]);
-  return buildGridImage(data, {points: [point], subtitle, pageLabel: null, fileNameSuffix: title});
+  return buildGridImage(data, {points: [point], pageLabel: null, fileNameSuffix: `Point ${point.number}`});
 }
 
 function buildGridImage(data: GameData, {points, fileNameSuffix, ...headerProps}: GridOptions): ExportImage {
   const {event, team, game} = data;
-  const {imageSize, diagramSize, columnCount} = getGridLayout(points.length);
+  const grid = getGridLayout(points.length);
   return {
     fileName: createFileName([team.name, game.label, fileNameSuffix], 'png'),
-    size: imageSize,
+    size: grid.imageSize,
     content: (
       <ImageFrame
         {...headerProps}
-        width={imageSize.width}
+        width={grid.imageSize.width}
         context={event.name}
         date={event.date}
         title={team.name}
+        subtitle={game.label}
       >
-        {splitIntoPages(points, columnCount).map((row, rowIndex) => (
+        {splitIntoPages(points, grid.columnCount).map((row, rowIndex) => (
           <Row key={rowIndex} gap={IMAGE_GAP}>
             {row.items.map(point => (
-              <GridCell key={point.id} data={data} point={point} diagramSize={diagramSize} />
+              <GridCell key={point.id} data={data} point={point} grid={grid} />
             ))}
           </Row>
         ))}
@@ -84,14 +80,14 @@ function buildGridImage(data: GameData, {points, fileNameSuffix, ...headerProps}
 interface CellProps {
   data: GameData;
   point: MarkedPoint;
-  diagramSize: Size;
+  grid: GridLayout;
 }
 
-function GridCell({data: {event, team, game}, point, diagramSize}: CellProps): ReactElement {
-  const {width, height} = diagramSize;
+function GridCell({data: {event, team, game}, point, grid}: CellProps): ReactElement {
+  const {width, height} = grid.diagramSize;
   return (
     <View>
-      <View accessible testID="diagram-header" style={styles.cellHeader}>
+      <View accessible testID="diagram-header" style={{height: grid.headerHeight}}>
         <Row>
           <ImageText variant="title">Point {point.number}</ImageText>
           <ImageText variant="label" color="secondaryText" style={layoutStyles.fill}>
@@ -101,15 +97,17 @@ function GridCell({data: {event, team, game}, point, diagramSize}: CellProps): R
             {RESULT_LABELS[point.result]}
           </ImageText>
         </Row>
-        <FittedText
-          text={joinLabels([team.name, game.label])}
-          variant="overline"
-          color="secondaryText"
-          width={width}
-          maxFontSize={16}
-        />
+        {grid.columnCount > 1 && (
+          <FittedText
+            text={joinLabels([team.name, game.label])}
+            variant="overline"
+            color="secondaryText"
+            width={width}
+            maxFontSize={16}
+          />
+        )}
       </View>
-      <View style={[styles.diagram, diagramSize]}>
+      <View style={[styles.diagram, grid.diagramSize]}>
         <PointDiagram
           layout={event.layout}
           marks={point}
@@ -123,6 +121,5 @@ function GridCell({data: {event, team, game}, point, diagramSize}: CellProps): R
 }
 
 const styles = StyleSheet.create({
-  cellHeader: {height: DIAGRAM_HEADER_HEIGHT},
   diagram: {alignItems: 'center'},
 });
