@@ -42,6 +42,9 @@ test('conflicts in an event with a long name', async ({app, page}) => {
   await app.tapControl('1 point to choose');
   await app.tapControl('Point 3, From file', 'radio');
   await captureScreen(page, 'import-answered');
+  await app.tapControl('Import');
+  await app.getControl('Open event').waitFor();
+  await captureScreen(page, 'import-event-complete');
 });
 
 test('refused files', async ({app, page}) => {

@@ -34,8 +34,15 @@ export function createImportReport(stored: BackupData, incoming: BackupData): Im
   return {counts, conflictingGames};
 }
 
+export function hasChanges({
+  addedCount,
+  updatedCount,
+  mergedCount,
+  conflictCount,
+}: CollectionCounts): boolean {
+  return addedCount + updatedCount + mergedCount + conflictCount > 0;
+}
+
 export function isUpToDate({counts}: ImportReport): boolean {
-  return Object.values(counts).every(
-    count => count.addedCount + count.updatedCount + count.mergedCount + count.conflictCount === 0,
-  );
+  return !Object.values(counts).some(hasChanges);
 }

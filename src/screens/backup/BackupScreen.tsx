@@ -7,14 +7,14 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import type {ExportScope} from '../../domain/backup/backupFile';
 import type {ScreenProps} from '../routes';
-import {DeleteAllSheet} from './DeleteAllSheet';
+import {DeleteAllRow} from './DeleteAllRow';
 import {EventPickerSheet, FieldPickerSheet} from './ExportPickerSheets';
 import {StoredDataCard} from './StoredDataCard';
 import {useFileExport} from './useFileExport';
 import {useFileImport} from './useFileImport';
 
 export function BackupScreen({navigation}: ScreenProps<'Backup'>): ReactElement {
-  const [openSheet, setOpenSheet] = useState<'event' | 'field' | 'delete' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'event' | 'field' | null>(null);
   const {isExporting, exportFile} = useFileExport();
   const startImport = useFileImport();
   const closeSheet = (): void => setOpenSheet(null);
@@ -61,20 +61,11 @@ export function BackupScreen({navigation}: ScreenProps<'Backup'>): ReactElement 
         />
       </FormCard>
       <FormCard>
-        <MenuRow
-          icon="trash-can-outline"
-          color="error"
-          label="Delete all data"
-          description="Start again as freshly installed"
-          onPress={() => setOpenSheet('delete')}
-        />
+        <DeleteAllRow />
       </FormCard>
 
       {openSheet === 'event' && <EventPickerSheet onSelect={startExport} onClose={closeSheet} />}
       {openSheet === 'field' && <FieldPickerSheet onSelect={startExport} onClose={closeSheet} />}
-      {openSheet === 'delete' && (
-        <DeleteAllSheet onDeleted={() => navigation.reset({routes: [{name: 'Home'}]})} onClose={closeSheet} />
-      )}
     </Screen>
   );
 }

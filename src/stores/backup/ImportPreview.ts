@@ -1,4 +1,4 @@
-import {action, computed, makeObservable, observableShallow} from 'mobx';
+import {action, computed, makeObservable, observable, observableShallow} from 'mobx';
 
 import type {Backup} from '../../domain/backup/backupFile';
 import type {ImportReport} from '../../domain/backup/importReport';
@@ -9,14 +9,20 @@ import type {PointConflict, PointSource} from '../../domain/backup/mergePoints';
 export class ImportPreview {
   readonly keptPoints = new Map<string, PointSource>();
   readonly separateGameIds = new Set<string>();
+  /** False while every answer is one that the sender preselected. */
+  hasUserAnswers = false;
 
   constructor(
     readonly backup: Backup,
     readonly report: ImportReport,
   ) {
+    for (const conflict of this.conflicts) {
+      if (conflict.isIncomingPreferred) this.keptPoints.set(conflict.incoming.id, 'incoming');
+    }
     makeObservable(this, {
       keptPoints: observableShallow,
       separateGameIds: observableShallow,
+      hasUserAnswers: observable,
       conflicts: computed,
       counts: computed,
       unansweredCount: computed,
@@ -24,10 +30,6 @@ export class ImportPreview {
       answerConflicts: action,
       setGameSeparate: action,
     });
-    this.answerConflicts(
-      this.conflicts.filter(conflict => conflict.isIncomingPreferred),
-      'incoming',
-    );
   }
 
   /** The conflicts that need an answer: those of a game that stays separate do not. */
@@ -35,12 +37,16 @@ export class ImportPreview {
     return this.report.conflictingGames.flatMap(game => (this.isGameSeparate(game) ? [] : game.conflicts));
   }
 
-  /** The report's counts, in which the points of a game that stays separate are new. */
+  /** The report's counts, in which a game that stays separate is new, with all its points. */
   get counts(): ImportReport['counts'] {
-    const {points} = this.report.counts;
+    const {games, points} = this.report.counts;
     const conflictCount = this.conflicts.length;
     const addedCount = points.addedCount + points.conflictCount - conflictCount;
-    return {...this.report.counts, points: {...points, addedCount, conflictCount}};
+    return {
+      ...this.report.counts,
+      games: {...games, addedCount: games.addedCount + this.separateGameIds.size},
+      points: {...points, addedCount, conflictCount},
+    };
   }
 
   get unansweredCount(): number {
@@ -64,10 +70,12 @@ export class ImportPreview {
   }
 
   answerConflicts(conflicts: readonly PointConflict[], keptSource: PointSource): void {
+    this.hasUserAnswers = true;
     conflicts.forEach(conflict => this.keptPoints.set(conflict.incoming.id, keptSource));
   }
 
   setGameSeparate(gameId: string, isSeparate: boolean): void {
+    this.hasUserAnswers = true;
     if (isSeparate) {
       this.separateGameIds.add(gameId);
     } else {

@@ -17,6 +17,10 @@ const CONFLICTING_DATA = buildEventData({
   points: [1, 2, 3].map(number => buildPoint(`b${number}`, {gameId: 'other-game', number})),
 });
 const CONFLICTING_TEXT = buildFileText(CONFLICTING_DATA);
+const ANSWERED_TEXT = buildFileText({
+  ...CONFLICTING_DATA,
+  pointChoices: [{id: 'a1', updatedAt: 1, eventId: 'event', keptPointId: 'b1'}],
+});
 
 async function pickFile(text) {
   const app = await renderApp({
@@ -62,12 +66,47 @@ it('counts the points of a game marked as different as new', async () => {
   expect(screen.getByLabelText('Scouted points, 3, 3 new')).toBeOnTheScreen();
 });
 
-it('preselects the point that the sender kept', async () => {
-  const pointChoices = [{id: 'a1', updatedAt: 1, eventId: 'event', keptPointId: 'b1'}];
+it('counts a game marked as different as new', async () => {
+  await pickFile(CONFLICTING_TEXT);
 
-  await pickFile(buildFileText({...CONFLICTING_DATA, pointChoices}));
+  await pressControl('Two different games', 'switch');
+
+  expect(screen.getByLabelText('Games, 1, 1 new')).toBeOnTheScreen();
+});
+
+it('preselects the point that the sender kept', async () => {
+  await pickFile(ANSWERED_TEXT);
 
   expect(await screen.findByRole('radio', {name: 'Point 1, From file'})).toBeChecked();
+});
+
+it('leaves without a question when only the sender has answered', async () => {
+  await pickFile(ANSWERED_TEXT);
+  await screen.findByRole('radio', {name: 'Point 1, From file'});
+
+  await pressControl('Back');
+
+  expect(await screen.findByRole('heading', {name: 'Backups and data'})).toBeOnTheScreen();
+});
+
+it('asks before discarding the user’s answers', async () => {
+  await pickFile(CONFLICTING_TEXT);
+  await pressControl('Two different games', 'switch');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+it('opens the imported event', async () => {
+  const {advanceTime} = await pickFile(JSON.stringify({...JSON.parse(CONFLICTING_TEXT), kind: 'event'}));
+  await pressControl('All mine', 'radio');
+  await pressControl('Import');
+  await advanceTime(400);
+
+  await pressControl('Open event');
+
+  expect(await screen.findByRole('heading', {name: 'Spring Open'})).toBeOnTheScreen();
 });
 
 it('keeps the answers for a retry after a full disk', async () => {
