@@ -1,4 +1,4 @@
-// Renders assets/icon/logo.svg to the app icons and launch logos of both native projects.
+// Renders assets/icon/logo.svg to the app icons and launch logos of both native projects, and the About screen.
 import {readFileSync} from 'node:fs';
 
 import {chromium} from '@playwright/test';
@@ -22,6 +22,7 @@ const MONOCHROME_LOGO = {...MASKED_LOGO, css: 'svg {filter: brightness(0)}'};
 
 const IMAGES = [
   {...IOS_ICON, sizePx: 1024, path: `${IOS_ASSETS}/AppIcon.appiconset/AppIcon.png`},
+  {...IOS_ICON, sizePx: 360, path: 'src/screens/settings/about/appIcon.png'},
   {...MASKED_LOGO, sizePx: 576, path: `${IOS_ASSETS}/LaunchLogo.imageset/LaunchLogo@2x.png`},
   {...MASKED_LOGO, sizePx: 864, path: `${IOS_ASSETS}/LaunchLogo.imageset/LaunchLogo@3x.png`},
   {...MASKED_LOGO, sizePx: 864, path: `${ANDROID_RESOURCES}/drawable-xxhdpi/launch_logo.png`},

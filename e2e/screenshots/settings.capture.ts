@@ -8,6 +8,7 @@ test('settings', async ({app, page}) => {
   await app.getControl('Cue volume', 'slider').tap({position: {x: 4, y: 24}});
   await captureScreen(page, 'settings-volume-off');
   await app.tapControl('Theme 30, Merlot', 'radio');
+  await app.getControl('Delete all data').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-themes');
 });
 

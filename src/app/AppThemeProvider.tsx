@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {type PropsWithChildren, useLayoutEffect, useMemo} from 'react';
+import {type PropsWithChildren, useDeferredValue, useLayoutEffect, useMemo} from 'react';
 import {StatusBar, View} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 
@@ -13,7 +13,10 @@ import {useIsMotionReduced} from './useIsMotionReduced';
 /** Provides the theme that the settings select, and applies its variant to the system's bars, keyboard and sheets. */
 export const AppThemeProvider = observer(function AppThemeProvider({children}: PropsWithChildren) {
   const {settingsStore, setColorScheme} = useServices();
-  const {themeId, darkMode, dynamicBg} = settingsStore.settings;
+  const {settings} = settingsStore;
+  // The tapped control renders first. Every mounted screen follows in a render that the next tap can interrupt.
+  const themeId = useDeferredValue(settings.themeId);
+  const darkMode = useDeferredValue(settings.darkMode);
   const isMotionReduced = useIsMotionReduced();
   const theme = useMemo(() => createTheme(getPalette(themeId), darkMode), [themeId, darkMode]);
 
@@ -24,7 +27,7 @@ export const AppThemeProvider = observer(function AppThemeProvider({children}: P
   return (
     <PaperProvider theme={theme}>
       <StatusBar barStyle={darkMode ? 'light-content' : 'dark-content'} />
-      <BackdropMotionContext value={dynamicBg && !isMotionReduced}>
+      <BackdropMotionContext value={settings.dynamicBg && !isMotionReduced}>
         <View style={[layoutStyles.fill, {backgroundColor: theme.colors.background}]}>{children}</View>
       </BackdropMotionContext>
     </PaperProvider>

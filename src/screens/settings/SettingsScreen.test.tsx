@@ -69,3 +69,9 @@ it('keeps the selected theme when storage is full', async () => {
   await screen.findByText('Storage full — nothing was lost from the current screen');
   expect(screen.getByLabelText('Theme 4, Blaze')).toBeChecked();
 });
+
+it('asks for the typed confirmation on "Delete all data"', async () => {
+  await pressControl('Delete all data');
+
+  expect(await screen.findByLabelText('Type DELETE to confirm')).toBeOnTheScreen();
+});

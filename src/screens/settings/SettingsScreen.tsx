@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 
+import {FormCard} from '../../components/FormCard';
 import {IconButton} from '../../components/IconButton';
 import {layoutStyles} from '../../components/layoutStyles';
 import {Row} from '../../components/Row';
@@ -8,6 +9,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useScreenLayout} from '../../components/useScreenLayout';
 import {MAX_CONTENT_WIDTH, spacing} from '../../theme/layout';
+import {DeleteAllRow} from '../backup/DeleteAllRow';
 import {useAppNavigation} from '../routes';
 import {PreferencesCard} from './PreferencesCard';
 import {ThemeGallery} from './ThemeGallery';
@@ -15,6 +17,11 @@ import {ThemeGallery} from './ThemeGallery';
 export function SettingsScreen(): ReactElement {
   const {width} = useWindowDimensions();
   const {isLandscape} = useScreenLayout();
+  const deleteCard = (
+    <FormCard>
+      <DeleteAllRow />
+    </FormCard>
+  );
   return (
     <Screen
       backdropColor="accent"
@@ -24,8 +31,9 @@ export function SettingsScreen(): ReactElement {
     >
       {isLandscape ? (
         <Row gap={spacing.margin} align="stretch" style={layoutStyles.fill}>
-          <ScrollView style={styles.column}>
+          <ScrollView style={styles.column} contentContainerStyle={styles.cards}>
             <PreferencesCard />
+            {deleteCard}
           </ScrollView>
           <ScrollView style={styles.column}>
             <ThemeGallery maxWidth={width / 2} />
@@ -35,6 +43,7 @@ export function SettingsScreen(): ReactElement {
         <>
           <PreferencesCard />
           <ThemeGallery maxWidth={Math.min(width, MAX_CONTENT_WIDTH)} />
+          {deleteCard}
         </>
       )}
     </Screen>
@@ -60,4 +69,5 @@ function SettingsHeader(): ReactElement {
 
 const styles = StyleSheet.create({
   column: {flexGrow: 1, flexBasis: 0},
+  cards: {gap: spacing.gap},
 });

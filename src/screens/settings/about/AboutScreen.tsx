@@ -1,15 +1,17 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 
 import {version} from '../../../../package.json';
 import {AppText} from '../../../components/AppText';
 import {FormCard} from '../../../components/FormCard';
-import {IconPicture} from '../../../components/IconPicture';
 import {MenuRow} from '../../../components/MenuRow';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {SectionHeader} from '../../../components/SectionHeader';
+import {spacing} from '../../../theme/layout';
+import {useAppTheme} from '../../../theme/useAppTheme';
 import type {ScreenProps} from '../../routes';
+import appIcon from './appIcon.png';
 import licenses from './licenses.json';
 import {PrivacyStatement} from './PrivacyStatement';
 
@@ -32,9 +34,10 @@ export function AboutScreen({navigation}: ScreenProps<'About'>): ReactElement {
 }
 
 function AppIdentity(): ReactElement {
+  const {colors} = useAppTheme();
   return (
     <View style={styles.identity}>
-      <IconPicture icon="timer-outline" />
+      <Image aria-hidden source={appIcon} style={[styles.icon, {borderColor: colors.outline}]} />
       <AppText variant="overline" color="accent">
         Paintball
       </AppText>
@@ -48,4 +51,5 @@ function AppIdentity(): ReactElement {
 
 const styles = StyleSheet.create({
   identity: {alignItems: 'center'},
+  icon: {width: 120, height: 120, marginVertical: spacing.margin, borderWidth: 1, borderRadius: 28},
 });
