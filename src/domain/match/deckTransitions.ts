@@ -50,7 +50,7 @@ function reopenMatch(rules: MatchRules, deck: DeckState, matchIndex: MatchIndex)
     activeIndex: matchIndex,
     lastPointIndex: matchIndex,
   });
-  return {...nextDeck, isPaused: nextDeck.timeToHornMs === COUNTDOWN_MS};
+  return {...nextDeck, isPaused: deck.isPaused || nextDeck.timeToHornMs === COUNTDOWN_MS};
 }
 
 /** Ends, continues or reopens a match, according to its current score and clock. */

@@ -1,4 +1,4 @@
-import {buildPoints, buildSetup, computeState, XBALL_PRO} from '../../../test/matchBuilders';
+import {buildCommands, buildPoints, buildSetup, computeState, XBALL_PRO} from '../../../test/matchBuilders';
 import {hasMatchPoint} from './matchResult';
 
 const buildPoint = (elapsedMs, team = 'A') => ({type: 'scorePoint', team, elapsedMs});
@@ -135,6 +135,16 @@ describe('split deck', () => {
       activeIndex: 1,
       hornMs: 295_000,
     });
+  });
+
+  it('waits for the changeover when a match is ended during the countdown of a restart', () => {
+    const commands = buildCommands([
+      {type: 'pause'},
+      {type: 'resumeWithCountdown'},
+      {type: 'endMatch', matchIndex: 0},
+    ]);
+
+    expect(computeState(buildSplitDeck(), commands, 57_000)).toMatchObject({activeIndex: 1, hornMs: 117_000});
   });
 
   it('changes the point of the waiting match without moving the horn', () => {

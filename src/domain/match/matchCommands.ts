@@ -69,12 +69,13 @@ function callTimeout(deck: DeckState, team: TeamSide): DeckState {
   }));
 }
 
-/** A live point is logged for nobody, so that "Change" on the summary can award it. */
+/** A point that has started is logged for nobody, so that "Change" on the summary can award it. */
 function endMatchEarly(rules: MatchRules, deck: DeckState, matchIndex: MatchIndex): DeckState {
-  const isLive = matchIndex === deck.activeIndex && getPhase(deck) === 'live';
-  const stoppedDeck = isLive
-    ? updateMatch({...deck, lastPointIndex: matchIndex}, matchIndex, match => recordPoint(match, null))
-    : deck;
+  const isPointStarted = matchIndex === deck.activeIndex && getMatch(deck).pointStart !== null;
+  if (!isPointStarted) return finishMatch(rules, deck, matchIndex, 'endedEarly');
+  // A null `timeToHornMs` cancels the countdown of "Resume with countdown", so that the changeover applies.
+  const liveDeck = {...deck, lastPointIndex: matchIndex, timeToHornMs: null};
+  const stoppedDeck = updateMatch(liveDeck, matchIndex, match => recordPoint(match, null));
   return finishMatch(rules, stoppedDeck, matchIndex, 'endedEarly');
 }
 

@@ -1,4 +1,4 @@
-import {buildPoints, buildSetup, computeState, XBALL_PRO} from '../../../test/matchBuilders';
+import {buildCommands, buildPoints, buildSetup, computeState, XBALL_PRO} from '../../../test/matchBuilders';
 
 const POINT_A = {type: 'scorePoint', team: 'A', elapsedMs: 55_000};
 const PAUSE = {type: 'pause', elapsedMs: 55_000};
@@ -180,4 +180,30 @@ it('resumeWithCountdown continues the same point after 10 s', () => {
   const state = computeState(XBALL_PRO, [PAUSE, {type: 'resumeWithCountdown', elapsedMs: 100_000}], 115_000);
 
   expect(state).toMatchObject({phase: 'live', gameRemainingMs: 1_150_000, pointElapsedMs: 50_000});
+});
+
+it('logs the stopped point when the match is ended during the countdown of a restart', () => {
+  const commands = buildCommands([
+    {type: 'pause'},
+    {type: 'resumeWithCountdown'},
+    {type: 'endMatch', matchIndex: 0},
+  ]);
+
+  expect(computeState(XBALL_PRO, commands, 60_000).points).toMatchObject([
+    {winner: null, durationMs: 45_000},
+  ]);
+});
+
+it('keeps a break paused when Change ends the match and a second Change reopens it', () => {
+  const commands = buildCommands([
+    {type: 'scorePoint', team: null},
+    {type: 'pause'},
+    {type: 'changePoint', matchIndex: 0, team: 'A'},
+    {type: 'changePoint', matchIndex: 0, team: null},
+  ]);
+
+  expect(computeState(buildSetup('xball', 'pro', {raceTo: 1}), commands, 60_000)).toMatchObject({
+    phase: 'pointBreak',
+    isPaused: true,
+  });
 });

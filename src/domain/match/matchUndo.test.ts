@@ -1,8 +1,10 @@
-import {buildPoints, computeState, XBALL_PRO} from '../../../test/matchBuilders';
+import {buildCommands, buildPoints, computeState, XBALL_PRO} from '../../../test/matchBuilders';
 import {buildMatchTimeline, computeDeckState} from './matchTimeline';
 import {findUndoableCommand, undoCommand, wouldUndoExpireClock} from './matchUndo';
 
 const POINT_A = {type: 'scorePoint', team: 'A', elapsedMs: 55_000};
+const PAUSE = {type: 'pause'};
+const RESUME = {type: 'resume'};
 
 function buildArguments(commands, elapsedMs) {
   const timeline = buildMatchTimeline(XBALL_PRO, commands);
@@ -26,6 +28,28 @@ it('never undoes pause or resume', () => {
   ];
 
   expect(findUndoableCommand(...buildArguments(commands, 355_000))).toBeNull();
+});
+
+it.each([
+  ['a ruling', [{type: 'scorePoint', team: 'B'}, {type: 'pause'}]],
+  ['Reset Point', [{type: 'resetPoint'}]],
+  ['Resume with countdown', [{type: 'resumeWithCountdown'}, {type: 'pause'}]],
+])('returns to the paused point when %s is undone after a later Resume', (_name, actions) => {
+  const commands = undoCommand(...buildArguments(buildCommands([PAUSE, ...actions, RESUME]), 60_000));
+
+  expect(computeState(XBALL_PRO, commands, 60_000)).toMatchObject({
+    phase: 'live',
+    isPaused: true,
+    gameRemainingMs: 1_155_000,
+  });
+});
+
+it('keeps the Resume that followed an undone Adjust', () => {
+  const adjust = {type: 'adjustMatch', matchIndex: 0, scoreDelta: {A: 1, B: 0}, clockDeltaMs: 0};
+
+  const commands = undoCommand(...buildArguments(buildCommands([PAUSE, adjust, RESUME]), 60_000));
+
+  expect(commands).toMatchObject([PAUSE, RESUME]);
 });
 
 it('reaches a point until the next horn', () => {
