@@ -13,14 +13,19 @@ const MAX_DIALOG_WIDTH = 420;
 
 /** A centred dialog, away from the control that opened it. Its backdrop ignores taps, so a double tap leaves it open. */
 export const ConfirmationHost = observer(function ConfirmationHost() {
-  const {confirmationStore} = useServices();
+  const {confirmationStore, tapGuard} = useServices();
   const {request} = confirmationStore;
   useEffect(() => {
     if (request) Keyboard.dismiss();
   }, [request]);
   if (!request) return null;
 
-  const cancelRequest = (): void => confirmationStore.answerRequest(false);
+  function answerRequest(isConfirmed: boolean): void {
+    tapGuard.recordTap();
+    confirmationStore.answerRequest(isConfirmed);
+  }
+
+  const cancelRequest = (): void => answerRequest(false);
   return (
     <AppModal maxWidth={MAX_DIALOG_WIDTH} ignoresBackdropTap onDismiss={cancelRequest}>
       <Card role="alertdialog" style={styles.dialog}>
@@ -35,7 +40,7 @@ export const ConfirmationHost = observer(function ConfirmationHost() {
           <Button
             label={request.confirmLabel}
             fill={request.isDestructive ? 'error' : 'accent'}
-            onPress={() => confirmationStore.answerRequest(true)}
+            onPress={() => answerRequest(true)}
             style={styles.action}
           />
         </View>

@@ -13,10 +13,14 @@ export class TapGuard {
     handleTap: (...args: Arguments) => unknown,
   ): (...args: Arguments) => void {
     return (...args) => {
-      const nowMs = this.clock.getMonotonicTimeMs();
-      if (nowMs - this.lastTapMs < DOUBLE_TAP_INTERVAL_MS) return;
-      this.lastTapMs = nowMs;
+      if (this.clock.getMonotonicTimeMs() - this.lastTapMs < DOUBLE_TAP_INTERVAL_MS) return;
+      this.recordTap();
       handleTap(...args);
     };
+  }
+
+  /** Blocks the guarded controls for 400 ms. An unguarded control calls it when its tap uncovers them. */
+  recordTap(): void {
+    this.lastTapMs = this.clock.getMonotonicTimeMs();
   }
 }
