@@ -16,6 +16,7 @@ export class FakeAudioDevice {
   /** Makes context creation throw. */
   isUnavailable = false;
   openContextCount = 0;
+  bufferCount = 0;
   private frozenAtMs: number | null = null;
   private scheduledSounds = [];
 
@@ -53,11 +54,14 @@ export class FakeAudioDevice {
         this.removeSounds(entry => entry.context === context && entry.timeMs > this.getDeviceTimeMs());
       },
       createGain: () => ({...node, gain: {value: 1}}),
-      createBuffer: () => ({
-        copyToChannel(samples) {
-          this.sound = SOUNDS_BY_CHECKSUM.get(computeChecksum(samples));
-        },
-      }),
+      createBuffer: () => {
+        this.bufferCount++;
+        return {
+          copyToChannel(samples) {
+            this.sound = SOUNDS_BY_CHECKSUM.get(computeChecksum(samples));
+          },
+        };
+      },
       createBufferSource: () => {
         const source = {
           ...node,

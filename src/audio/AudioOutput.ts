@@ -60,6 +60,12 @@ export class AudioOutput {
     if (this.connection) this.connection.gainNode.gain.value = volume;
   }
 
+  /** Synthesizes `sounds` now, unless they are cached, so that `scheduleSound` does not have to. */
+  preloadSounds(sounds: readonly CueSound[]): void {
+    const {connection} = this;
+    if (connection) sounds.forEach(sound => this.getBuffer(connection.context, sound));
+  }
+
   /** Requires status "running": nodes created on a stopped context can hang the JS thread. Returns a cancel function. */
   scheduleSound(sound: CueSound, audioTimeS: number): () => void {
     const {connection} = this;

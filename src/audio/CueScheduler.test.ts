@@ -30,6 +30,17 @@ it('queues only the next 15 s', () => {
   expect(device.listQueuedSounds()).toEqual([{sound: 'beep', timeMs: 14_000}]);
 });
 
+it('synthesizes no sound when a command adds the cue "pointEnd"', () => {
+  const {clock, device, scheduler, source} = startScheduler();
+  clock.advanceTime(100);
+  const {bufferCount} = device;
+
+  source.cues = buildCues('pointEnd', [100]);
+  scheduler.rebuildQueue(source, 100);
+
+  expect(device.bufferCount).toBe(bufferCount);
+});
+
 it('plays each cue once and on time through a 10 s stall', () => {
   const {clock, listPlayedTimes} = startScheduler();
 

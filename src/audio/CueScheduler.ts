@@ -1,6 +1,6 @@
 import {action, compareStructural, makeObservable, observable} from 'mobx';
 
-import type {Cue} from '../domain/cues/cue';
+import type {Cue, CueSound} from '../domain/cues/cue';
 import {SECOND_MS} from '../domain/time/duration';
 import type {CancelTimeout, Clock} from '../platform/Clock';
 import type {AudioOutput} from './AudioOutput';
@@ -15,6 +15,8 @@ const MAX_LATENESS_MS = 400;
 const MAX_DRIFT_MS = 100;
 /** Limits flashes to three per second. */
 const MIN_FLASH_INTERVAL_MS = 334;
+/** A tap starts these without lookahead, and has no time to synthesize them. */
+const COMMAND_SOUNDS: CueSound[] = ['pointEnd', 'matchEnd', 'warning'];
 
 export interface CueSource {
   readElapsedMs(): number;
@@ -100,6 +102,7 @@ export class CueScheduler {
     if (status === 'running') {
       this.output.setVolume(volume);
       this.fillQueue(source);
+      this.output.preloadSounds(COMMAND_SOUNDS);
     } else if (status !== 'starting') {
       this.clearQueue();
       this.flashDueCues(source);
