@@ -1,4 +1,4 @@
-type Fault = 'audio' | 'storage-full' | 'database' | 'capture';
+type Fault = 'audio' | 'storage-full' | 'database' | 'read' | 'slow-read' | 'render' | 'capture';
 
 export function getParameter(name: 'dataset' | 'theme' | 'scheme' | 'clock'): string | null {
   return new URLSearchParams(location.search).get(name);

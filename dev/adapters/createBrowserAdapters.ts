@@ -24,6 +24,12 @@ function createKeepAwake(): KeepAwake {
   };
 }
 
+/** React calls this in a layout effect, so an error reaches the error boundary. */
+function setColorScheme(scheme: 'dark' | 'light'): void {
+  if (hasFault('render')) throw new Error('setColorScheme failed: fault=render');
+  document.documentElement.style.setProperty('color-scheme', scheme);
+}
+
 export function createBrowserAdapters(): Adapters {
   const clock = createPreviewClock();
   return {
@@ -33,6 +39,6 @@ export function createBrowserAdapters(): Adapters {
     clock,
     appLifecycle: systemAppLifecycle,
     keepAwake: createKeepAwake(),
-    setColorScheme: scheme => document.documentElement.style.setProperty('color-scheme', scheme),
+    setColorScheme,
   };
 }

@@ -7,6 +7,8 @@ import type {DatabaseAdapterOptions} from '../../src/platform/Adapters';
 import {seedDatabase} from '../datasets/seedDatabase';
 import {getParameter, hasFault} from '../previewParameters';
 
+const SLOW_READ_DELAY_MS = 15_000;
+
 class IndexedDbPersistence extends IncrementalIndexedDBAdapter {
   /** WatermelonDB calls this to set up a database that is still empty. A real delete would race with its first read. */
   override deleteDatabase(_name: string, callback: (result: {success: boolean}) => void): void {
@@ -15,11 +17,22 @@ class IndexedDbPersistence extends IncrementalIndexedDBAdapter {
 }
 
 class PreviewDatabaseAdapter extends LokiJSAdapter {
-  isStorageFull = (): boolean => false;
+  /** Faults apply only after the dataset has been stored. */
+  isSeeded = false;
+
+  override unsafeQueryRaw(...[query, callback]: Parameters<DatabaseAdapter['unsafeQueryRaw']>): void {
+    if (this.isSeeded && hasFault('read')) {
+      callback({error: new Error('Query failed: fault=read')});
+    } else if (this.isSeeded && hasFault('slow-read')) {
+      setTimeout(() => super.unsafeQueryRaw(query, callback), SLOW_READ_DELAY_MS);
+    } else {
+      super.unsafeQueryRaw(query, callback);
+    }
+  }
 
   /** Confirms a batch only once it is in IndexedDB, so that an immediate reload loses nothing. */
   override batch(...[operations, callback]: Parameters<DatabaseAdapter['batch']>): void {
-    if (this.isStorageFull()) {
+    if (this.isSeeded && hasFault('storage-full')) {
       callback({error: new Error('database or disk is full (code 13 SQLITE_FULL)')});
       return;
     }
@@ -46,6 +59,6 @@ export async function createBrowserDatabaseAdapter(
     } as LokiAdapterOptions['extraLokiOptions'],
   });
   await seedDatabase(new AppDatabase(adapter), nowMs);
-  adapter.isStorageFull = () => hasFault('storage-full');
+  adapter.isSeeded = true;
   return adapter;
 }
