@@ -22,7 +22,7 @@ interface Props {
 /** The full-screen board for the last 10 s before a horn. A paused countdown shows its clock's ordinary screen. */
 export function BoardCountdown({remainingSeconds, header, children}: Props): ReactElement {
   const {dark} = useAppTheme();
-  const {isLandscape, isShort} = useScreenLayout();
+  const {isLandscape, isShort, isTall} = useScreenLayout();
   return (
     <Screen fill="board" header={header} isScrollable={false} isFullWidth={isLandscape}>
       <StatusBar barStyle={dark ? 'dark-content' : 'light-content'} />
@@ -31,7 +31,7 @@ export function BoardCountdown({remainingSeconds, header, children}: Props): Rea
           <AppText role="status" variant="button" color="onFill" isCentered style={styles.caption}>
             Get ready
           </AppText>
-          <PulseView value={remainingSeconds} style={styles.digit}>
+          <PulseView value={remainingSeconds} style={[styles.digit, isTall && styles.largeDigit]}>
             <ClockDigits text={String(remainingSeconds)} accessibilityLabel="Countdown" color="onFill" />
           </PulseView>
           <SegmentBar
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
   tallBoard: {gap: 40},
   caption: {letterSpacing: 3},
   digit: {flex: 1, maxHeight: 340},
+  largeDigit: {maxHeight: 600},
   controls: {gap: spacing.gap},
   landscapeControls: {flex: 1, justifyContent: 'flex-end'},
 });

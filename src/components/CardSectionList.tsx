@@ -1,9 +1,12 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {type ReactElement, useEffect, useMemo, useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {spacing} from '../theme/layout';
 import {CardSlice} from './CardSlice';
+import {layoutStyles} from './layoutStyles';
+import {Row} from './Row';
+import {useScreenLayout} from './useScreenLayout';
 
 /** Swipeable rows are costly to mount, so fewer than the default are kept beyond the screen. */
 const DRAW_DISTANCE = 150;
@@ -18,6 +21,8 @@ export interface CardSection<Item> {
 type ListRow<Item> = 'header' | {section: CardSection<Item>; item: Item};
 
 interface Props<Item> {
+  /** Totals and charts. They precede `header`, or have their own column when the layout `hasColumns`. */
+  overview: ReactElement;
   /** Scrolls with the list. */
   header: ReactElement;
   sections: readonly CardSection<Item>[];
@@ -28,11 +33,13 @@ interface Props<Item> {
 
 /** A virtualized list in which each section is one card under its heading. */
 export function CardSectionList<Item extends {id: string}>({
+  overview,
   header,
   sections,
   scrollResetKey,
   renderItem,
 }: Props<Item>): ReactElement {
+  const {hasColumns} = useScreenLayout();
   const listRef = useRef<FlashListRef<ListRow<Item>>>(null);
   const rows = useMemo(
     (): ListRow<Item>[] => [
@@ -47,7 +54,14 @@ export function CardSectionList<Item extends {id: string}>({
   }, [scrollResetKey]);
 
   function renderRow(row: ListRow<Item>): ReactElement {
-    if (row === 'header') return <View style={styles.header}>{header}</View>;
+    if (row === 'header') {
+      return (
+        <View style={styles.header}>
+          {!hasColumns && overview}
+          {header}
+        </View>
+      );
+    }
     const {section, item} = row;
     const isFirst = item === section.items[0];
     const isLast = item === section.items.at(-1);
@@ -62,16 +76,24 @@ export function CardSectionList<Item extends {id: string}>({
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={rows}
-      drawDistance={DRAW_DISTANCE}
-      keyExtractor={row => (row === 'header' ? row : row.item.id)}
-      getItemType={row => (row === 'header' ? row : 'item')}
-      renderItem={({item: row}) => renderRow(row)}
-
-      maintainVisibleContentPosition={{disabled: true}}
-    />
+    <Row gap={spacing.gap} align="stretch" style={layoutStyles.fill}>
+      {hasColumns && (
+        <ScrollView style={layoutStyles.halfColumn} contentContainerStyle={styles.header}>
+          {overview}
+        </ScrollView>
+      )}
+      <View style={layoutStyles.halfColumn}>
+        <FlashList
+          ref={listRef}
+          data={rows}
+          drawDistance={DRAW_DISTANCE}
+          keyExtractor={row => (row === 'header' ? row : row.item.id)}
+          getItemType={row => (row === 'header' ? row : 'item')}
+          renderItem={({item: row}) => renderRow(row)}
+          maintainVisibleContentPosition={{disabled: true}}
+        />
+      </View>
+    </Row>
   );
 }
 

@@ -48,6 +48,8 @@ export function Screen({
       <View style={columnStyle}>{header}</View>
       {isScrollable ? (
         <ScrollView
+          // Otherwise iOS drags content that fits, which cancels a tap that slips.
+          alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[columnStyle, styles.scrollContent]}
         >

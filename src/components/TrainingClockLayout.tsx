@@ -31,8 +31,8 @@ export function TrainingClockLayout({color, header, clock, details, controls}: P
   return (
     <Screen backdropColor={color} header={header} isScrollable={false} isFullWidth>
       <Row gap={spacing.section} align="stretch" style={layoutStyles.fill}>
-        <View style={styles.column}>{clock}</View>
-        <View style={[styles.column, styles.controlColumn]}>
+        <View style={layoutStyles.halfColumn}>{clock}</View>
+        <View style={[layoutStyles.halfColumn, styles.controlColumn]}>
           <ScrollView contentContainerStyle={styles.details}>{details}</ScrollView>
           {controls}
         </View>
@@ -43,9 +43,6 @@ export function TrainingClockLayout({color, header, clock, details, controls}: P
 
 const styles = StyleSheet.create({
   clock: {flexGrow: 1},
-
-  // With `flex: 1`, Yoga would add the minimum width to a column's equal share.
-  column: {flexGrow: 1, flexShrink: 1, flexBasis: '50%'},
   controlColumn: {minWidth: 300, maxWidth: 420},
   details: {flexGrow: 1, justifyContent: 'flex-end', gap: spacing.gap, paddingBottom: spacing.gap},
 });

@@ -7,7 +7,7 @@ import {useAppTheme} from '../../theme/useAppTheme';
 import {PLOT_INSET, PlotArea, type PlotProps} from './PlotArea';
 
 interface Props extends PlotProps {
-  /** Draws only the line and its last marker. */
+  /** Draws only the last marker. */
   isSparkline?: boolean;
 }
 
@@ -21,9 +21,7 @@ export function LinePlot({values, domain, isSparkline}: Props): ReactElement {
     const buildAreaPath = area().y0(getY(domain[0]));
     return (
       <G stroke={colors.accent} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round">
-        {!isSparkline && (
-          <Path d={buildAreaPath(points) ?? ''} stroke="none" fill={colors.accent} fillOpacity={0.13} />
-        )}
+        <Path d={buildAreaPath(points) ?? ''} stroke="none" fill={colors.accent} fillOpacity={0.13} />
         <Path d={line()(points) ?? ''} fill="none" />
         {!isSparkline &&
           points.map(([x, y], index) => (

@@ -6,6 +6,7 @@ import type {IconName} from '../../components/Icon';
 import {IconPicture} from '../../components/IconPicture';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {useScreenLayout} from '../../components/useScreenLayout';
 import {useAppNavigation} from '../routes';
 import {QueryView} from './QueryView';
 import type {QueryResult} from './useQuery';
@@ -22,11 +23,13 @@ interface Props<Entity> {
 /** The frame of the practice and drill histories, with their loading, error and empty states. */
 export function HistoryScreen<Entity>({title, query, emptyState, children}: Props<Entity>): ReactElement {
   const navigation = useAppNavigation();
+  const {hasColumns} = useScreenLayout();
   const {icon, actionLabel, ...emptyTexts} = emptyState;
   const isEmpty = query.value?.length === 0;
   return (
     <Screen
       isScrollable={false}
+      isFullWidth={hasColumns}
       header={<ScreenHeader title={title} onBack={navigation.goBack} />}
       footer={
         isEmpty && (

@@ -1,8 +1,6 @@
 import {observer} from 'mobx-react-lite';
-import {StyleSheet, View} from 'react-native';
 
 import {BarPlot} from '../../components/charts/BarPlot';
-import {PLOT_INSET} from '../../components/charts/PlotArea';
 import {getWeekStart, listTrainingDays} from '../../domain/drill/drillStats';
 import {useServices} from '../../services/ServicesContext';
 import {useComputed} from '../common/useComputed';
@@ -45,17 +43,11 @@ export const DrillsTile = observer(function DrillsTile() {
     <HomeTile
       title="Drills"
       icon="metronome"
-      picture={
-        <View style={styles.chart}>
-          <BarPlot values={dayTotalsMs} domain={[0, Math.max(1, ...dayTotalsMs)]} />
-        </View>
+      chart={
+        sessions?.length ? <BarPlot values={dayTotalsMs} domain={[0, Math.max(1, ...dayTotalsMs)]} /> : null
       }
       {...getTexts()}
       onPress={openDrills}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  chart: {flex: 1, marginVertical: -PLOT_INSET},
 });

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {AdaptiveColumns} from '../../components/AdaptiveColumns';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
 import {layoutStyles} from '../../components/layoutStyles';
@@ -11,31 +12,43 @@ import {spacing} from '../../theme/layout';
 import {DrillsTile} from '../drills/DrillsTile';
 import {MatchTile} from '../match/MatchTile';
 import {PracticeTile} from '../practice/PracticeTile';
-import type {ScreenProps} from '../routes';
+import {useAppNavigation} from '../routes';
 import {ScoutingTile} from '../scouting/ScoutingTile';
 import {UnsavedPoints} from '../scouting/UnsavedPoints';
 
-export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
+export function HomeScreen(): ReactElement {
+  const {hasColumns} = useScreenLayout();
   return (
-    <Screen
-      backdropColor="accent"
-      header={<HomeHeader onSettingsPress={() => navigation.navigate('Settings')} />}
-    >
-      <UnsavedPoints />
-      <MatchTile />
-      <Row gap={spacing.gap} align="stretch" style={styles.trainingTiles}>
-        <PracticeTile />
-        <DrillsTile />
-      </Row>
-      <ScoutingTile />
+    <Screen backdropColor="accent" isFullWidth={hasColumns}>
+      <AdaptiveColumns
+        fillsHeight
+        style={styles.body}
+        first={
+          <>
+            <HomeHeader />
+            <UnsavedPoints />
+            <MatchTile />
+          </>
+        }
+        second={
+          <>
+            <Row gap={spacing.gap} align="stretch" style={styles.trainingTiles}>
+              <PracticeTile />
+              <DrillsTile />
+            </Row>
+            <ScoutingTile />
+          </>
+        }
+      />
     </Screen>
   );
 }
 
-function HomeHeader({onSettingsPress}: {onSettingsPress: () => void}): ReactElement {
+function HomeHeader(): ReactElement {
+  const navigation = useAppNavigation();
   const {isNarrow} = useScreenLayout();
   return (
-    <Row style={styles.header}>
+    <Row>
       <View style={layoutStyles.fill}>
         <AppText variant="overline" color="accent">
           Paintball
@@ -44,12 +57,16 @@ function HomeHeader({onSettingsPress}: {onSettingsPress: () => void}): ReactElem
           Tournament Timer
         </AppText>
       </View>
-      <IconButton icon="cog-outline" accessibilityLabel="Settings" onPress={onSettingsPress} />
+      <IconButton
+        icon="cog-outline"
+        accessibilityLabel="Settings"
+        onPress={() => navigation.navigate('Settings')}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {paddingVertical: spacing.gap, marginRight: -spacing.gap},
+  body: {paddingTop: spacing.gap},
   trainingTiles: {flexGrow: 1},
 });

@@ -1,17 +1,19 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {TouchableCard} from '../../components/Card';
+import {PLOT_INSET} from '../../components/charts/PlotArea';
 import {Icon, type IconName} from '../../components/Icon';
 import {Row} from '../../components/Row';
+import {useScreenLayout} from '../../components/useScreenLayout';
 import {spacing} from '../../theme/layout';
 
 interface Props {
   title: string;
   icon: IconName;
-  /** A small chart. It gets the width beside the icon and a height of 36. */
-  picture?: ReactNode;
+  /** Fills the room that the tile has. Without data for a chart, pass null to show `icon` as a watermark. */
+  chart: ReactElement | null;
   /** The emphasized start of the caption, such as "64%". */
   figure?: string;
   caption: string;
@@ -19,7 +21,8 @@ interface Props {
 }
 
 /** A half-width tile of the Home screen. */
-export function HomeTile({title, icon, picture, figure, caption, onPress}: Props): ReactElement {
+export function HomeTile({title, icon, chart, figure, caption, onPress}: Props): ReactElement {
+  const {isShort, isTall} = useScreenLayout();
   return (
     <TouchableCard
       accessibilityLabel={title}
@@ -27,9 +30,14 @@ export function HomeTile({title, icon, picture, figure, caption, onPress}: Props
       onPress={onPress}
       style={styles.tile}
     >
-      <Row align="flex-start" gap={spacing.section}>
+      {!chart && !isShort && (
+        <View style={styles.watermark}>
+          <Icon name={icon} size={isTall ? 220 : 96} color="control" />
+        </View>
+      )}
+      <Row align="stretch" gap={spacing.margin} style={styles.chartRow}>
         <Icon name={icon} size={28} color="accent" />
-        <View style={styles.picture}>{picture}</View>
+        <View style={styles.chart}>{chart}</View>
       </Row>
       <View>
         <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
@@ -45,7 +53,9 @@ export function HomeTile({title, icon, picture, figure, caption, onPress}: Props
 }
 
 const styles = StyleSheet.create({
-  tile: {flex: 1, minHeight: 136, justifyContent: 'space-between', gap: spacing.gap},
-  picture: {flex: 1, height: 36},
+  tile: {flex: 1, gap: spacing.gap, overflow: 'hidden'},
+  watermark: {position: 'absolute', top: spacing.tiny, right: 0},
+  chart: {flex: 1, marginVertical: -PLOT_INSET / 2},
+  chartRow: {flexGrow: 1, minHeight: 34},
   figure: {fontSize: 14, lineHeight: 19},
 });

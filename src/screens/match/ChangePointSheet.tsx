@@ -1,12 +1,16 @@
 import {observer} from 'mobx-react-lite';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {Row} from '../../components/Row';
 import {Sheet, SheetContent} from '../../components/Sheet';
+import {useScreenLayout} from '../../components/useScreenLayout';
 import {getMatch} from '../../domain/match/deckState';
-import {TEAM_SIDES, type TeamSide} from '../../domain/match/matchRecord';
+import type {TeamSide} from '../../domain/match/matchRecord';
 import type {MatchIndex} from '../../domain/match/matchSetup';
 import {useServices} from '../../services/ServicesContext';
+import {CLOCK_CONTROL_SIZE} from '../../theme/layout';
 import {getTeamColor} from './teamColors';
 import {useMatchValue} from './useMatchValue';
 
@@ -17,6 +21,7 @@ interface Props {
 
 export const ChangePointSheet = observer(function ChangePointSheet({matchIndex, onClose}: Props) {
   const {matchStore, tapGuard} = useServices();
+  const {isNarrow} = useScreenLayout();
   const currentWinner = useMatchValue(({deck}) => getMatch(deck, matchIndex).points.at(-1)?.winner);
   const teamNames = matchStore.setup.teamNames[matchIndex];
   const closeSheet = tapGuard.guardHandler(onClose);
@@ -25,22 +30,34 @@ export const ChangePointSheet = observer(function ChangePointSheet({matchIndex, 
     onClose();
   });
 
+  function renderOption(team: TeamSide | null): ReactElement {
+    return (
+      <Button
+        label={team === null ? 'Nobody' : teamNames[team]}
+        icon={team === currentWinner ? 'check-bold' : undefined}
+        aria-selected={team === currentWinner}
+        fill={team === null ? 'control' : getTeamColor(team)}
+        size={isNarrow ? 'small' : 'medium'}
+        onPress={() => changePoint(team)}
+        style={team === null ? styles.nobodyOption : styles.teamOption}
+      />
+    );
+  }
+
   return (
     <Sheet onDismiss={closeSheet}>
-      <SheetContent title="Change last point" onClose={closeSheet}>
-        <AppText color="secondaryText">Who gets the point?</AppText>
-        {[...TEAM_SIDES, null].map(team => (
-          <Button
-            key={team ?? 'none'}
-            label={team === null ? 'Nobody' : teamNames[team]}
-            icon={team === currentWinner ? 'check-bold' : undefined}
-            aria-selected={team === currentWinner}
-            fill={team === null ? 'control' : getTeamColor(team)}
-            size="large"
-            onPress={() => changePoint(team)}
-          />
-        ))}
+      <SheetContent title="Give last point to" onClose={closeSheet}>
+        <Row align="stretch">
+          {renderOption('A')}
+          {renderOption('B')}
+        </Row>
+        {renderOption(null)}
       </SheetContent>
     </Sheet>
   );
+});
+
+const styles = StyleSheet.create({
+  teamOption: {flex: 1, minHeight: 88},
+  nobodyOption: {minHeight: CLOCK_CONTROL_SIZE},
 });

@@ -6,7 +6,8 @@ import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {Row} from '../../components/Row';
-import {formatMatchTitle, formatTiming} from '../../domain/match/matchLabels';
+import {useScreenLayout} from '../../components/useScreenLayout';
+import {formatMatchTitle, formatPointLabel, formatTiming} from '../../domain/match/matchLabels';
 import {joinLabels} from '../../domain/text/joinLabels';
 import {formatCountdown} from '../../domain/time/duration';
 import {useServices} from '../../services/ServicesContext';
@@ -14,6 +15,7 @@ import {CLOCK_CONTROL_SIZE, radius, spacing} from '../../theme/layout';
 import {useAppTheme} from '../../theme/useAppTheme';
 import {useQuery} from '../common/useQuery';
 import {useAppNavigation} from '../routes';
+import {ScoreLine} from './ScoreLine';
 import {useMatchStart} from './useMatchStart';
 import {useMatchValue} from './useMatchValue';
 
@@ -25,14 +27,22 @@ export const MatchTile = observer(function MatchTile() {
   const {colors} = useAppTheme();
   const navigation = useAppNavigation();
   const startMatch = useMatchStart();
-  const lastSetup = useQuery(() => matchSetupRepository.observeSetups(), [matchSetupRepository]).value
-    ?.lastSetup;
+  const {isNarrow, isTall} = useScreenLayout();
+  const query = useQuery(() => matchSetupRepository.observeSetups(), [matchSetupRepository]);
+  const lastSetup = query.value?.lastSetup;
   // Without a basis, Yoga measures a row with a growing child at full width and always wraps it.
   const secondaryActionsWidth =
     CLOCK_CONTROL_SIZE + spacing.small + SET_UP_BUTTON_WIDTH * useWindowDimensions().fontScale;
   const isIdle = matchStore.status === 'idle';
   const setupText = lastSetup ? joinLabels([formatMatchTitle(lastSetup), formatTiming(lastSetup)]) : ' ';
   const openClock = tapGuard.guardHandler(() => navigation.navigate('MatchClock'));
+  const openSetup = (): void => navigation.navigate('MatchSetup');
+
+  function startLastSetup(): void {
+    if (lastSetup) startMatch(lastSetup);
+    // Match Setup repeats the query, and reports another failure.
+    if (query.status === 'error') openSetup();
+  }
 
   return (
     <View style={[styles.tile, {backgroundColor: colors.accent}]}>
@@ -41,32 +51,34 @@ export const MatchTile = observer(function MatchTile() {
         variant="display"
         color="accentControl"
         allowFontScaling={false}
-        style={styles.watermark}
+        style={[styles.watermark, isNarrow && styles.smallWatermark, isTall && styles.largeWatermark]}
       >
         10
       </AppText>
-      <Icon name="timer-outline" size={30} color="onFill" />
+      {!isNarrow && <Icon name="timer-outline" size={30} color="onFill" />}
       <View>
-        <AppText role="heading" variant="display" color="onFill" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText
+          role="heading"
+          variant="display"
+          color="onFill"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={isTall && styles.largeTitle}
+        >
           Match
         </AppText>
         {isIdle ? <AppText color="onFill">{setupText}</AppText> : <CurrentScore />}
         <Row align="stretch" style={styles.actions}>
           <Button
             label={PRIMARY_LABELS[matchStore.status]}
-            icon={isIdle ? 'play' : undefined}
+            icon={isIdle && !isNarrow ? 'play' : undefined}
             fill="onFill"
             color="accent"
-            onPress={isIdle ? () => lastSetup && startMatch(lastSetup) : openClock}
+            onPress={isIdle ? startLastSetup : openClock}
             style={styles.primaryAction}
           />
           <Row align="stretch" style={[styles.secondaryAction, {flexBasis: secondaryActionsWidth}]}>
-            <Button
-              label="Set up"
-              fill="accentControl"
-              onPress={() => navigation.navigate('MatchSetup')}
-              style={styles.secondaryAction}
-            />
+            <Button label="Set up" fill="accentControl" onPress={openSetup} style={styles.secondaryAction} />
             <IconButton
               icon="history"
               fill="accentControl"
@@ -82,17 +94,24 @@ export const MatchTile = observer(function MatchTile() {
 });
 
 const CurrentScore = observer(function CurrentScore() {
-  const text = useMatchValue(({deck, match, teamNames}) =>
-    joinLabels([
-      match.result ? 'Final' : formatCountdown(match.gameRemainingMs),
-      !match.result && deck.isPaused && 'Paused',
-      `${teamNames.A} ${match.score.A}–${match.score.B} ${teamNames.B}`,
-    ]),
-  );
+  const {status, ...scoreProps} = useMatchValue(({setup, deck, match, teamNames}) => ({
+    status: match.result
+      ? 'Final'
+      : joinLabels([
+          formatPointLabel(setup, match),
+          formatCountdown(match.gameRemainingMs),
+          deck.isPaused && 'Paused',
+        ]),
+    teamNames,
+    score: match.score,
+  }));
   return (
-    <AppText color="onFill" style={styles.score}>
-      {text}
-    </AppText>
+    <>
+      <AppText color="onFill" style={styles.status}>
+        {status}
+      </AppText>
+      <ScoreLine {...scoreProps} color="onFill" />
+    </>
   );
 });
 
@@ -112,7 +131,10 @@ const styles = StyleSheet.create({
     fontSize: 172,
     lineHeight: 207,
   },
-  score: {fontVariant: ['tabular-nums']},
+  smallWatermark: {top: -20, fontSize: 96, lineHeight: 116},
+  largeWatermark: {top: -76, paddingRight: spacing.section, fontSize: 340, lineHeight: 408},
+  largeTitle: {fontSize: 96, lineHeight: 116},
+  status: {fontVariant: ['tabular-nums']},
   actions: {flexWrap: 'wrap', marginTop: spacing.margin},
   primaryAction: {flexGrow: 6},
   secondaryAction: {flexGrow: 1},

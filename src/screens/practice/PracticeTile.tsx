@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react-lite';
-import type {ReactElement} from 'react';
 
 import {LinePlot} from '../../components/charts/LinePlot';
 import {
@@ -21,6 +20,7 @@ export const PracticeTile = observer(function PracticeTile() {
   const {practiceStore, practiceRepository} = useServices();
   const navigation = useAppNavigation();
   const counts = useQuery(() => practiceRepository.observeOutcomeCounts(), [practiceRepository]).value;
+  const winShares = useWinShares();
 
   function getTexts(): {figure?: string; caption: string} {
     if (practiceStore.phase === 'ended') return {figure: 'Rep over', caption: '· tap to log it'};
@@ -36,22 +36,18 @@ export const PracticeTile = observer(function PracticeTile() {
     <HomeTile
       title="Practice"
       icon="run-fast"
-      picture={<TrendSparkline />}
+      chart={winShares.length > 1 ? <LinePlot values={winShares} domain={[0, 1]} isSparkline /> : null}
       {...getTexts()}
       onPress={() => navigation.navigate('PracticeClock')}
     />
   );
 });
 
-function TrendSparkline(): ReactElement | null {
+function useWinShares(): number[] {
   const {practiceRepository} = useServices();
   const query = useQuery(
     () => practiceRepository.observeLatestPoints(SPARKLINE_POINT_LIMIT),
     [practiceRepository],
   );
-  const winShares = listTrendDays(groupPointsByDay(query.value ?? [])).map(day => getWinShare(day.stats));
-  if (winShares.length < 2) return null;
-  return (
-    <LinePlot values={winShares} domain={[Math.min(...winShares), Math.max(...winShares)]} isSparkline />
-  );
+  return listTrendDays(groupPointsByDay(query.value ?? [])).map(day => getWinShare(day.stats));
 }

@@ -2,9 +2,11 @@ import {compareStructural} from 'mobx';
 import {type ReactElement, useState} from 'react';
 import {v4 as createUuid} from 'uuid';
 
+import {AdaptiveColumns} from '../../../components/AdaptiveColumns';
 import {Button} from '../../../components/Button';
 import {Screen} from '../../../components/Screen';
 import {TextField} from '../../../components/TextField';
+import {useScreenLayout} from '../../../components/useScreenLayout';
 import {type DrillConfig, type DrillPreset, validateDrillConfig} from '../../../domain/drill/drillPreset';
 import {useServices} from '../../../services/ServicesContext';
 import {useDiscardGuard} from '../../common/useDiscardGuard';
@@ -26,6 +28,7 @@ interface Props {
 export function DrillForm({header, initialConfig, editedPreset}: Props): ReactElement {
   const {drillPresetRepository, noticeStore, clock} = useServices();
   const navigation = useAppNavigation();
+  const {hasColumns} = useScreenLayout();
   const [identity] = useState(() => editedPreset ?? {id: createUuid(), builtIn: false});
   const [config, setConfig] = useState(initialConfig);
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -58,20 +61,31 @@ export function DrillForm({header, initialConfig, editedPreset}: Props): ReactEl
   return (
     <Screen
       header={header}
+      isFullWidth={hasColumns}
       footer={<Button label="Save drill" icon="check" fill="accent" size="large" onPress={savePreset} />}
     >
-      <TextField
-        label="Name"
-        value={config.name}
-        onChangeText={name => setConfig({...config, name})}
-        error={hasSubmitted ? errors.name : undefined}
-        placeholder="What are you training?"
-        maxLength={MAX_NAME_LENGTH}
-        returnKeyType="done"
+      <AdaptiveColumns
+        first={
+          <>
+            <TextField
+              label="Name"
+              value={config.name}
+              onChangeText={name => setConfig({...config, name})}
+              error={hasSubmitted ? errors.name : undefined}
+              placeholder="What are you training?"
+              maxLength={MAX_NAME_LENGTH}
+              returnKeyType="done"
+            />
+            <TotalTimeCard config={config} errors={errors} />
+          </>
+        }
+        second={
+          <>
+            <IntervalFields {...fieldProps} />
+            <SoundFields {...fieldProps} />
+          </>
+        }
       />
-      <TotalTimeCard config={config} errors={errors} />
-      <IntervalFields {...fieldProps} />
-      <SoundFields {...fieldProps} />
     </Screen>
   );
 }

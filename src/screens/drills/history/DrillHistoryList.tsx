@@ -76,14 +76,16 @@ export function DrillHistoryList({sessions}: {sessions: DrillSession[]}): ReactE
     );
   }
 
-  const header = (
+  const overview = (
     <>
       <OverallTotals sessions={sessions} />
       <WeeklyTimeCard weeks={weeks} />
-      <SegmentedControl accessibilityLabel="List" options={TAB_OPTIONS} value={tab} onChange={setTab} />
     </>
   );
-  return <CardSectionList header={header} sections={sections} renderItem={renderItem} />;
+  const header = (
+    <SegmentedControl accessibilityLabel="List" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+  );
+  return <CardSectionList overview={overview} header={header} sections={sections} renderItem={renderItem} />;
 }
 
 function OverallTotals({sessions}: {sessions: DrillSession[]}): ReactElement {

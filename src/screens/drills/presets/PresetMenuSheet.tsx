@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 
-import {FormCard} from '../../../components/FormCard';
 import {MenuRow} from '../../../components/MenuRow';
-import {Sheet, SheetContent} from '../../../components/Sheet';
+import {MenuSheet} from '../../../components/MenuSheet';
 import type {DrillPreset} from '../../../domain/drill/drillPreset';
 import {useServices} from '../../../services/ServicesContext';
 import {useSave} from '../../common/useSave';
@@ -33,20 +32,16 @@ export function PresetMenuSheet({preset, onClose}: {preset: DrillPreset; onClose
   }
 
   return (
-    <Sheet onDismiss={onClose}>
-      <SheetContent title={preset.name} onClose={onClose}>
-        <FormCard>
-          <MenuRow label="Edit" icon="pencil-outline" onPress={() => openEditor(false)} />
-          <MenuRow label="Duplicate" icon="content-copy" onPress={() => openEditor(true)} />
-          <MenuRow
-            label="Delete"
-            icon="trash-can-outline"
-            color="error"
-            trailing={null}
-            onPress={tapGuard.guardHandler(confirmDeletion)}
-          />
-        </FormCard>
-      </SheetContent>
-    </Sheet>
+    <MenuSheet title={preset.name} onClose={onClose}>
+      <MenuRow label="Edit" icon="pencil-outline" onPress={() => openEditor(false)} />
+      <MenuRow label="Duplicate" icon="content-copy" onPress={() => openEditor(true)} />
+      <MenuRow
+        label="Delete"
+        icon="trash-can-outline"
+        color="error"
+        trailing={null}
+        onPress={tapGuard.guardHandler(confirmDeletion)}
+      />
+    </MenuSheet>
   );
 }

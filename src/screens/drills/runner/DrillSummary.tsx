@@ -2,6 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../../components/Button';
+import {layoutStyles} from '../../../components/layoutStyles';
 import {Row} from '../../../components/Row';
 import {Screen} from '../../../components/Screen';
 import {SectionHeader} from '../../../components/SectionHeader';
@@ -72,10 +73,10 @@ export function DrillSummary({header}: {header: ReactElement}): ReactElement {
   return (
     <Screen backdropColor={PHASE_STYLES.done.color} header={header} footer={footer}>
       <View style={[styles.stack, styles.grow, isLandscape && styles.columns]}>
-        <View style={[styles.stack, isLandscape ? styles.column : styles.grow]}>
+        <View style={[styles.stack, isLandscape ? layoutStyles.halfColumn : styles.grow]}>
           <DrillResult />
         </View>
-        <View style={[styles.stack, isLandscape && [styles.column, styles.formColumn]]}>
+        <View style={[styles.stack, isLandscape && [layoutStyles.halfColumn, styles.formColumn]]}>
           <SectionHeader title="How did it go?" />
           <RatingPicker
             value={rating}
@@ -101,7 +102,6 @@ const styles = StyleSheet.create({
   stack: {gap: spacing.small},
   grow: {flexGrow: 1},
   columns: {flexDirection: 'row', gap: spacing.section},
-  column: {flexGrow: 1, flexShrink: 1, flexBasis: '50%'},
   formColumn: {minWidth: 280, justifyContent: 'flex-end'},
   buttons: {flexWrap: 'wrap'},
   saveButton: {flexGrow: 3},

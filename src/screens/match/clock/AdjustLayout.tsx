@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {layoutStyles} from '../../../components/layoutStyles';
 import {Screen} from '../../../components/Screen';
+import {ScreenHeader} from '../../../components/ScreenHeader';
 import {useScreenLayout} from '../../../components/useScreenLayout';
 import {spacing} from '../../../theme/layout';
 import {AdjustForm} from './AdjustForm';
@@ -12,11 +13,20 @@ import {MainClock, MatchPhasePill} from './MainClock';
 
 /** Shows the form beside the running clock and "Pause", never over them. */
 export function AdjustLayout({onClose}: {onClose: () => void}): ReactElement {
-  const {isLandscape} = useScreenLayout();
+  const {isLandscape, isShort} = useScreenLayout();
   usePreventRemove(true, onClose);
 
   return (
-    <Screen isScrollable={false} isFullWidth={isLandscape}>
+    <Screen
+      isScrollable={false}
+      isFullWidth={isLandscape}
+      backdropColor="accent"
+      header={
+        !isShort && (
+          <ScreenHeader title="Adjust" subtitle="Nothing changes until you tap Apply" onBack={onClose} />
+        )
+      }
+    >
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
         <View style={styles.clock}>
           <MatchPhasePill />

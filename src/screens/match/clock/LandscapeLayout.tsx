@@ -11,6 +11,7 @@ import {MODE_TRAITS} from '../../../domain/match/matchModes';
 import type {TeamSide} from '../../../domain/match/matchRecord';
 import {spacing} from '../../../theme/layout';
 import {useAppNavigation} from '../../routes';
+import {LastPointRow} from '../LastPointRow';
 import {UndoButton} from '../UndoButton';
 import {useMatchValue} from '../useMatchValue';
 import {
@@ -26,7 +27,6 @@ import {
 import {BreakDetails, LiveDetails} from './ClockDetails';
 import type {ClockLayoutProps} from './ClockLayoutProps';
 import {FlagPanel} from './FlagPanel';
-import {LastPointRow} from './LastPointRow';
 import {getPhaseStyle, MainClock, MatchPhasePill} from './MainClock';
 import {PointPanel, ScoreCard, TimeoutButton} from './TeamPanels';
 import {WaitingMatchStrip} from './WaitingMatchStrip';

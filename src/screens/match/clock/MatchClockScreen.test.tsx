@@ -56,6 +56,27 @@ it.each(['Timeout A', 'Go to 10 seconds', 'Undo Point A', 'Change'])(
   },
 );
 
+it('ignores "Point A" 150 ms after a tap that closed a dialog above it', async () => {
+  const app = await startMatch(55_000);
+  await pressControl('End');
+  await app.advanceTime(2000);
+
+  await pressControl('Cancel');
+  await app.advanceTime(150);
+  await pressControl('Point A');
+
+  expect(screen.getByLabelText('Team A score, 0')).toBeOnTheScreen();
+});
+
+it('stays locked when the clock ends the match', async () => {
+  const app = await startMatch(55_000, 'Duel');
+  await pressControl('Lock screen');
+
+  await app.advanceTime(300_000);
+
+  expect(screen.getByRole('button', {name: 'Hold to unlock'})).toBeOnTheScreen();
+});
+
 it('catches the clock up after Undo', async () => {
   const app = await startMatch(55_000);
   await pressControl('Point A');

@@ -18,6 +18,7 @@ import {TouchLock} from './TouchLock';
 export const MatchClockScreen = observer(function MatchClockScreen({navigation}: ScreenProps<'MatchClock'>) {
   const {matchStore} = useServices();
   const {status} = matchStore;
+  const [isLocked, setIsLocked] = useState(false);
   useEffect(() => () => matchStore.closeSummary(), [matchStore]);
   useEffect(() => {
     // Deleting a match of the finished run closes its summary.
@@ -25,19 +26,22 @@ export const MatchClockScreen = observer(function MatchClockScreen({navigation}:
   }, [navigation, status]);
 
   if (status === 'idle') return null;
-  return status === 'ended' ? <FreshSummary /> : <RunningClock />;
+  return (
+    <TouchLock isLocked={isLocked} onUnlock={() => setIsLocked(false)}>
+      {status === 'ended' ? <FreshSummary /> : <RunningClock onLock={() => setIsLocked(true)} />}
+    </TouchLock>
+  );
 });
 
-const RunningClock = observer(function RunningClock() {
+const RunningClock = observer(function RunningClock({onLock}: Pick<ClockLayoutProps, 'onLock'>) {
   const {matchStore, tapGuard} = useServices();
   const {isLandscape} = useScreenLayout();
   const isCountingDown = useMatchValue(({phase, deck}) => phase === 'countdown' && !deck.isPaused);
-  const [isLocked, setIsLocked] = useState(false);
   const [isAdjusting, setIsAdjusting] = useState(false);
   const [changedMatchIndex, setChangedMatchIndex] = useState<MatchIndex | null>(null);
 
   const layoutProps: ClockLayoutProps = {
-    onLock: () => setIsLocked(true),
+    onLock,
     onAdjust: tapGuard.guardHandler(() => setIsAdjusting(true)),
     onChangePoint: tapGuard.guardHandler(() => setChangedMatchIndex(matchStore.deck.lastPointIndex)),
   };
@@ -49,11 +53,11 @@ const RunningClock = observer(function RunningClock() {
   }
 
   return (
-    <TouchLock isLocked={isLocked} onUnlock={() => setIsLocked(false)}>
+    <>
       {renderLayout()}
       {changedMatchIndex !== null && (
         <ChangePointSheet matchIndex={changedMatchIndex} onClose={() => setChangedMatchIndex(null)} />
       )}
-    </TouchLock>
+    </>
   );
 });

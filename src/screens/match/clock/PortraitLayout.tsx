@@ -10,6 +10,7 @@ import {formatMatchTitle, formatProgress} from '../../../domain/match/matchLabel
 import {MODE_TRAITS} from '../../../domain/match/matchModes';
 import {spacing} from '../../../theme/layout';
 import {useAppNavigation} from '../../routes';
+import {LastPointRow} from '../LastPointRow';
 import {ScoreLine} from '../ScoreLine';
 import {UndoButton} from '../UndoButton';
 import {useMatchValue} from '../useMatchValue';
@@ -28,7 +29,6 @@ import {
 import {BreakDetails, LiveDetails} from './ClockDetails';
 import type {ClockLayoutProps} from './ClockLayoutProps';
 import {FlagPanel} from './FlagPanel';
-import {LastPointRow} from './LastPointRow';
 import {getPhaseStyle, MainClock, MatchPhasePill} from './MainClock';
 import {NextMatchLabel} from './NextMatchLabel';
 import {PointButton, ScoreCard, TimeoutButton} from './TeamPanels';

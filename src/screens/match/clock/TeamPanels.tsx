@@ -133,14 +133,14 @@ export const PointPanel = observer(function PointPanel({team}: TeamProps) {
 export const PointButton = observer(function PointButton({team}: TeamProps) {
   const {label, onPress} = useMatchAction({type: 'scorePoint', team});
   const teamName = useMatchValue(({teamNames}) => teamNames[team]);
-  const {isShort} = useScreenLayout();
+  const {isShort, isTall} = useScreenLayout();
   return (
     <Touchable
       accessibilityLabel={label}
       accessibilityHint={teamName}
       fill={getTeamColor(team)}
       onPress={onPress}
-      style={[styles.button, !isShort && styles.tallButton]}
+      style={[styles.button, !isShort && styles.regularButton, isTall && styles.tallButton]}
     >
       <AppText
         variant="button"
@@ -212,7 +212,8 @@ const styles = StyleSheet.create({
     padding: 6,
     borderRadius: radius.button,
   },
-  tallButton: {minHeight: 96},
+  regularButton: {minHeight: 96},
+  tallButton: {minHeight: 200},
   pointLabel: {fontSize: 30, lineHeight: 36},
   timeoutButton: {flexBasis: 88},
   timeoutLabel: {letterSpacing: 0.5, fontSize: 17, lineHeight: 21},

@@ -41,7 +41,11 @@ export function TouchLock({isLocked, onUnlock, children}: Props): ReactElement {
           style={[
             StyleSheet.absoluteFill,
             styles.overlay,
-            {paddingBottom: Math.max(insets.bottom, spacing.gap)},
+            {
+              paddingRight: insets.right,
+              paddingBottom: Math.max(insets.bottom, spacing.gap),
+              paddingLeft: insets.left,
+            },
           ]}
         >
           {({pressed}) => (
@@ -62,6 +66,6 @@ export function TouchLock({isLocked, onUnlock, children}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  overlay: {justifyContent: 'flex-end', paddingHorizontal: spacing.margin},
-  bar: {minHeight: 66, borderRadius: radius.control},
+  overlay: {justifyContent: 'flex-end'},
+  bar: {minHeight: 66, marginHorizontal: spacing.margin, borderRadius: radius.control},
 });

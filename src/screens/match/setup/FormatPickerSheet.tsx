@@ -18,7 +18,7 @@ import {joinLabels} from '../../../domain/text/joinLabels';
 import {formatCountdown} from '../../../domain/time/duration';
 import {useServices} from '../../../services/ServicesContext';
 import {useSave} from '../../common/useSave';
-import {SaveFormatForm} from './SaveFormatForm';
+import {SaveFormatSheet} from './SaveFormatSheet';
 import type {SetupSectionProps} from './SetupSectionProps';
 
 interface Props extends SetupSectionProps {
@@ -44,15 +44,13 @@ export function FormatPickerSheet({setup, onChange, savedFormats, onClose}: Prop
 
   if (isNaming) {
     return (
-      <Sheet onDismiss={() => setIsNaming(false)}>
-        <SaveFormatForm
-          config={setup.config}
-          description={describeConfig(setup.config)}
-          savedFormats={savedFormats}
-          onSaved={selectFormat}
-          onClose={() => setIsNaming(false)}
-        />
-      </Sheet>
+      <SaveFormatSheet
+        config={setup.config}
+        description={describeConfig(setup.config)}
+        savedFormats={savedFormats}
+        onSaved={selectFormat}
+        onClose={() => setIsNaming(false)}
+      />
     );
   }
 

@@ -34,6 +34,22 @@ it('keeps the team names when the rule set changes', async () => {
   expect(screen.getByLabelText('Team A')).toHaveDisplayValue('Red Tide');
 });
 
+it('asks before "Back" discards a typed team name', async () => {
+  await typeText('Team A', 'Red Tide');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+it('starts a match with a typed team name without asking', async () => {
+  await typeText('Team A', 'Red Tide');
+
+  await pressControl('Start match');
+
+  expect(await screen.findByRole('timer', {name: 'Countdown, 10'})).toBeOnTheScreen();
+});
+
 it('shows only the point length for Duel', async () => {
   await pressControl('Duel', 'radio');
 
@@ -101,6 +117,16 @@ describe('league formats', () => {
     await pressControl('League format');
 
     expect(await screen.findByRole('radio', {name: 'Sunday league'})).toBeChecked();
+  });
+
+  it('asks before "Close" discards a typed format name', async () => {
+    await pressControl('League format');
+    await pressControl('Save current rules');
+    await typeText('Format name', 'Sunday league');
+
+    await pressControl('Close');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
 
   it('rejects the name of a built-in format', async () => {

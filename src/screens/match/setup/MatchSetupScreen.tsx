@@ -1,10 +1,13 @@
+import {compareStructural} from 'mobx';
 import {type ReactElement, useState} from 'react';
 
+import {AdaptiveColumns} from '../../../components/AdaptiveColumns';
 import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {SegmentedControl} from '../../../components/SegmentedControl';
+import {useScreenLayout} from '../../../components/useScreenLayout';
 import type {StoredSetups} from '../../../database/MatchSetupRepository';
 import {RULE_SETS} from '../../../domain/match/matchConfig';
 import {RULE_SET_LABELS} from '../../../domain/match/matchLabels';
@@ -17,6 +20,7 @@ import {
 } from '../../../domain/match/matchSetup';
 import {useServices} from '../../../services/ServicesContext';
 import {QueryView} from '../../common/QueryView';
+import {useDiscardGuard} from '../../common/useDiscardGuard';
 import {useQuery} from '../../common/useQuery';
 import type {ScreenProps} from '../../routes';
 import {useMatchStart} from '../useMatchStart';
@@ -31,10 +35,16 @@ const RULE_SET_OPTIONS = RULE_SETS.map(value => ({value, label: RULE_SET_LABELS[
 
 export function MatchSetupScreen({navigation}: ScreenProps<'MatchSetup'>): ReactElement {
   const {matchSetupRepository} = useServices();
-  const startMatch = useMatchStart();
+  const {hasColumns} = useScreenLayout();
   const query = useQuery(() => matchSetupRepository.observeSetups(), [matchSetupRepository]);
   const [editedSetup, setEditedSetup] = useState<MatchSetup | null>(null);
-  const setup = editedSetup ?? (query.value && clearDefaultTeamNames(query.value.lastSetup));
+  const initialSetup = query.value && clearDefaultTeamNames(query.value.lastSetup);
+  const setup = editedSetup ?? initialSetup;
+  const disableDiscardGuard = useDiscardGuard({
+    hasUnsavedChanges: !compareStructural(setup?.teamNames, initialSetup?.teamNames),
+    message: 'The team names you typed will be lost.',
+  });
+  const startMatch = useMatchStart(disableDiscardGuard);
 
   const historyButton = (
     <IconButton
@@ -45,6 +55,7 @@ export function MatchSetupScreen({navigation}: ScreenProps<'MatchSetup'>): React
   );
   return (
     <Screen
+      isFullWidth={hasColumns}
       header={<ScreenHeader title="Match Setup" onBack={navigation.goBack} actions={historyButton} />}
       footer={
         setup && (
@@ -66,7 +77,15 @@ export function MatchSetupScreen({navigation}: ScreenProps<'MatchSetup'>): React
   );
 }
 
-function SetupForm({setup, stored, onChange}: SetupSectionProps & {stored: StoredSetups}): ReactElement {
+interface FormProps extends SetupSectionProps {
+  stored: StoredSetups;
+}
+
+function SetupForm(props: FormProps): ReactElement {
+  return <AdaptiveColumns first={<MatchupFields {...props} />} second={<RuleFields {...props} />} />;
+}
+
+function MatchupFields({setup, stored, onChange}: FormProps): ReactElement {
   return (
     <>
       <ModePicker setup={setup} onSelect={mode => onChange(loadDefaults({...setup, mode}, stored.presets))} />
@@ -78,6 +97,13 @@ function SetupForm({setup, stored, onChange}: SetupSectionProps & {stored: Store
       />
       <TeamNameFields setup={setup} onChange={onChange} matchIndex={0} />
       {setup.isSplitDeck && <TeamNameFields setup={setup} onChange={onChange} matchIndex={1} />}
+    </>
+  );
+}
+
+function RuleFields({setup, stored, onChange}: FormProps): ReactElement {
+  return (
+    <>
       <TimingFields setup={setup} onChange={onChange} />
       {MODE_TRAITS[setup.mode].hasLeagueRules && (
         <LeagueRules setup={setup} onChange={onChange} savedFormats={stored.savedFormats} />

@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Row} from '../../../components/Row';
 import {Screen} from '../../../components/Screen';
+import {useScreenLayout} from '../../../components/useScreenLayout';
 import {useServices} from '../../../services/ServicesContext';
 import {useAppNavigation} from '../../routes';
 import {MatchSelector} from '../MatchSelector';
@@ -16,6 +17,7 @@ import {SummaryBody, SummaryHeader} from './SummaryBody';
 export const FreshSummary = observer(function FreshSummary() {
   const {matchStore, tapGuard} = useServices();
   const navigation = useAppNavigation();
+  const {hasColumns} = useScreenLayout();
   const [matchIndex, setMatchIndex] = useState(useMatchValue(({deck}) => deck.lastPointIndex));
   const match = matchStore.finishedMatches[matchIndex];
   if (!match) return null;
@@ -41,6 +43,7 @@ export const FreshSummary = observer(function FreshSummary() {
       backdropColor={match.winner ? `team${match.winner}` : 'accent'}
       header={<SummaryHeader match={match} />}
       footer={footer}
+      isFullWidth={hasColumns}
     >
       {matchStore.setup.isSplitDeck && <MatchSelector value={matchIndex} onChange={setMatchIndex} />}
       <SummaryBody match={match} changeableMatchIndex={matchIndex} />

@@ -5,6 +5,7 @@ import {Button} from '../../../components/Button';
 import {layoutStyles} from '../../../components/layoutStyles';
 import {Row} from '../../../components/Row';
 import {Screen} from '../../../components/Screen';
+import {useScreenLayout} from '../../../components/useScreenLayout';
 import type {MatchRecord} from '../../../domain/match/matchRecord';
 import {createRematchSetup} from '../../../domain/match/matchSetup';
 import {useServices} from '../../../services/ServicesContext';
@@ -21,11 +22,13 @@ export const MatchSummaryScreen = observer(function MatchSummaryScreen({
   route,
 }: ScreenProps<'MatchSummary'>) {
   const {matchId} = route.params;
-  const {matchRepository, matchStore} = useServices();
+  const {matchRepository, matchStore, tapGuard} = useServices();
+  const {hasColumns} = useScreenLayout();
   const query = useQuery(() => matchRepository.observeMatch(matchId), [matchRepository, matchId]);
   // A match of the current run is read from the store, because its save may have failed.
   const matchIndex = matchStore.findMatchIndex(matchId);
   const match = matchIndex === null ? query.value : matchStore.finishedMatches[matchIndex];
+  const isOtherMatchRunning = matchIndex !== null && matchStore.status === 'running';
 
   useEffect(() => {
     // The match was deleted, or "Change" has reopened it.
@@ -36,7 +39,18 @@ export const MatchSummaryScreen = observer(function MatchSummaryScreen({
     <Screen
       backdropColor={match?.winner ? `team${match.winner}` : 'accent'}
       header={<SummaryHeader match={match} />}
-      footer={query.value && <RecordActions record={query.value} />}
+      footer={
+        isOtherMatchRunning ? (
+          <Button
+            label="Back to the clock"
+            fill="accent"
+            onPress={tapGuard.guardHandler(() => navigation.popTo('MatchClock'))}
+          />
+        ) : (
+          query.value && <RecordActions record={query.value} />
+        )
+      }
+      isFullWidth={hasColumns}
     >
       <QueryView query={query}>
         {() => match && <SummaryBody match={match} changeableMatchIndex={matchIndex} />}

@@ -1,22 +1,12 @@
 import {type ReactElement, useState} from 'react';
-import {StyleSheet} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
+import {AdaptiveColumns} from '../../../components/AdaptiveColumns';
 import {Card} from '../../../components/Card';
-import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
-import {Row} from '../../../components/Row';
 import {ScreenHeader} from '../../../components/ScreenHeader';
+import {SectionHeader} from '../../../components/SectionHeader';
 import {StatsCard} from '../../../components/StatsCard';
-import {
-  formatEndReason,
-  formatMatchTitle,
-  formatWinner,
-  getTeamNames,
-  listMatchStats,
-  MODE_LABELS,
-} from '../../../domain/match/matchLabels';
+import {formatMatchTitle, listMatchStats, MODE_LABELS} from '../../../domain/match/matchLabels';
 import {MODE_TRAITS} from '../../../domain/match/matchModes';
 import type {MatchSummary} from '../../../domain/match/matchResult';
 import type {MatchIndex} from '../../../domain/match/matchSetup';
@@ -24,13 +14,12 @@ import {joinLabels} from '../../../domain/text/joinLabels';
 import {formatLocalDate, toLocalDate} from '../../../domain/time/localDate';
 import {useServices} from '../../../services/ServicesContext';
 import type {FinishedMatch} from '../../../stores/match/MatchRecordWriter';
-import {spacing} from '../../../theme/layout';
 import {useAppNavigation} from '../../routes';
 import {ChangePointSheet} from '../ChangePointSheet';
 import {FlagHoldBar} from '../FlagHoldBar';
-import {ScoreLine} from '../ScoreLine';
-import {getTeamColor} from '../teamColors';
+import {LastPointRow} from '../LastPointRow';
 import {PointLog} from './PointLog';
+import {ResultCard} from './ResultCard';
 
 export function SummaryHeader({match}: {match?: FinishedMatch | null}): ReactElement {
   const navigation = useAppNavigation();
@@ -62,70 +51,42 @@ interface Props {
 
 export function SummaryBody({match, changeableMatchIndex}: Props): ReactElement {
   const {pointNoun} = MODE_LABELS[match.mode];
-  return (
+  const details = (
     <>
-      <ResultCard match={match} />
-      {MODE_TRAITS[match.mode].tracksFlag && (
-        <Card>
-          <FlagHoldBar
-            segments={[
-              {holder: 'A', durationMs: match.flagHoldAMs},
-              {holder: 'B', durationMs: match.flagHoldBMs},
-            ]}
-          />
-        </Card>
-      )}
+      {changeableMatchIndex !== null && <LastPointChange matchIndex={changeableMatchIndex} />}
+      {MODE_TRAITS[match.mode].tracksFlag && <FlagHoldCard match={match} />}
       <StatsCard stats={listMatchStats(match)} />
       {match.points.length > 0 && (
         <>
-          <Row justify="space-between">
-            <AppText role="heading" variant="overline">
-              {pointNoun} by {pointNoun.toLowerCase()}
-            </AppText>
-            {changeableMatchIndex !== null && <ChangeButton matchIndex={changeableMatchIndex} />}
-          </Row>
+          <SectionHeader title={`${pointNoun} by ${pointNoun.toLowerCase()}`} />
           <PointLog match={match} />
         </>
       )}
     </>
   );
+  return <AdaptiveColumns first={<ResultCard match={match} />} second={details} />;
 }
 
-function ResultCard({match}: {match: MatchSummary}): ReactElement {
+function FlagHoldCard({match}: {match: MatchSummary}): ReactElement {
   return (
-    <Card style={styles.resultCard}>
-      <Row justify="center">
-        <Icon name={match.winner ? 'trophy' : 'scale-balance'} size={36} color={getTeamColor(match.winner)} />
-      </Row>
-      <AppText role="heading" variant="headline" isCentered>
-        {formatWinner(match)}
-      </AppText>
-      <AppText color="secondaryText" isCentered>
-        {formatEndReason(match)}
-      </AppText>
-      <ScoreLine teamNames={getTeamNames(match)} score={{A: match.scoreA, B: match.scoreB}} />
+    <Card>
+      <FlagHoldBar
+        segments={[
+          {holder: 'A', durationMs: match.flagHoldAMs},
+          {holder: 'B', durationMs: match.flagHoldBMs},
+        ]}
+      />
     </Card>
   );
 }
 
-function ChangeButton({matchIndex}: {matchIndex: MatchIndex}): ReactElement {
+function LastPointChange({matchIndex}: {matchIndex: MatchIndex}): ReactElement {
   const {tapGuard} = useServices();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button
-        label="Change"
-        accessibilityHint="Gives the last point to either team or to nobody"
-        icon="swap-horizontal"
-        size="small"
-        color="accent"
-        onPress={tapGuard.guardHandler(() => setIsOpen(true))}
-      />
+      <LastPointRow matchIndex={matchIndex} onPress={tapGuard.guardHandler(() => setIsOpen(true))} />
       {isOpen && <ChangePointSheet matchIndex={matchIndex} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  resultCard: {gap: spacing.tiny, paddingHorizontal: spacing.small},
-});

@@ -26,12 +26,10 @@ export function TodayReps({query, onPointPress}: Props): ReactElement | null {
   if (query.status === 'loading') return null;
   if (query.status === 'error') {
     return (
-      <Button
-        label="Today’s reps did not load. Try again"
-        icon="refresh"
-        size="small"
-        onPress={query.retryQuery}
-      />
+      <View style={styles.failure}>
+        <SectionHeader title="Today" detail="Your reps could not be loaded" />
+        <Button label="Try again" icon="refresh" size="small" onPress={query.retryQuery} />
+      </View>
     );
   }
   if (query.value.length === 0) return <FirstRepHint />;
@@ -67,5 +65,6 @@ function FirstRepHint(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  failure: {gap: spacing.small},
   hint: {paddingHorizontal: 14, paddingVertical: spacing.gap},
 });

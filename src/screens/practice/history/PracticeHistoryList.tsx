@@ -89,11 +89,15 @@ export function PracticeHistoryList({allPoints}: {allPoints: PracticePoint[]}): 
     );
   }
 
-  const header = (
+  const overview = (
     <>
       {breakout && <FilterChip label={breakout.label} onClear={() => setBreakoutId(null)} />}
       <PracticeTotals points={points} />
       <TrendCard days={listTrendDays(days)} today={today} />
+    </>
+  );
+  const header = (
+    <>
       <SegmentedControl accessibilityLabel="List" options={TAB_OPTIONS} value={tab} onChange={setTab} />
       {tab === 'breakouts' && breakouts.length === 0 && (
         <AppText color="secondaryText" isCentered>
@@ -105,6 +109,7 @@ export function PracticeHistoryList({allPoints}: {allPoints: PracticePoint[]}): 
   return (
     <>
       <CardSectionList
+        overview={overview}
         header={header}
         sections={sections}
         scrollResetKey={breakout?.id}

@@ -3,12 +3,13 @@ import {v4 as createUuid} from 'uuid';
 
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
-import {SheetContent} from '../../../components/Sheet';
+import {Sheet, SheetContent} from '../../../components/Sheet';
 import {TextField} from '../../../components/TextField';
 import {findFormatByName, validateFormatName} from '../../../domain/match/leagueFormats';
 import type {LeagueFormat, MatchConfig} from '../../../domain/match/matchConfig';
 import {useServices} from '../../../services/ServicesContext';
 import {useSave} from '../../common/useSave';
+import {useSheetDiscardGuard} from '../../common/useSheetDiscardGuard';
 
 const MAX_NAME_LENGTH = 40;
 
@@ -20,7 +21,27 @@ interface Props {
   onClose: () => void;
 }
 
-export function SaveFormatForm({config, description, savedFormats, onSaved, onClose}: Props): ReactElement {
+export function SaveFormatSheet(props: Props): ReactElement {
+  const {setEdited, requestClose} = useSheetDiscardGuard(props.onClose);
+  return (
+    <Sheet onDismiss={requestClose}>
+      <SaveFormatForm {...props} onEdit={setEdited} onClose={requestClose} />
+    </Sheet>
+  );
+}
+
+interface FormProps extends Props {
+  onEdit: (isEdited: boolean) => void;
+}
+
+function SaveFormatForm({
+  config,
+  description,
+  savedFormats,
+  onSaved,
+  onEdit,
+  onClose,
+}: FormProps): ReactElement {
   const {matchSetupRepository, clock} = useServices();
   const [name, setName] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -40,6 +61,11 @@ export function SaveFormatForm({config, description, savedFormats, onSaved, onCl
     onSaved(format);
   });
 
+  function changeName(text: string): void {
+    setName(text);
+    onEdit(text.trim() !== '');
+  }
+
   return (
     <SheetContent
       title="Name this format"
@@ -55,7 +81,9 @@ export function SaveFormatForm({config, description, savedFormats, onSaved, onCl
       <TextField
         label="Format name"
         value={name}
-        onChangeText={setName}
+        onChangeText={changeName}
+        onSubmitEditing={() => saveFormat()}
+        returnKeyType="done"
         error={hasSubmitted ? error : undefined}
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="words"
