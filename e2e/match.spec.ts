@@ -69,7 +69,7 @@ test('"Rematch" starts a countdown for the same teams', async ({app, page}) => {
   await tapAfterDelay(app, 1000, 'Rematch');
 
   await expect(app.getControl('Countdown, 10', 'timer')).toBeVisible();
-  await expect(page.getByLabel('Red Tide 0, Northside 0')).toBeVisible();
+  await expect(page.getByLabel('Red Tide 0, Northside 0').filter({visible: true})).toBeVisible();
 });
 
 test('"Resume match" continues the clock after a reload', async ({app, page}) => {
