@@ -21,7 +21,7 @@ export const ConfirmationHost = observer(function ConfirmationHost() {
   if (!request) return null;
 
   function answerRequest(isConfirmed: boolean): void {
-    tapGuard.recordTap();
+    tapGuard.blockTaps();
     confirmationStore.answerRequest(isConfirmed);
   }
 

@@ -3,7 +3,7 @@ import {v4 as createUuid} from 'uuid';
 
 import type {MatchRepository} from '../../database/MatchRepository';
 import type {MatchSetupRepository} from '../../database/MatchSetupRepository';
-import {type DeckState, getMatch, isDeckEnded} from '../../domain/match/deckState';
+import {type DeckState, getMatch, getPhase, isDeckEnded} from '../../domain/match/deckState';
 import {isActionAllowed, type MatchAction, type MatchCommand} from '../../domain/match/matchCommands';
 import {listMatchCues} from '../../domain/match/matchCues';
 import {summarizeMatch} from '../../domain/match/matchResult';
@@ -18,6 +18,7 @@ import {buildMatchTimeline, computeDeckState, type MatchTimeline} from '../../do
 import {undoCommand} from '../../domain/match/matchUndo';
 import type {Clock} from '../../platform/Clock';
 import type {SaveStore} from '../SaveStore';
+import type {TapGuard} from '../TapGuard';
 import type {Timer} from '../timer/Timer';
 import type {TimerCoordinator} from '../timer/TimerCoordinator';
 import {type FinishedMatch, MatchRecordWriter} from './MatchRecordWriter';
@@ -33,6 +34,7 @@ interface MatchRun {
 interface Dependencies {
   clock: Clock;
   saveStore: SaveStore;
+  tapGuard: TapGuard;
   timerCoordinator: TimerCoordinator;
   matchRepository: MatchRepository;
   matchSetupRepository: MatchSetupRepository;
@@ -69,6 +71,11 @@ export class MatchStore {
     reaction(
       () => this.finishedMatches.filter(Boolean).length,
       finishedCount => finishedCount > 0 && this.timer.saveSnapshot(),
+    );
+    // An expiring clock replaces the controls: a late tap on "Pause" would land on "Go to 10 seconds".
+    reaction(
+      () => getPhase(this.deck) === 'live',
+      isLive => !isLive && dependencies.tapGuard.blockTaps(),
     );
     // Undo on a summary that outlived the start of another timer would make two timers run.
     reaction(

@@ -68,6 +68,14 @@ it('ignores "Point A" 150 ms after a tap that closed a dialog above it', async (
   expect(screen.getByLabelText('Team A score, 0')).toBeOnTheScreen();
 });
 
+it('ignores "Go to 10 seconds" 150 ms after the clock has ended the half', async () => {
+  await startMatch(610_150);
+
+  await pressControl('Go to 10 seconds');
+
+  expect(screen.getByRole('timer', {name: 'Next horn, 2:00'})).toBeOnTheScreen();
+});
+
 it('stays locked when the clock ends the match', async () => {
   const app = await startMatch(55_000, 'Duel');
   await pressControl('Lock screen');

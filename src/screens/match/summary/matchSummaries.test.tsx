@@ -7,7 +7,7 @@ it('awards a buzzer hit with "Change" on the fresh summary', async () => {
   await pressControl('Set up');
   await pressControl('Duel', 'radio');
   await pressControl('Start match');
-  await app.advanceTime(310_000);
+  await app.advanceTime(315_000);
 
   await pressControl('Change');
   await app.advanceTime(1000);
