@@ -8,7 +8,10 @@ export function prepareSeasons(seasonCount) {
   const operations = prepareDataset('sample', START_WALL_TIME_MS);
   return Array.from({length: seasonCount}, (_, seasonIndex) =>
     operations.map(({tableName, id, row}) => {
-      const foreignKeys = FOREIGN_KEYS.filter(key => key in row).map(key => [key, `${row[key]}-${seasonIndex}`]);
+      const foreignKeys = FOREIGN_KEYS.filter(key => key in row).map(key => [
+        key,
+        `${row[key]}-${seasonIndex}`,
+      ]);
       return {tableName, id: `${id}-${seasonIndex}`, row: {...row, ...Object.fromEntries(foreignKeys)}};
     }),
   ).flat();

@@ -17,7 +17,9 @@ export async function renderAnalyticsRoute(events, name, params) {
   await render(
     <ServicesContext value={services}>
       <AppThemeProvider>
-        <NavigationContainer initialState={{routes: [{name, params: {eventId: events[0].event.id, ...params}}]}}>
+        <NavigationContainer
+          initialState={{routes: [{name, params: {eventId: events[0].event.id, ...params}}]}}
+        >
           <Stack.Navigator screenOptions={{headerShown: false}}>
             {Object.entries({...ANALYTICS_SCREENS, ...EXPORT_SCREENS}).map(([screenName, component]) => (
               <Stack.Screen key={screenName} name={screenName} component={component} />
