@@ -16,8 +16,7 @@ export function matchesGame({teamId, gameId}: AnalyticsFilter, game: Game): bool
 
 export function filterPoints(points: readonly ResolvedPoint[], filter: AnalyticsFilter): ResolvedPoint[] {
   return points.filter(
-    ({game, source}) =>
-      matchesGame(filter, game) && (filter.side === undefined || source.side === filter.side),
+    ({game, side}) => matchesGame(filter, game) && (filter.side === undefined || side === filter.side),
   );
 }
 

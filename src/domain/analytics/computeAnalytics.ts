@@ -1,10 +1,10 @@
 import {SIDE_LABELS} from '../scouting/pointResults';
 import {type AnalyticsFilter, filterPoints} from './analyticsFilter';
 import {
+  type BunkerStatistics,
   computeBreakKills,
-  computeBreakSurvival,
+  computeBunkerStatistics,
   computeLaneEffectiveness,
-  computeOccupancy,
   computeRunAndGunByZone,
   computeSecondaryPaths,
   computeZonePlayers,
@@ -22,15 +22,13 @@ import {
 import type {ResolvedEvent, ResolvedPoint} from './resolveEvent';
 import type {Ratio, Statistic} from './statistic';
 
-export interface Analytics {
+export interface Analytics extends BunkerStatistics {
   /** The points that match the filter. */
   points: ResolvedPoint[];
   winRate: Statistic;
   winRateBySide: Statistic[];
   /** Players eliminated on the break ÷ points. */
   breakEliminations: Ratio;
-  occupancy: ItemStatistic[];
-  breakSurvival: ItemStatistic[];
   laneEffectiveness: ItemStatistic[];
   breakKills: OptionalItemStatistic[];
   secondaryPaths: PathStatistic[];
@@ -47,7 +45,7 @@ export function computeAnalytics(event: ResolvedEvent, filter: AnalyticsFilter):
   const points = filterPoints(event.points, filter);
   const sides = (['left', 'right'] as const).map(side => ({
     label: SIDE_LABELS[side],
-    points: filterPoints(points, {side}),
+    points: points.filter(point => point.side === side),
   }));
   const breakKills = computeBreakKills(points);
 
@@ -56,8 +54,7 @@ export function computeAnalytics(event: ResolvedEvent, filter: AnalyticsFilter):
     winRate: computeWinRate('All points', points),
     winRateBySide: sides.map(side => computeWinRate(side.label, side.points)),
     breakEliminations: {count: breakKills[0]?.total ?? 0, total: points.length},
-    occupancy: computeOccupancy(points),
-    breakSurvival: computeBreakSurvival(points),
+    ...computeBunkerStatistics(points),
     laneEffectiveness: computeLaneEffectiveness(points),
     breakKills,
     secondaryPaths: computeSecondaryPaths(points),

@@ -1,6 +1,6 @@
 import {formatCount} from '../text/numbers';
 import type {Analytics} from './computeAnalytics';
-import type {ItemStatistic} from './itemStatistics';
+import {computeBreakLosses} from './itemStatistics';
 import {getRate} from './statistic';
 import {formatPointShare} from './statisticFormats';
 
@@ -21,17 +21,12 @@ export interface Finding {
   suffix: string;
 }
 
-function countPointsShotOnBreak({subject, points}: ItemStatistic): number {
-  return points.filter(point =>
-    point.players.some(player => player.bunker === subject && player.isOutOnBreak),
-  ).length;
-}
-
 /** Of the habitual bunkers, the one that costs the most players, and then the one furthest upfield. */
-function findBunkerHabit({occupancy}: Analytics): Finding | null {
+function findBunkerHabit({occupancy, points}: Analytics): Finding | null {
+  const shotCounts = new Map(computeBreakLosses(points).map(({subject, count}) => [subject, count]));
   const [bunker] = occupancy
     .filter(statistic => getRate(statistic) >= MIN_HABIT_RATE)
-    .map(statistic => ({...statistic, shotCount: countPointsShotOnBreak(statistic)}))
+    .map(statistic => ({...statistic, shotCount: shotCounts.get(statistic.subject) ?? 0}))
     .sort(
       (first, second) => second.shotCount - first.shotCount || second.subject.depth - first.subject.depth,
     );

@@ -21,26 +21,32 @@ export type ItemStatistic = SubjectStatistic<ResolvedItem>;
 export type OptionalItemStatistic = SubjectStatistic<ResolvedItem | MissingItem>;
 export type PathStatistic = SubjectStatistic<SecondaryPath>;
 
-/** Per bunker: points in which a player broke to it ÷ points. */
-export function computeOccupancy(points: readonly ResolvedPoint[]): ItemStatistic[] {
-  const counter = new SubjectCounter<ResolvedItem>();
-  for (const point of points) {
-    for (const {bunker} of point.players) {
-      if (bunker) counter.addObservation(bunker, point);
-    }
-  }
-  return counter.listFrequencies(points.length);
+export interface BunkerStatistics {
+  /** Per bunker: points in which a player broke to it ÷ points. */
+  occupancy: ItemStatistic[];
+  /** Per bunker: players who were not eliminated on the break ÷ players who broke to it, lowest first. */
+  breakSurvival: ItemStatistic[];
 }
 
-/** Per bunker: players who were not eliminated on the break ÷ players who broke to it, lowest first. */
-export function computeBreakSurvival(points: readonly ResolvedPoint[]): ItemStatistic[] {
+export function computeBunkerStatistics(points: readonly ResolvedPoint[]): BunkerStatistics {
   const counter = new SubjectCounter<ResolvedItem>();
   for (const point of points) {
     for (const {bunker, isOutOnBreak} of point.players) {
       if (bunker) counter.addObservation(bunker, point, !isOutOnBreak);
     }
   }
-  return counter.listRates('ascending');
+  return {occupancy: counter.listFrequencies(points.length), breakSurvival: counter.listRates('ascending')};
+}
+
+/** Per bunker: points in which a player was eliminated on the way to it ÷ points. */
+export function computeBreakLosses(points: readonly ResolvedPoint[]): ItemStatistic[] {
+  const counter = new SubjectCounter<ResolvedItem>();
+  for (const point of points) {
+    for (const {bunker, isOutOnBreak} of point.players) {
+      if (bunker && isOutOnBreak) counter.addObservation(bunker, point);
+    }
+  }
+  return counter.listFrequencies(points.length);
 }
 
 /** Per target: kills ÷ lanes shot. */

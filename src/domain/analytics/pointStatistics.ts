@@ -15,8 +15,8 @@ export interface BreakoutStatistic extends Statistic {
 
 /** Won ÷ (won + lost). */
 export function computeWinRate(label: string, points: readonly ResolvedPoint[]): Statistic {
-  const decidedPoints = points.filter(point => point.source.result !== 'noPoint');
-  const wonCount = decidedPoints.filter(point => point.source.result === 'won').length;
+  const decidedPoints = points.filter(point => point.result !== 'noPoint');
+  const wonCount = decidedPoints.filter(point => point.result === 'won').length;
   return {label, count: wonCount, total: decidedPoints.length, points: decidedPoints};
 }
 
@@ -77,8 +77,7 @@ export function computeRepeatRate(
   points: readonly ResolvedPoint[],
 ): Statistic {
   const followingPoints = points.filter(
-    ({breakoutKey, previous}) =>
-      breakoutKey && previous?.breakoutKey && previous.source.result === previousResult,
+    ({breakoutKey, previous}) => breakoutKey && previous?.breakoutKey && previous.result === previousResult,
   );
   return {
     label: previousResult === 'won' ? 'After a win' : 'After a loss',

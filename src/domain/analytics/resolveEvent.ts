@@ -1,7 +1,7 @@
 import {groupBy} from '../groupBy';
 import type {EventData} from '../scouting/eventData';
 import type {Game} from '../scouting/scoutingEvent';
-import type {MarkedPoint, Player} from '../scouting/scoutPoint';
+import type {FieldSide, MarkedPoint, Player} from '../scouting/scoutPoint';
 import {type ItemResolver, type ResolvedItem, resolveLayout} from './resolveLayout';
 import {compareText} from './statistic';
 
@@ -19,7 +19,7 @@ export interface ResolvedPlayer {
 }
 
 /** A point whose marks refer to resolved items, so that it reads the same from either end. */
-export interface ResolvedPoint {
+export interface ResolvedPoint extends Pick<MarkedPoint, 'number' | 'side' | 'result'> {
   source: MarkedPoint;
   game: Game;
   players: ResolvedPlayer[];
@@ -38,27 +38,33 @@ export interface ResolvedEvent {
 }
 
 function resolvePlayer({findItem, findZone}: ItemResolver, player: Player): ResolvedPlayer {
+  const {slot, bunkerId, secondaryBunkerId, elimGapId} = player;
   return {
-    slot: player.slot,
-    bunker: findItem(player.bunkerId),
-    zone: findZone(player.bunkerId, player),
-    secondaryBunker: findItem(player.secondaryBunkerId),
+    slot,
+    bunker: findItem(bunkerId),
+    zone: findZone(bunkerId, player),
+    secondaryBunker: secondaryBunkerId === null ? null : findItem(secondaryBunkerId),
     isRunAndGun: player.runAndGun,
     isOutOnBreak: player.eliminated && player.elimPhase === 'break',
-    eliminationGap: findItem(player.elimGapId),
+    eliminationGap: elimGapId === null ? null : findItem(elimGapId),
   };
 }
 
 function resolvePoint(
-  resolver: ItemResolver,
+  resolvers: Record<FieldSide, ItemResolver>,
   game: Game,
   source: MarkedPoint,
   lastPoint: ResolvedPoint | null,
 ): ResolvedPoint {
+  const {number, side, result} = source;
+  const resolver = resolvers[side];
   const players = source.players.map(player => resolvePlayer(resolver, player));
   const bunkerKeys = players.map(player => player.bunker?.key ?? OPEN_FIELD_KEY);
   return {
     source,
+    number,
+    side,
+    result,
     game,
     players,
     lanes: source.lanes.map(({slot, targetId, outcome}) => ({
@@ -67,7 +73,7 @@ function resolvePoint(
       isKill: outcome === 'kill',
     })),
     breakoutKey: bunkerKeys.sort().join(),
-    previous: lastPoint?.source.number === source.number - 1 ? lastPoint : null,
+    previous: lastPoint?.number === number - 1 ? lastPoint : null,
   };
 }
 
@@ -82,7 +88,7 @@ export function resolveEvent({event: {layout}, games, points}: EventData): Resol
     gamePoints.sort((first, second) => first.number - second.number || compareText(first.id, second.id));
     let lastPoint: ResolvedPoint | null = null;
     for (const point of gamePoints) {
-      lastPoint = resolvePoint(resolvers[point.side], game, point, lastPoint);
+      lastPoint = resolvePoint(resolvers, game, point, lastPoint);
       resolvedPoints.push(lastPoint);
     }
   }
