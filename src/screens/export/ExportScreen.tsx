@@ -89,5 +89,5 @@ export function ExportScreen({navigation, route: {params: subject}}: ScreenProps
 }
 
 const styles = StyleSheet.create({
-  sideColumn: {width: '36%', justifyContent: 'flex-end', gap: spacing.gap},
+  sideColumn: {width: '40%', justifyContent: 'flex-end', gap: spacing.gap},
 });

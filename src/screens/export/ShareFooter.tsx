@@ -22,18 +22,19 @@ interface Props {
 
 export function ShareFooter({images, sharing: {state, shareImages, cancelSharing}}: Props): ReactElement {
   const {isShort} = useScreenLayout();
+  if (state.status === 'rendering') {
+    return (
+      <RenderProgress imageIndex={state.imageIndex} imageCount={images.length} onCancel={cancelSharing} />
+    );
+  }
   return (
     <>
-      {state.status === 'rendering' && (
-        <RenderProgress imageIndex={state.imageIndex} imageCount={images.length} onCancel={cancelSharing} />
-      )}
       {state.status === 'failed' && <FailureMessage />}
       <Button
         label="Share image"
         icon="share-variant"
         fill="accent"
         size={isShort ? 'medium' : 'large'}
-        disabled={state.status === 'rendering'}
         onPress={() => void shareImages(images)}
       />
     </>

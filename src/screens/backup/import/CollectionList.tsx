@@ -14,27 +14,39 @@ import {COLLECTION_LABELS, type CollectionLabel, VISIBLE_COLLECTION_NAMES} from 
 interface Props {
   counts: ImportReport['counts'];
   isListed: (counts: CollectionCounts) => boolean;
+  /** Follows the number of conflicts, as in "2 scouted twice". */
+  conflictLabel: string;
 }
 
-export function CollectionList({counts, isListed}: Props): ReactElement | null {
+export function CollectionList({counts, isListed, conflictLabel}: Props): ReactElement | null {
   const names = VISIBLE_COLLECTION_NAMES.filter(name => isListed(counts[name]));
   if (names.length === 0) return null;
   return (
     <FormCard>
       {names.map(name => (
-        <CollectionRow key={name} {...COLLECTION_LABELS[name]} counts={counts[name]} />
+        <CollectionRow
+          key={name}
+          {...COLLECTION_LABELS[name]}
+          counts={counts[name]}
+          conflictLabel={conflictLabel}
+        />
       ))}
     </FormCard>
   );
 }
 
-function CollectionRow({label, icon, counts}: CollectionLabel & {counts: CollectionCounts}): ReactElement {
+interface RowProps extends CollectionLabel {
+  counts: CollectionCounts;
+  conflictLabel: string;
+}
+
+function CollectionRow({label, icon, counts, conflictLabel}: RowProps): ReactElement {
   const {fileCount, addedCount, updatedCount, mergedCount, conflictCount} = counts;
   const changes = joinLabels([
     addedCount > 0 && `${addedCount} new`,
     updatedCount > 0 && `${updatedCount} updated`,
     mergedCount > 0 && `${mergedCount} merged`,
-    conflictCount > 0 && `${conflictCount} scouted twice`,
+    conflictCount > 0 && `${conflictCount} ${conflictLabel}`,
   ]);
   const description = changes || 'No change';
   return (

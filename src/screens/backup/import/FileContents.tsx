@@ -17,7 +17,11 @@ export const FileContents = observer(function FileContents({preview}: {preview: 
           ? 'Nothing new: this phone is already up to date.'
           : 'It is added to what you have. Where both have the same item, the later edit stays.'}
       </AppText>
-      <CollectionList counts={preview.counts} isListed={counts => counts.fileCount > 0} />
+      <CollectionList
+        counts={preview.counts}
+        isListed={counts => counts.fileCount > 0}
+        conflictLabel="scouted twice"
+      />
     </View>
   );
 });

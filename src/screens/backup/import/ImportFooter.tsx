@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {Button} from '../../../components/Button';
 import {layoutStyles} from '../../../components/layoutStyles';
@@ -62,8 +63,12 @@ function ExitButtons({backup}: {backup: Backup}): ReactElement {
         {...PRIMARY_BUTTON_PROPS}
         label="Open event"
         onPress={tapGuard.guardHandler(() => navigation.replace('EventDetail', {eventId: event.id}))}
-        style={layoutStyles.fill}
+        style={styles.primaryAction}
       />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  primaryAction: {flex: 2},
+});

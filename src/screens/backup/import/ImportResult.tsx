@@ -25,7 +25,7 @@ export const ImportResult = observer(function ImportResult({preview}: {preview: 
           {subject ? `“${subject.name}” is ready in Scouting.` : 'The backup is now on this phone.'}
         </AppText>
       </View>
-      <CollectionList counts={preview.counts} isListed={hasChanges} />
+      <CollectionList counts={preview.counts} isListed={hasChanges} conflictLabel="kept as you chose" />
     </ScrollView>
   );
 });

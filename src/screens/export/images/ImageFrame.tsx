@@ -36,13 +36,13 @@ export function ImageFrame({
   pageLabel,
   children,
 }: Props): ReactElement {
-  const {colors} = useAppTheme();
+  const {colors, palette} = useAppTheme();
   const contentWidth = width - 2 * IMAGE_MARGIN;
   const contextWidth = pageLabel === null ? contentWidth : contentWidth - PAGE_LABEL_WIDTH;
   const titleWidth = record === undefined ? contentWidth : contentWidth - RECORD_WIDTH;
   return (
     <View>
-      <View style={[styles.header, {backgroundColor: colors.accent}]}>
+      <View style={[styles.header, {backgroundColor: colors.text, borderColor: palette.light.paint}]}>
         <Row gap={0} justify="space-between">
           <FittedText
             text={joinLabels([context, formatLocalDate(date)])}
@@ -73,6 +73,11 @@ export function ImageFrame({
 }
 
 const styles = StyleSheet.create({
-  header: {height: IMAGE_HEADER_HEIGHT, justifyContent: 'center', paddingHorizontal: IMAGE_MARGIN},
+  header: {
+    height: IMAGE_HEADER_HEIGHT,
+    justifyContent: 'center',
+    borderBottomWidth: 5,
+    paddingHorizontal: IMAGE_MARGIN,
+  },
   content: {gap: IMAGE_GAP, paddingTop: IMAGE_GAP, paddingHorizontal: IMAGE_MARGIN},
 });

@@ -1,8 +1,9 @@
 import {FlashList} from '@shopify/flash-list';
 import {type ReactElement, useState} from 'react';
-import {Divider} from 'react-native-paper';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
+import {CardSlice} from '../../../components/CardSlice';
 import {MenuRow} from '../../../components/MenuRow';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
@@ -30,23 +31,22 @@ export function LicensesScreen({navigation}: ScreenProps<'Licenses'>): ReactElem
       <FlashList
         data={NOTICES}
         keyExtractor={notice => notice.name}
-        ItemSeparatorComponent={RowDivider}
-        renderItem={({item: notice}) => (
-          <MenuRow
-            icon={licenses.fonts.includes(notice) ? 'format-font' : 'package-variant-closed'}
-            label={notice.name}
-            description={notice.license}
-            onPress={() => setSelectedNotice(notice)}
-          />
+        renderItem={({item: notice, index}) => (
+          <CardSlice isFirst={index === 0} isLast={index === NOTICES.length - 1}>
+            <View style={styles.row}>
+              <MenuRow
+                icon={licenses.fonts.includes(notice) ? 'format-font' : 'package-variant-closed'}
+                label={notice.name}
+                description={notice.license}
+                onPress={() => setSelectedNotice(notice)}
+              />
+            </View>
+          </CardSlice>
         )}
       />
       {selectedNotice && <LicenseSheet notice={selectedNotice} onClose={() => setSelectedNotice(null)} />}
     </Screen>
   );
-}
-
-function RowDivider(): ReactElement {
-  return <Divider bold />;
 }
 
 function LicenseSheet({notice, onClose}: {notice: LicenseNotice; onClose: () => void}): ReactElement {
@@ -66,3 +66,7 @@ function LicenseSheet({notice, onClose}: {notice: LicenseNotice; onClose: () => 
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {paddingHorizontal: 14},
+});
