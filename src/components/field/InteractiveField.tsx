@@ -60,7 +60,6 @@ export function InteractiveField({
                 layout={layout}
                 projection={baseProjection}
                 isFarHalfDimmed={isFarHalfDimmed}
-
                 borderRadius={0}
               />
             )}

@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
-import {type SharedValue, useSharedValue} from 'react-native-reanimated';
+import {type SharedValue, useSharedValue, withTiming} from 'react-native-reanimated';
 
 import type {FieldSize} from '../../domain/field/fieldLayout';
 import {getStartPosition} from '../../domain/field/fieldSize';
@@ -16,6 +16,7 @@ import {useMeasuredSize} from '../useMeasuredSize';
 import {clampTransform, MIN_ZOOM, type ViewBounds, zoomTransform} from './viewTransform';
 
 const INITIAL_TRANSFORM: ViewTransform = {zoom: MIN_ZOOM, x: 0, y: 0};
+const ZOOM_DURATION_MS = 160;
 /** Keeps the projection invertible until the frame has an area. */
 const UNMEASURED_FRAME_SIZE = {width: 320, height: 400};
 
@@ -67,7 +68,8 @@ export function useFieldViewport(
         ? toViewPoint(projection, getStartPosition(projection.nearEnd))
         : {x: frameSize.width / 2, y: frameSize.height / 2};
     const nextTransform = zoomTransform(transform, factor, focus, bounds);
-    liveTransform.set(nextTransform);
+    // React draws the final view at once, and the UI thread animates that drawing into position.
+    liveTransform.set(withTiming({...nextTransform}, {duration: ZOOM_DURATION_MS}));
     commitTransform(nextTransform);
   };
 
