@@ -1,36 +1,17 @@
 import {BUILT_IN_HALF_LAYOUTS, type HalfLayout} from './builtInHalfLayouts';
-import type {FieldLayout, FieldTemplate, LayoutItem, Zone} from './fieldLayout';
+import type {FieldLayout, FieldTemplate, LayoutItem} from './fieldLayout';
 import {TOURNAMENT_FIELD_SIZE} from './fieldSize';
 import {createMirror, getItemHalf} from './mirroring';
+import {createStandardZones} from './standardZones';
 
 const LENGTH_FT = 150;
 const WIDTH_FT = 120;
-const ZONE_NAMES = ['Dorito side', 'Centre', 'Snake side'];
 
 function appendMirrors<Item extends LayoutItem>(items: Item[]): Item[] {
   const mirrors = items
     .filter(item => getItemHalf(TOURNAMENT_FIELD_SIZE, item) !== 'centre')
     .map(item => createMirror(item, `${item.id}-mirror`));
   return [...items, ...mirrors];
-}
-
-/** Returns equal bands from end line to end line. They cross the centre line, so they have no mirrors. */
-function createZones(): Zone[] {
-  return ZONE_NAMES.map((name, index) => {
-    const minY = index / ZONE_NAMES.length;
-    const maxY = (index + 1) / ZONE_NAMES.length;
-    return {
-      id: `zone-${index}`,
-      name,
-      mirrorOf: null,
-      points: [
-        [0, minY],
-        [1, minY],
-        [1, maxY],
-        [0, maxY],
-      ],
-    };
-  });
 }
 
 function createLayout(half: HalfLayout): FieldLayout {
@@ -56,7 +37,7 @@ function createLayout(half: HalfLayout): FieldLayout {
     ...TOURNAMENT_FIELD_SIZE,
     bunkers: appendMirrors(bunkers),
     gaps: appendMirrors(gaps),
-    zones: createZones(),
+    zones: createStandardZones(bunkers, index => `zone-${index}`),
   };
 }
 

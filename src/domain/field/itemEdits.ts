@@ -14,8 +14,9 @@ import {
 } from './fieldLayout';
 import {clampToField, METRES_PER_FOOT, toMetres} from './fieldSize';
 import {getBounds, getDistance, getPolygonArea, type Point} from './geometry';
+import {type FieldTouch, findNearestBunker} from './hitTesting';
 import {listVertices, setVertices} from './itemGeometry';
-import {createBunkerName, createNumberedName} from './itemNames';
+import {createBunkerName, createGapName, createNumberedName} from './itemNames';
 import {CENTRE_LINE_X} from './mirroring';
 
 const CENTRE_SNAP_METRES = 2.5 * METRES_PER_FOOT;
@@ -45,9 +46,11 @@ export function createBunker(
   return {id, name, mirrorOf: null, shape, ...centre, rotationDeg: getDefaultRotation(shape, centre)};
 }
 
-export function createGap(layout: FieldLayout, id: string, start: FieldPosition, end: FieldPosition): Gap {
-  const name = createNumberedName('Gap', layout.gaps);
-  return {id, name, mirrorOf: null, x1: start.x, y1: start.y, x2: end.x, y2: end.y};
+/** Returns a gap with both ends at `touch`. */
+export function createGap(layout: FieldLayout, id: string, touch: FieldTouch): Gap {
+  const name = createGapName(layout, findNearestBunker(layout, touch));
+  const {x, y} = touch.position;
+  return {id, name, mirrorOf: null, x1: x, y1: y, x2: x, y2: y};
 }
 
 export function createZone(layout: FieldLayout, id: string, corners: readonly FieldPosition[]): Zone {

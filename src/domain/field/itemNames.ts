@@ -1,6 +1,7 @@
 import {groupBy} from '../groupBy';
 import {normalizeName} from '../text/names';
 import {
+  type Bunker,
   type BunkerShape,
   type FieldLayout,
   type FieldPosition,
@@ -52,10 +53,20 @@ export function createNumberedName(baseName: string, others: NamedValues, firstN
   return `${baseName} ${number}`;
 }
 
+function createUniqueName(name: string, others: NamedValues): string {
+  return isNameFree(name, others) ? name : createNumberedName(name, others, 2);
+}
+
 /** Returns "Crossfire copy", then "Crossfire copy 2". */
 export function createCopyName(name: string, others: NamedValues): string {
-  const copyName = `${name.replace(/ copy( \d+)?$/, '')} copy`;
-  return isNameFree(copyName, others) ? copyName : createNumberedName(copyName, others, 2);
+  return createUniqueName(`${name.replace(/ copy( \d+)?$/, '')} copy`, others);
+}
+
+/** Returns "Snake 1 gap" for a gap that starts at the bunker "Snake 1", or "Gap 1" if `startBunker` is null. */
+export function createGapName(layout: FieldLayout, startBunker: Bunker | null): string {
+  return startBunker
+    ? createUniqueName(`${startBunker.name} gap`, layout.gaps)
+    : createNumberedName('Gap', layout.gaps);
 }
 
 /** Names a bunker as players call it: "Home" before a start station, "Snake 50" on the centre line, else "Snake 1". */

@@ -4,6 +4,7 @@ import {createTestServices} from '../../../test/createTestServices';
 import {buildBunker, buildLayout, buildZone, createTouch} from '../../../test/fieldBuilders';
 import {createBuiltInFieldTemplates} from '../../domain/field/builtInFieldTemplates';
 import {fieldLayoutSchema, findItem, listItems} from '../../domain/field/fieldLayout';
+import {listZonesAt} from '../../domain/field/hitTesting';
 import {startEditorDrag} from './editorDrags';
 import {handleEditorTap} from './editorTaps';
 
@@ -107,10 +108,20 @@ describe('gaps', () => {
     editor.selectTool('gap');
   });
 
-  it('adds a named gap along a drag that starts on a bunker', () => {
+  it('adds a gap along a drag that starts on a bunker', () => {
     dragFinger([30, 30], [30, 60]);
 
-    expect(editor.layout.gaps[0]).toMatchObject({name: 'Gap 1', x1: 0.2, y1: 0.25, x2: 0.2, y2: 0.5});
+    expect(editor.layout.gaps[0]).toMatchObject({x1: 0.2, y1: 0.25, x2: 0.2, y2: 0.5});
+  });
+
+  it.each([
+    ['at a bunker', [30, 30], ['Can 1 gap', 'Can 1 gap 2']],
+    ['in open field', [60, 90], ['Gap 1', 'Gap 2']],
+  ])('names two gaps that start %s', (_, startFt, expected) => {
+    dragFinger(startFt, [30, 60]);
+    dragFinger(startFt, [45, 60]);
+
+    expect(editor.layout.gaps.filter(gap => gap.mirrorOf === null).map(gap => gap.name)).toEqual(expected);
   });
 
   it('refuses a gap that ends where it started', () => {
@@ -118,6 +129,15 @@ describe('gaps', () => {
 
     expect([editor.layout.gaps, editor.feedback]).toEqual([[], 'itemTooSmall']);
   });
+});
+
+it.each([10, 110])('puts the standard zone "Snake side" over a snake at y = %i ft', async yFt => {
+  const beam = buildBunker('Snake 1', 40, yFt, {shape: 'snakeBeam'});
+  await openEditor(buildLayout(beam));
+
+  editor.addStandardZones();
+
+  expect(listZonesAt(editor.layout, beam)).toMatchObject([{name: 'Snake side'}]);
 });
 
 describe('a zone with three tapped corners', () => {

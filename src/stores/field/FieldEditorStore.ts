@@ -13,6 +13,7 @@ import {
 import {createZone, isDegenerate, setRotation, snapToCentreLine} from '../../domain/field/itemEdits';
 import {listDuplicateItems} from '../../domain/field/itemNames';
 import {deleteItem, hasAllItems, putItem} from '../../domain/field/layoutEdits';
+import {createStandardZones} from '../../domain/field/standardZones';
 import type {PickedImage} from '../../platform/FileAdapters';
 import type {FieldDocument} from './FieldDocument';
 import {TracedPicture} from './TracedPicture';
@@ -126,6 +127,11 @@ export class FieldEditorStore {
   /** Items keep their field coordinates, and bunkers their true size. */
   resizeField(size: Partial<FieldSize>): void {
     this.commitLayout({...this.layout, ...size});
+  }
+
+  addStandardZones(): void {
+    const zones = createStandardZones(this.layout.bunkers, () => createUuid());
+    this.commitLayout({...this.layout, zones: [...this.layout.zones, ...zones]});
   }
 
   addZoneCorner(position: FieldPosition): void {

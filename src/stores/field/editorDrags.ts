@@ -24,8 +24,8 @@ function createHandleDrag(editor: FieldEditorStore, handle: ItemHandle, start: F
   return createItemDrag(editor, position => handle.applyDrag(start, position));
 }
 
-function createNewGapDrag(editor: FieldEditorStore, start: FieldPosition): FieldDrag {
-  const gap = createGap(editor.layout, createUuid(), start, start);
+function createNewGapDrag(editor: FieldEditorStore, startTouch: FieldTouch): FieldDrag {
+  const gap = createGap(editor.layout, createUuid(), startTouch);
   return createItemDrag(editor, position => moveVertex(gap, 1, position));
 }
 
@@ -41,7 +41,7 @@ export function startEditorDrag(editor: FieldEditorStore, touch: FieldTouch): Fi
   const {layout, tool, picture, selectedItem} = editor;
   if (tool === 'picture') return picture && createPictureDrag(picture, touch.position);
   // One gap often starts where the last one ended, so this tool ignores handles.
-  if (tool === 'gap') return createNewGapDrag(editor, touch.position);
+  if (tool === 'gap') return createNewGapDrag(editor, touch);
 
   const handle = selectedItem && findNearestHandle(layout, selectedItem, touch);
   if (handle) return createHandleDrag(editor, handle, touch.position);

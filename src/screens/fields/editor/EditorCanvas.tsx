@@ -1,8 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {useCallback, useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {Chip} from '../../../components/Chip';
 import {InteractiveField} from '../../../components/field/InteractiveField';
 import type {FieldViewport} from '../../../components/field/useFieldViewport';
 import {layoutStyles} from '../../../components/layoutStyles';
@@ -10,13 +9,12 @@ import {isBunker, isZone} from '../../../domain/field/fieldLayout';
 import type {FieldTouch} from '../../../domain/field/hitTesting';
 import {startEditorDrag} from '../../../stores/field/editorDrags';
 import {handleEditorTap} from '../../../stores/field/editorTaps';
-import {spacing} from '../../../theme/layout';
 import {DuplicateMarks, getRingBounds} from './DuplicateMarks';
 import {EditorOverlay} from './EditorOverlay';
 import type {EditorProps} from './EditorProps';
+import {EditorShortcut} from './EditorShortcut';
 import {PictureUnderlay} from './PictureUnderlay';
 import {listHandleBounds} from './SelectionMarks';
-import {usePicturePicker} from './usePicturePicker';
 
 export const EditorCanvas = observer(function EditorCanvas({
   editor,
@@ -24,7 +22,6 @@ export const EditorCanvas = observer(function EditorCanvas({
 }: EditorProps & {viewport: FieldViewport}) {
   const {layout, tool, picture, selectedItem, duplicateItems} = editor;
   const {projection} = viewport;
-  const pickPicture = usePicturePicker(editor);
   const handleTap = useCallback((touch: FieldTouch) => handleEditorTap(editor, touch), [editor]);
   const isZoneInFocus = tool === 'zone' || (selectedItem !== null && isZone(selectedItem));
 
@@ -61,15 +58,7 @@ export const EditorCanvas = observer(function EditorCanvas({
       >
         <EditorOverlay editor={editor} projection={projection} />
       </InteractiveField>
-      {tool === 'bunker' && layout.bunkers.length === 0 && !picture && (
-        <View style={styles.traceButton}>
-          <Chip label="Trace a picture" icon="image-outline" onPress={pickPicture} />
-        </View>
-      )}
+      <EditorShortcut editor={editor} />
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  traceButton: {position: 'absolute', top: spacing.small, right: spacing.small},
 });

@@ -104,7 +104,6 @@ const ShapeButton = memo(function ShapeButton({shape, width, isSelected, onSelec
 
 const styles = StyleSheet.create({
   palette: {flexGrow: 0, borderRadius: radius.control},
-
   button: {alignItems: 'center', paddingTop: 3, borderWidth: 2, borderRadius: radius.control},
   labelBox: {flexGrow: 1, justifyContent: 'center'},
   label: {fontFamily: fontFamilies.condensedSemiBold, fontSize: 11, lineHeight: 13.2},
