@@ -44,13 +44,13 @@ export function useFieldGestures(
     activeDrag.current = handlers.onDragStart(toFieldTouch(projection, point));
     if (!activeDrag.current) isPanning.set(true);
   };
-  const moveDrag = (point: Point): void => activeDrag.current?.onMove(toFieldTouch(projection, point));
+  const moveDrag = (point: Point): void => activeDrag.current?.onMove?.(toFieldTouch(projection, point));
   const endDrag = (point: Point): void => {
     activeDrag.current?.onEnd(toFieldTouch(projection, point));
     activeDrag.current = null;
   };
   const cancelDrag = (): void => {
-    activeDrag.current?.onCancel();
+    activeDrag.current?.onCancel?.();
     activeDrag.current = null;
   };
   const switchToPanning = (): void => {

@@ -11,10 +11,10 @@ export interface FieldTouch {
 
 /** Receives the rest of a one-finger drag: any number of moves, and then either the end or a cancellation. */
 export interface FieldDrag {
-  onMove: (touch: FieldTouch) => void;
+  onMove?: (touch: FieldTouch) => void;
   onEnd: (touch: FieldTouch) => void;
   /** A second finger or the system interrupted the drag. */
-  onCancel: () => void;
+  onCancel?: () => void;
 }
 
 /** Absorbs rounding errors, so that a position on a zone's edge is inside it. */

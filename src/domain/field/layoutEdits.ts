@@ -85,3 +85,19 @@ export function hasAllItems(layout: FieldLayout, itemIds: ReadonlySet<string>): 
   const layoutIds = new Set(listItems(layout).map(item => item.id));
   return [...itemIds].every(itemId => layoutIds.has(itemId));
 }
+
+/** Copies from `savedLayout` each item of `itemIds` that `layout` lacks, with its counterpart if that is missing too. */
+export function restoreItems(
+  layout: FieldLayout,
+  savedLayout: FieldLayout,
+  itemIds: ReadonlySet<string>,
+): FieldLayout {
+  const getSourceId = (item: LayoutItem): string => item.mirrorOf ?? item.id;
+  const missingItems = listItems(savedLayout).filter(item => !findItem(layout, item.id));
+  const sourceIds = new Set(missingItems.filter(item => itemIds.has(item.id)).map(getSourceId));
+  const restoredItems = missingItems
+    .filter(item => sourceIds.has(getSourceId(item)))
+    // A source that `layout` kept may have moved, so its mirror returns unlinked.
+    .map(item => (findItem(layout, item.mirrorOf) ? {...item, mirrorOf: null} : item));
+  return upsertItems(layout, restoredItems);
+}

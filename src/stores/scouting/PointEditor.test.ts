@@ -31,6 +31,25 @@ function dragPlayer(editor, start, end) {
   editor.startDrag(getTouch(start), PROJECTION).onEnd(getTouch(end));
 }
 
+describe('a drag that starts on no player', () => {
+  it('counts as a tap when it is short', () => {
+    const editor = createEditor();
+    const {x, y} = getTouch('Home').position;
+
+    editor.startUntargetedDrag(getTouch('Home'), PROJECTION).onEnd(getTouch({x, y: y + 0.05}));
+
+    expect(listBunkerNames(editor.entry)).toEqual(['Home']);
+  });
+
+  it('says why nothing was added when it is long', () => {
+    const editor = createEditor();
+
+    editor.startUntargetedDrag(getTouch('Home'), PROJECTION).onEnd(getTouch('Snake 1'));
+
+    expect(editor.warning).toBe('Nothing added. Start a drag on a numbered player.');
+  });
+});
+
 describe('position mode', () => {
   it('numbers five tapped players 1-5', () => {
     const editor = createEditor();

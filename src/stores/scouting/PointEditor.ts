@@ -1,8 +1,9 @@
 import {action, compareStructural, makeObservable, observableRef} from 'mobx';
 
 import type {FieldLayout} from '../../domain/field/fieldLayout';
+import {getDistance} from '../../domain/field/geometry';
 import type {FieldDrag, FieldTouch} from '../../domain/field/hitTesting';
-import type {FieldProjection} from '../../domain/field/projection';
+import {type FieldProjection, toViewPoint} from '../../domain/field/projection';
 import {
   type BoardChange,
   type BoardMode,
@@ -13,10 +14,13 @@ import {
 } from '../../domain/scouting/boardModes';
 import {applyTap, type BoardView, findNearestMarker} from '../../domain/scouting/boardTaps';
 import {copyBreakout} from '../../domain/scouting/entryEdits';
+import {dropMissingReferences} from '../../domain/scouting/itemReferences';
 import {createPointMirror} from '../../domain/scouting/mirrorPoint';
 import {createEmptyEntry, type PointEntry} from '../../domain/scouting/pointDraft';
 import type {PointMarks} from '../../domain/scouting/scoutPoint';
 import {UndoHistory} from '../UndoHistory';
+
+const MAX_TAP_SLIDE_PT = 28;
 
 /** The editing state of one point: its entry with undo, the mode, the selection and the drag. It stores nothing. */
 export class PointEditor {
@@ -78,6 +82,26 @@ export class PointEditor {
       },
       onCancel: () => this.setPendingDrop(null),
     };
+  }
+
+  /** For a drag that starts on no player. A tap in gloves often slides, so a short drag counts as a tap. */
+  startUntargetedDrag(startTouch: FieldTouch, projection: FieldProjection): FieldDrag {
+    const start = toViewPoint(projection, startTouch.position);
+    return {
+      onEnd: ({position}) => {
+        const isTap = getDistance(start, toViewPoint(projection, position)) <= MAX_TAP_SLIDE_PT;
+        if (isTap) this.handleTap(startTouch, projection);
+        else this.showWarning('Nothing added. Start a drag on a numbered player.');
+      },
+    };
+  }
+
+  /** Returns an editor that continues on `layout`. It has no undo history, which may refer to deleted items. */
+  copyWithLayout(layout: FieldLayout): PointEditor {
+    const editor = new PointEditor(layout, dropMissingReferences(layout, this.entry));
+    editor.setMode(this.mode);
+    editor.setEntry(editor.entry, this.selection);
+    return editor;
   }
 
   /** Makes `entry` current as one undoable step. */

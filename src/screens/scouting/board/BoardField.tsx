@@ -26,10 +26,9 @@ export const BoardField = observer(function BoardField({board: {editor}, viewpor
 
   function handleDragStart(touch: FieldTouch): FieldDrag | null {
     const drag = editor.startDrag(touch, projection);
-    // On a zoomed field, any other drag pans.
-    if (!drag && viewport.transform.zoom === MIN_ZOOM)
-      editor.showWarning('Nothing added. Start a drag on a numbered player.');
-    return drag;
+    // On a zoomed field, a drag that starts on no player pans.
+    if (drag || viewport.transform.zoom > MIN_ZOOM) return drag;
+    return editor.startUntargetedDrag(touch, projection);
   }
 
   return (
