@@ -55,8 +55,9 @@ test.describe('a new field', () => {
 
   test('is restored after a reload', async ({app, page}) => {
     await tapField(app, 35, 110);
-    // The list under the editor shows the draft once it is stored.
-    await page.getByText('Unsaved changes').waitFor({state: 'attached'});
+    await app.getText('2 bunkers').waitFor();
+    // The preview's database reaches IndexedDB on an interval.
+    await page.waitForTimeout(500);
 
     await page.reload();
     await openFieldsTab(app);

@@ -20,13 +20,13 @@ test('field list', async ({app, page}) => {
   await app.tapControl('Done');
   await app.tapControl(/^Options for Mid/);
   await captureScreen(page, 'fields-menu');
-  await app.tapControl('Delete');
-  await captureScreen(page, 'fields-delete');
   await app.tapControl('Delete field');
+  await captureScreen(page, 'fields-delete');
+  await app.tapControl('Delete');
   for (const name of ['Crossfire', 'Switchback']) {
     await app.tapControl(`Options for ${name}`);
-    await app.tapControl('Delete');
     await app.tapControl('Delete field');
+    await app.tapControl('Delete');
   }
   await captureScreen(page, 'fields-empty');
 });
@@ -68,6 +68,7 @@ test('a new field', async ({app, page}) => {
   await app.tapControl('Gap', 'radio');
   await app.dragFinger(await getFieldPoint(app, 38, 12), await getFieldPoint(app, 51, 13));
   await app.tapControl('Zone', 'radio');
+  await captureScreen(page, 'field-editor-no-zones');
   for (const [depthFt, offsetFt] of [
     [10, 80],
     [10, 115],

@@ -54,6 +54,13 @@ test('sample event', async ({app, page}) => {
   await captureScreen(page, 'scouting-add-game');
   await tapControls(app, ['Close', 'Bayou Kings, Prelim 1']);
   await captureScreen(page, 'scouting-game');
+  await app.tapControl('Point 1 options');
+  await captureScreen(page, 'scouting-point-menu');
+  await tapControls(app, ['Close', 'Back', 'Field layout', 'Home', 'Rotate', 'Delete']);
+  await captureScreen(page, 'scouting-layout-locked');
+  await page.reload();
+  await tapControls(app, ['Scouting', 'Spring Open']);
+  await captureScreen(page, 'scouting-event-unsaved-layout');
 });
 
 test('board', async ({app, page}) => {
@@ -67,6 +74,9 @@ test('board', async ({app, page}) => {
   await app.tapControl('Elimination', 'radio');
   await tapControls(app, ['Dorito 1', 'Dorito gap']);
   await captureScreen(page, 'scouting-board-elimination');
+  await app.tapControl('Gap, Dorito gap');
+  await captureScreen(page, 'scouting-board-gaps');
+  await app.tapControl('Close');
   await app.tapControl('Lane', 'radio');
   await dragBetweenTargets(app, 'Tower', 'Dorito gap (far)');
   await dragBetweenTargets(app, 'Home', 'Snake gap (far)');

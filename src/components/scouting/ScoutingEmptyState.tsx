@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {spacing} from '../../theme/layout';
 import {EmptyState} from '../EmptyState';
 import {useScreenLayout} from '../useScreenLayout';
 import {ExampleDiagram} from './ExampleDiagram';
 
 export function ScoutingEmptyState({title, message}: {title: string; message: string}): ReactElement {
-  const {isShort, isLandscape} = useScreenLayout();
-  const hasRoomForPicture = !(isShort && isLandscape);
-  const picture = hasRoomForPicture && (
+  const {isShort} = useScreenLayout();
+  const picture = (
     <View style={styles.picture}>
       <ExampleDiagram width={isShort ? 120 : 190} />
     </View>
@@ -17,5 +17,6 @@ export function ScoutingEmptyState({title, message}: {title: string; message: st
 }
 
 const styles = StyleSheet.create({
-  picture: {transform: [{rotate: '-6deg'}]},
+  // The margin holds the corners that the rotation moves outwards.
+  picture: {marginHorizontal: spacing.gap, transform: [{rotate: '-6deg'}]},
 });

@@ -36,6 +36,20 @@ export class EventRepository {
     return this.database.observeQuery([eventsTable], () => this.listEvents());
   }
 
+  /** Emits null if no event has `eventId`. */
+  observeEvent(eventId: string): Observable<ScoutingEvent | null> {
+    return this.database.observeQuery([eventsTable], () => this.database.findRecord(eventsTable, eventId));
+  }
+
+  /** Emits whether the event's layout has unsaved changes. */
+  observeHasLayoutDraft(eventId: string): Observable<boolean> {
+    const clause = Q.where('id', getLayoutDraftId(eventId));
+    return this.database.observeQuery(
+      [draftsTable],
+      async () => (await this.database.countRecords(draftsTable, clause)) > 0,
+    );
+  }
+
   /** Emits all events with their counts, newest first. */
   observeEventSummaries(): Observable<EventSummary[]> {
     return this.observeScoutingTables(async () =>

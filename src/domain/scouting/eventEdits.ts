@@ -1,18 +1,8 @@
 import {createNumberedName} from '../field/itemNames';
-import type {StoredRecord} from '../record';
 import {normalizeName} from '../text/names';
 import type {Game, Team} from './scoutingEvent';
 
 export const MAX_NAME_LENGTH = 40;
-
-/** Returns `record` with `changes`. `updatedAt` always grows, also if the clock was set back, because file import keeps the later record. */
-export function reviseRecord<Entity extends StoredRecord>(
-  record: Entity,
-  changes: Partial<Entity>,
-  nowMs: number,
-): Entity {
-  return {...record, ...changes, updatedAt: Math.max(nowMs, record.updatedAt + 1)};
-}
 
 export function findTeamByName(teams: readonly Team[], name: string): Team | null {
   return teams.find(team => normalizeName(team.name) === normalizeName(name)) ?? null;

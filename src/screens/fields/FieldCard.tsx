@@ -28,7 +28,8 @@ interface Props {
 
 export const FieldCard = observer(function FieldCard({field: {name, layout}, onPress, onMenuPress}: Props) {
   const {lengthUnit} = useServices().settingsStore.settings;
-  const thumbnailWidth = useScreenLayout().isNarrow ? 88 : 120;
+  const {isNarrow, isShort} = useScreenLayout();
+  const thumbnailWidth = isNarrow || isShort ? 88 : 120;
   const bunkerCount = formatCount(layout.bunkers.length, 'bunker');
   const draftLabel = onMenuPress ? null : 'Unsaved changes';
 

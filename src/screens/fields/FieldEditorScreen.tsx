@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {getTemplateDraftId} from '../../database/FieldRepository';
 import {createNumberedName} from '../../domain/field/itemNames';
 import {EMPTY_LAYOUT} from '../../domain/field/layoutEdits';
+import {reviseRecord} from '../../domain/reviseRecord';
 import {useServices} from '../../services/ServicesContext';
 import {useQuery} from '../common/useQuery';
 import type {ScreenProps} from '../routes';
@@ -15,15 +16,20 @@ export function FieldEditorScreen({route}: ScreenProps<'FieldEditor'>): ReactEle
   const query = useQuery(() => fieldRepository.observeTemplates(), [fieldRepository]);
   if (query.status !== 'ready') return <PendingEditor query={query} />;
 
-  const template = query.value.find(({id}) => id === templateId);
+  const template = query.value.find(({id}) => id === templateId) ?? {
+    id: templateId,
+    updatedAt: 0,
+    name: createNumberedName('Field', query.value),
+    layout: EMPTY_LAYOUT,
+  };
   return (
     <FieldEditor
       key={templateId}
       draftId={getTemplateDraftId(templateId)}
-      initialField={template ?? {name: createNumberedName('Field', query.value), layout: EMPTY_LAYOUT}}
+      initialField={template}
       isNameEditable
       onSave={({name, layout}, deleteDraftOperation) =>
-        fieldRepository.saveTemplate({id: templateId, updatedAt: clock.getWallTimeMs(), name, layout}, [
+        fieldRepository.saveTemplate(reviseRecord(template, {name, layout}, clock.getWallTimeMs()), [
           deleteDraftOperation,
         ])
       }

@@ -77,8 +77,8 @@ describe('the menu of a template', () => {
   });
 
   it('deletes it after a confirmation', async () => {
-    await pressControl('Delete');
     await pressControl('Delete field');
+    await pressControl('Delete');
 
     await waitFor(() => expect(screen.queryByText('56 bunkers')).toBeNull());
   });
@@ -86,8 +86,8 @@ describe('the menu of a template', () => {
   it('keeps it in the list when the deletion fails', async () => {
     await app.storage.setFull(true);
 
-    await pressControl('Delete');
     await pressControl('Delete field');
+    await pressControl('Delete');
 
     await screen.findByText(/^Storage full/);
     expect(screen.getByText('56 bunkers', {includeHiddenElements: true})).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {type ReactElement, useEffect, useRef, useState} from 'react';
+import {type ReactElement, useCallback, useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {EmptyState} from '../../components/EmptyState';
@@ -9,16 +9,19 @@ import type {TemplateDraft} from '../../database/FieldRepository';
 import {createBuiltInFieldTemplates} from '../../domain/field/builtInFieldTemplates';
 import type {FieldTemplate} from '../../domain/field/fieldLayout';
 import {useServices} from '../../services/ServicesContext';
+import {spacing} from '../../theme/layout';
 import {QueryView} from '../common/QueryView';
-import {useQuery} from '../common/useQuery';
 import {useAppNavigation} from '../routes';
+import {useFocusedQuery} from '../scouting/useFocusedQuery';
 import {FieldCard} from './FieldCard';
 import {FieldMenu} from './FieldMenu';
 
 /** The content of the Fields tab. */
 export function FieldList(): ReactElement {
   const {fieldRepository} = useServices();
-  const query = useQuery(() => fieldRepository.observeTemplatesAndDrafts(), [fieldRepository]);
+  const query = useFocusedQuery(
+    useCallback(() => fieldRepository.observeTemplatesAndDrafts(), [fieldRepository]),
+  );
   return (
     <QueryView query={query}>
       {({templates, drafts}) =>
@@ -93,5 +96,5 @@ function FieldCards({
 }
 
 const styles = StyleSheet.create({
-  tilted: {transform: [{rotate: '-6deg'}]},
+  tilted: {marginHorizontal: spacing.gap, transform: [{rotate: '-6deg'}]},
 });

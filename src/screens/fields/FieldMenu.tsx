@@ -5,9 +5,10 @@ import {MenuRow} from '../../components/MenuRow';
 import {MenuSheet} from '../../components/MenuSheet';
 import type {FieldTemplate} from '../../domain/field/fieldLayout';
 import {createCopyName} from '../../domain/field/itemNames';
-import {formatCount} from '../../domain/text/numbers';
+import {reviseRecord} from '../../domain/reviseRecord';
 import {useServices} from '../../services/ServicesContext';
 import {useFileExport} from '../backup/useFileExport';
+import {DeleteRow} from '../common/DeleteRow';
 import {NameSheet} from '../common/NameSheet';
 import {useSave} from '../common/useSave';
 
@@ -19,32 +20,18 @@ interface Props {
 }
 
 export function FieldMenu({template, templates, onClose}: Props): ReactElement {
-  const {fieldRepository, confirmationStore, clock} = useServices();
+  const {fieldRepository, clock} = useServices();
   const {isExporting, exportFile} = useFileExport();
   const [isRenaming, setIsRenaming] = useState(false);
+  const {bunkers, gaps, zones} = template.layout;
 
   const saveWithChanges = (changes: Partial<FieldTemplate>): Promise<void> =>
-    fieldRepository.saveTemplate({...template, ...changes, updatedAt: clock.getWallTimeMs()});
+    fieldRepository.saveTemplate(reviseRecord(template, changes, clock.getWallTimeMs()));
 
   const duplicateTemplate = useSave(async () => {
     await saveWithChanges({id: createUuid(), name: createCopyName(template.name, templates)});
     onClose();
   });
-
-  const deleteTemplate = useSave(async () => {
-    await fieldRepository.deleteTemplate(template.id);
-    onClose();
-  });
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmationStore.requestConfirmation({
-      title: `Delete ${template.name}?`,
-      message: `The field and its ${formatCount(template.layout.bunkers.length, 'bunker')} will be deleted. Events keep their own copy of the layout.`,
-      confirmLabel: 'Delete field',
-      isDestructive: true,
-    });
-    if (isConfirmed) await deleteTemplate();
-  }
 
   if (isRenaming) {
     return (
@@ -65,14 +52,14 @@ export function FieldMenu({template, templates, onClose}: Props): ReactElement {
         icon="share-variant-outline"
         trailing={null}
         disabled={isExporting}
-        onPress={() => exportFile({kind: 'field', id: template.id})}
+        onPress={() => exportFile({kind: 'field', id: template.id}).then(onClose)}
       />
-      <MenuRow
-        label="Delete"
-        icon="trash-can-outline"
-        color="error"
-        trailing={null}
-        onPress={confirmDeletion}
+      <DeleteRow
+        label="Delete field"
+        recordName={template.name}
+        cascadeCounts={{bunker: bunkers.length, gap: gaps.length, zone: zones.length}}
+        note="Events keep their own copy of the layout."
+        onDelete={() => fieldRepository.deleteTemplate(template.id).then(onClose)}
       />
     </MenuSheet>
   );

@@ -2,9 +2,9 @@ import {type ReactElement, useState} from 'react';
 
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
-import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SegmentedControl} from '../../components/SegmentedControl';
+import {SidePanelScreen, useHasSidePanel} from '../../components/SidePanelScreen';
 import {useFileImport} from '../backup/useFileImport';
 import {FieldList} from '../fields/FieldList';
 import {NewFieldButton} from '../fields/NewFieldButton';
@@ -19,6 +19,8 @@ const TABS = [
 export function ScoutingScreen({navigation}: ScreenProps<'Scouting'>): ReactElement {
   const [tab, setTab] = useState<'events' | 'fields'>('events');
   const startImport = useFileImport();
+  const hasSidePanel = useHasSidePanel();
+  const tabs = <SegmentedControl accessibilityLabel="Section" options={TABS} value={tab} onChange={setTab} />;
   const importButton = (
     <IconButton icon="file-import-outline" accessibilityLabel="Import a file" onPress={startImport} />
   );
@@ -32,14 +34,14 @@ export function ScoutingScreen({navigation}: ScreenProps<'Scouting'>): ReactElem
     />
   );
   return (
-    <Screen
-      isScrollable={false}
+    <SidePanelScreen
+      panelContent={tabs}
       backdropColor="accent"
       header={<ScreenHeader title="Scouting" onBack={navigation.goBack} actions={importButton} />}
       footer={tab === 'events' ? createEventButton : <NewFieldButton />}
     >
-      <SegmentedControl accessibilityLabel="Section" options={TABS} value={tab} onChange={setTab} />
+      {!hasSidePanel && tabs}
       {tab === 'events' ? <EventList /> : <FieldList />}
-    </Screen>
+    </SidePanelScreen>
   );
 }

@@ -1,15 +1,11 @@
 import {type ReactElement, useCallback} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
 
-import {AppText} from '../../components/AppText';
-import {Icon} from '../../components/Icon';
-import {layoutStyles} from '../../components/layoutStyles';
-import {Touchable} from '../../components/Touchable';
 import type {Game} from '../../domain/scouting/scoutingEvent';
 import {joinLabels} from '../../domain/text/joinLabels';
 import {useServices} from '../../services/ServicesContext';
-import {radius, spacing} from '../../theme/layout';
 import {useAppNavigation} from '../routes';
+import {ResumeButton} from './ResumeButton';
 import {useFocusedQuery} from './useFocusedQuery';
 
 interface Props {
@@ -27,38 +23,13 @@ export function UnsavedPoints({includesGame = () => true, buttonStyle}: Props): 
   );
   const drafts = query.value?.filter(draft => includesGame(draft.game)) ?? [];
 
-  return drafts.map(({gameId, pointId, team, game}) => {
-    const gameName = joinLabels([team.name, game.label]);
-    return (
-      <Touchable
-        key={pointId ?? gameId}
-        accessibilityLabel={`Resume unsaved point, ${gameName}`}
-        fill="break"
-        onPress={() => navigation.navigate('ScoutBoard', {gameId, pointId})}
-        style={[styles.button, buttonStyle]}
-      >
-        <Icon name="progress-pencil" color="onFill" />
-        <View style={layoutStyles.fill}>
-          <AppText variant="titleSmall" color="onFill">
-            Resume unsaved point
-          </AppText>
-          <AppText variant="label" color="onFill" numberOfLines={1}>
-            {gameName}
-          </AppText>
-        </View>
-        <Icon name="chevron-right" color="onFill" />
-      </Touchable>
-    );
-  });
+  return drafts.map(({gameId, pointId, team, game}) => (
+    <ResumeButton
+      key={pointId ?? gameId}
+      label="Resume unsaved point"
+      detail={joinLabels([team.name, game.label])}
+      onPress={() => navigation.navigate('ScoutBoard', {gameId, pointId})}
+      style={buttonStyle}
+    />
+  ));
 }
-
-const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.gap,
-    paddingVertical: spacing.small,
-    paddingHorizontal: spacing.margin,
-    borderRadius: radius.card,
-  },
-});

@@ -1,3 +1,4 @@
+import type {EditorTool} from '../../stores/field/FieldEditorStore';
 import {ScoutBoardScreen} from './board/ScoutBoardScreen';
 import {EventDetailScreen} from './event/EventDetailScreen';
 import {EventLayoutScreen} from './event/EventLayoutScreen';
@@ -9,7 +10,7 @@ export type ScoutingRoutes = {
   Scouting: undefined;
   CreateEvent: undefined;
   EventDetail: {eventId: string};
-  EventLayout: {eventId: string};
+  EventLayout: {eventId: string; initialTool?: EditorTool};
   Game: {gameId: string};
   /** Without a `pointId`, the board opens the game's next point. */
   ScoutBoard: {gameId: string; pointId?: string | null};

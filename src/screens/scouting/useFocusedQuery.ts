@@ -4,14 +4,14 @@ import {type QueryResult, useQuery} from '../common/useQuery';
 import {useAppNavigation} from '../routes';
 
 /**
- * Like `useQuery`, but paused while another screen covers this one, so that a save on the Scout Board
- * does not reload the four screens beneath it. `observeValue` must be memoized.
+ * Like `useQuery`, but paused while another screen covers this one, so that a write from the Scout Board
+ * or the Field Editor does not reload the screens beneath it. `observeValue` must be memoized.
  */
 export function useFocusedQuery<Value>(observeValue: () => Observable<Value>): QueryResult<Value> {
   const navigation = useAppNavigation();
   return useQuery(() => {
     const focusStates = new Observable<boolean>(subscriber => {
-      subscriber.next(true);
+      subscriber.next(navigation.isFocused());
       subscriber.add(navigation.addListener('focus', () => subscriber.next(true)));
       subscriber.add(navigation.addListener('blur', () => subscriber.next(false)));
     });

@@ -1,13 +1,16 @@
 import {action, compareStructural, computed, makeObservable, observableRef, reaction} from 'mobx';
 import {v4 as createUuid} from 'uuid';
 
-import {reviseRecord} from '../../domain/scouting/eventEdits';
+import type {FieldLayout} from '../../domain/field/fieldLayout';
+import {reviseRecord} from '../../domain/reviseRecord';
 import {isEntryEmpty, type PointEntry} from '../../domain/scouting/pointDraft';
 import {createMarkedPoint, type MarkedPoint, type PointResult} from '../../domain/scouting/scoutPoint';
 import type {Clock} from '../../platform/Clock';
 import type {SaveStore} from '../SaveStore';
 import {type BoardData, type BoardRepositories, loadBoardData} from './loadBoardData';
 import {PointEditor} from './PointEditor';
+
+type BoardSheet = 'gameSwitcher' | 'eliminationGap';
 
 interface Dependencies extends BoardRepositories {
   clock: Clock;
@@ -20,7 +23,8 @@ export class ScoutBoardStore {
   editor: PointEditor;
   /** The number of the point that was saved to reach the current one, if any. */
   lastSavedNumber: number | null = null;
-  isSwitcherOpen = false;
+  /** Kept here, because a rotation remounts the controls that open a sheet. */
+  activeSheet: BoardSheet | null = null;
   private isSaving = false;
 
   constructor(
@@ -33,9 +37,10 @@ export class ScoutBoardStore {
       data: observableRef,
       editor: observableRef,
       lastSavedNumber: observableRef,
-      isSwitcherOpen: observableRef,
+      activeSheet: observableRef,
       hasUnsavedChanges: computed,
-      setSwitcherOpen: action,
+      setActiveSheet: action,
+      setLayout: action,
       showPoint: action,
       markSaved: action,
     });
@@ -47,8 +52,13 @@ export class ScoutBoardStore {
     return savedEntry ? !compareStructural(entry, savedEntry) : !isEntryEmpty(entry);
   }
 
-  setSwitcherOpen(isOpen: boolean): void {
-    this.isSwitcherOpen = isOpen;
+  setActiveSheet(sheet: BoardSheet | null): void {
+    this.activeSheet = sheet;
+  }
+
+  /** Continues the current point on the event's corrected layout. */
+  setLayout(layout: FieldLayout): void {
+    if (!compareStructural(layout, this.editor.layout)) this.editor = this.editor.copyWithLayout(layout);
   }
 
   /** Stores the draft after each edit, until the returned function is called. */
@@ -136,7 +146,7 @@ export class ScoutBoardStore {
   private showPoint(data: BoardData): void {
     if (data.game.id !== this.data.game.id) this.lastSavedNumber = null;
     this.data = data;
-    this.isSwitcherOpen = false;
+    this.activeSheet = null;
     // The event is unchanged, and the same layout object spares the field's layers a render.
     this.editor = new PointEditor(this.editor.layout, data.initialEntry);
   }

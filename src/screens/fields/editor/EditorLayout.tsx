@@ -8,6 +8,7 @@ import {Screen} from '../../../components/Screen';
 import {useScreenLayout} from '../../../components/useScreenLayout';
 import type {FieldWriter} from '../../../stores/field/FieldDocument';
 import {spacing} from '../../../theme/layout';
+import {useComputed} from '../../common/useComputed';
 import {useDiscardGuard} from '../../common/useDiscardGuard';
 import {useSave} from '../../common/useSave';
 import {useAppNavigation} from '../../routes';
@@ -30,7 +31,9 @@ interface Props extends EditorProps {
 export const EditorLayout = observer(function EditorLayout({editor, isNameEditable, onSave}: Props) {
   const navigation = useAppNavigation();
   const {isLandscape} = useScreenLayout();
-  const viewport = useFieldViewport(editor.layout, {isHorizontal: isLandscape});
+  const length = useComputed(() => editor.layout.length);
+  const width = useComputed(() => editor.layout.width);
+  const viewport = useFieldViewport({length, width}, {isHorizontal: isLandscape});
   const [sheet, setSheet] = useState<EditorSheet | null>(null);
 
   const disableGuard = useDiscardGuard({

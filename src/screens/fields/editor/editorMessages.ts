@@ -27,7 +27,7 @@ export function getFeedbackMessage(editor: FieldEditorStore, feedback: EditorFee
     case 'draftRestored':
       return 'Your unsaved changes are back.';
     case 'itemLocked':
-      return 'A scouted point uses this or its mirror, so both must stay.';
+      return 'A scouted point uses this or its mirror. Both stay.';
     case 'itemTooSmall':
       return 'That would be too small. Spread its points further apart.';
     case 'noBunkers':

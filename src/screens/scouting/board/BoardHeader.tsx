@@ -48,7 +48,7 @@ const GameTitle = observer(function GameTitle({board}: BoardProps) {
     <Touchable
       accessibilityLabel="Switch game"
       accessibilityHint={joinLabels([team.name, pointLabel, game.label])}
-      onPress={() => board.setSwitcherOpen(true)}
+      onPress={() => board.setActiveSheet('gameSwitcher')}
       style={styles.title}
     >
       <Row gap={0}>

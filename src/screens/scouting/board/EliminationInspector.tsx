@@ -1,46 +1,27 @@
-import {type ReactElement, useState} from 'react';
-import {View} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 
-import {Chip} from '../../../components/Chip';
+import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {layoutStyles} from '../../../components/layoutStyles';
-import {MenuRow} from '../../../components/MenuRow';
-import {MenuSheet} from '../../../components/MenuSheet';
 import {SegmentedControl} from '../../../components/SegmentedControl';
-import type {FieldLayout} from '../../../domain/field/fieldLayout';
-import {formatItemName, isInFarHalf} from '../../../domain/field/mirroring';
+import {Touchable} from '../../../components/Touchable';
+import {useScreenLayout} from '../../../components/useScreenLayout';
+import {findItem} from '../../../domain/field/fieldLayout';
 import {NOT_ELIMINATED, updatePlayer} from '../../../domain/scouting/entryEdits';
-import type {FieldSide, Player} from '../../../domain/scouting/scoutPoint';
-import type {InspectorProps} from './BoardProps';
+import {radius, spacing} from '../../../theme/layout';
+import type {BoardProps, InspectorProps} from './BoardProps';
 import {PickerFrame, RemoveButton} from './BoardTools';
+import {formatGapName} from './EliminationGapSheet';
 
 const PHASE_OPTIONS = [
   {value: 'break', label: 'Break', fill: 'error'},
   {value: 'after', label: 'After'},
 ] as const;
-const NO_GAP_OPTION = {gapId: null, label: 'No gap'};
 
-/** The gaps of the team's own half come first. */
-function listGapOptions(layout: FieldLayout, side: FieldSide): {gapId: string | null; label: string}[] {
-  const nearGaps = layout.gaps.filter(gap => !isInFarHalf(layout, gap, side));
-  const farGaps = layout.gaps.filter(gap => isInFarHalf(layout, gap, side));
-  return [
-    NO_GAP_OPTION,
-    ...[...nearGaps, ...farGaps].map(gap => ({gapId: gap.id, label: formatItemName(layout, gap, side)})),
-  ];
-}
-
-export function EliminationInspector({editor, player}: InspectorProps): ReactElement {
-  const [isPickingGap, setIsPickingGap] = useState(false);
-  const gapOptions = listGapOptions(editor.layout, editor.entry.side);
-  const selectedOption = gapOptions.find(({gapId}) => gapId === player.elimGapId) ?? NO_GAP_OPTION;
-  const closeSheet = (): void => setIsPickingGap(false);
-
-  function changePlayer(changes: Partial<Player>): void {
-    editor.setEntry(updatePlayer(editor.entry, player.slot, changes), editor.selection);
-    closeSheet();
-  }
-
+export function EliminationInspector({board, editor, player}: InspectorProps & BoardProps): ReactElement {
+  const {isShort} = useScreenLayout();
+  const gapName = formatGapName(editor, findItem(editor.layout, player.elimGapId));
   return (
     <>
       <PickerFrame width={120}>
@@ -48,35 +29,37 @@ export function EliminationInspector({editor, player}: InspectorProps): ReactEle
           accessibilityLabel={`When player ${player.slot} was eliminated`}
           options={PHASE_OPTIONS}
           value={player.elimPhase}
-          onChange={elimPhase => changePlayer({elimPhase})}
+          onChange={elimPhase =>
+            editor.setEntry(updatePlayer(editor.entry, player.slot, {elimPhase}), editor.selection)
+          }
         />
       </PickerFrame>
-      <View style={layoutStyles.fill}>
-        <Chip
-          label={selectedOption.label}
-          accessibilityLabel={`Gap, ${selectedOption.label}`}
-          trailingIcon="menu-down"
-          onPress={() => setIsPickingGap(true)}
-        />
-      </View>
+      <Touchable
+        accessibilityLabel={`Gap, ${gapName}`}
+        fill="control"
+        onPress={() => board.setActiveSheet('eliminationGap')}
+        style={styles.gapButton}
+      >
+        <AppText variant={isShort ? 'label' : 'bodyStrong'} numberOfLines={2} style={layoutStyles.fill}>
+          {gapName}
+        </AppText>
+        <Icon name="menu-down" size={20} />
+      </Touchable>
       <RemoveButton
         label="Remove elimination"
         onPress={() => editor.setEntry(updatePlayer(editor.entry, player.slot, NOT_ELIMINATED))}
       />
-      {isPickingGap && (
-        <MenuSheet title={`Where was player ${player.slot} shot?`} onClose={closeSheet}>
-          {gapOptions.map(option => (
-            <MenuRow
-              key={option.gapId}
-              role="radio"
-              aria-checked={option === selectedOption}
-              label={option.label}
-              trailing={option === selectedOption && <Icon name="check-circle" color="accent" />}
-              onPress={() => changePlayer({elimGapId: option.gapId})}
-            />
-          ))}
-        </MenuSheet>
-      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  gapButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.gap,
+    paddingRight: spacing.tiny,
+    borderRadius: radius.control,
+  },
+});

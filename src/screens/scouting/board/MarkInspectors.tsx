@@ -6,7 +6,7 @@ import {findItem} from '../../../domain/field/fieldLayout';
 import {formatItemName} from '../../../domain/field/mirroring';
 import type {BoardMode} from '../../../domain/scouting/boardModes';
 import {findLane, removeLane, removePlayer, setLane, updatePlayer} from '../../../domain/scouting/entryEdits';
-import type {InspectorProps} from './BoardProps';
+import type {BoardProps, InspectorProps} from './BoardProps';
 import {PickerFrame, RemoveButton} from './BoardTools';
 import {EliminationInspector} from './EliminationInspector';
 import {getModeHint, getSelectedPositionHint} from './modeHints';
@@ -76,7 +76,11 @@ function SecondaryInspector({editor, player}: InspectorProps): ReactElement {
   if (!bunker) return <PlayerStatus editor={editor} player={player} hint="Tap the bunker they moved to." />;
   return (
     <>
-      <PlayerStatus editor={editor} player={player} hint={`to ${bunker.name}`} />
+      <PlayerStatus
+        editor={editor}
+        player={player}
+        hint={`to ${formatItemName(editor.layout, bunker, editor.entry.side)}`}
+      />
       <RemoveButton
         label="Remove secondary"
         onPress={() => editor.setEntry(updatePlayer(editor.entry, player.slot, {secondaryBunkerId: null}))}
@@ -86,7 +90,7 @@ function SecondaryInspector({editor, player}: InspectorProps): ReactElement {
 }
 
 /** The controls of the selected player in each mode. */
-export const MARK_INSPECTORS: Record<BoardMode, ComponentType<InspectorProps>> = {
+export const MARK_INSPECTORS: Record<BoardMode, ComponentType<InspectorProps & BoardProps>> = {
   position: PositionInspector,
   lane: LaneInspector,
   runAndGun: RunAndGunInspector,

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {pressControl, renderApp} from '../../../../test/renderApp';
+import {pressControl, renderApp, typeText} from '../../../../test/renderApp';
 import {buildPoint, prepareEvent} from '../../../../test/scoutingBuilders';
 
 let app;
@@ -51,6 +51,40 @@ it('removes a secondary and keeps its player', async () => {
   await activateTargets('Home');
 
   expect(screen.getByText('Tap the bunker they moved to.')).toBeOnTheScreen();
+});
+
+it('returns to the game that the switcher selected', async () => {
+  await pressControl('Switch game');
+  await pressControl('Northside · Prelim 2', 'radio');
+  await screen.findByText('0 of 5 players');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Prelim 2 · Spring Open')).toBeOnTheScreen();
+});
+
+it('opens the gap tool from "Add a missing gap"', async () => {
+  await pressControl('Elimination', 'radio');
+  await activateTargets('Home');
+  await pressControl('Gap, No gap');
+
+  await pressControl('Add a missing gap');
+
+  expect(await screen.findByRole('radio', {name: 'Gap'})).toBeChecked();
+});
+
+it('continues the unsaved point on a corrected layout', async () => {
+  await pressControl('Switch game');
+  await pressControl('Edit layout');
+  await screen.findByLabelText('Field options');
+  await activateTargets('Home');
+  await pressControl('Rename Home');
+  await typeText('Name', 'Base');
+  await pressControl('Done');
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('1 · Base')).toBeOnTheScreen();
 });
 
 it('stays on the board when the discard is declined', async () => {

@@ -14,6 +14,7 @@ import {useComputed} from '../../common/useComputed';
 import {useQuery} from '../../common/useQuery';
 import type {ScreenProps} from '../../routes';
 import {LandscapeLayout, PortraitLayout, ShortPortraitLayout} from './BoardLayouts';
+import {EliminationGapSheet} from './EliminationGapSheet';
 import {GameSwitcherSheet} from './GameSwitcherSheet';
 
 export function ScoutBoardScreen({navigation, route}: ScreenProps<'ScoutBoard'>): ReactElement {
@@ -29,20 +30,32 @@ export function ScoutBoardScreen({navigation, route}: ScreenProps<'ScoutBoard'>)
   );
 }
 
+/** Passes each correction of the event's layout to `board`. */
+function useLayoutUpdates(board: ScoutBoardStore, eventId: string): void {
+  const {eventRepository} = useServices();
+  const event = useQuery(() => eventRepository.observeEvent(eventId), [eventRepository, eventId]).value;
+  useEffect(() => {
+    if (event) board.setLayout(event.layout);
+  }, [board, event]);
+}
+
 const ScoutBoard = observer(function ScoutBoard({data}: {data: BoardData}) {
   const services = useServices();
   const {isLandscape, isShort} = useScreenLayout();
   const [board] = useState(() => new ScoutBoardStore(services, data));
   const nearEnd = useComputed(() => board.editor.entry.side);
-  const viewport = useFieldViewport(data.event.layout, {nearEnd, isHorizontal: isLandscape});
+  const layout = useComputed(() => board.editor.layout);
+  const viewport = useFieldViewport(layout, {nearEnd, isHorizontal: isLandscape});
   useEffect(() => board.startAutosave(), [board]);
+  useLayoutUpdates(board, data.event.id);
 
   const UprightLayout = isShort ? ShortPortraitLayout : PortraitLayout;
   const Layout = isLandscape ? LandscapeLayout : UprightLayout;
   return (
     <>
       <Layout board={board} viewport={viewport} />
-      {board.isSwitcherOpen && <GameSwitcherSheet board={board} />}
+      {board.activeSheet === 'gameSwitcher' && <GameSwitcherSheet board={board} />}
+      {board.activeSheet === 'eliminationGap' && <EliminationGapSheet board={board} />}
     </>
   );
 });

@@ -25,7 +25,7 @@ export const StatusRow = observer(function StatusRow({board}: BoardProps) {
   return (
     <Row gap={6} style={{minHeight: MIN_TOUCH_SIZE * clampToRange(fontScale, {min: 1, max: MAX_FONT_SCALE})}}>
       {editor.warning !== null && <Warning message={editor.warning} />}
-      {player && <MarkInspector editor={editor} player={player} />}
+      {player && <MarkInspector board={board} editor={editor} player={player} />}
       {editor.warning === null && !player && <ModeHint board={board} />}
     </Row>
   );

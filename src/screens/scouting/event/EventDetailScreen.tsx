@@ -5,8 +5,8 @@ import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
 import {layoutStyles} from '../../../components/layoutStyles';
 import {Row} from '../../../components/Row';
-import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
+import {SidePanelScreen} from '../../../components/SidePanelScreen';
 import {formatLocalDate} from '../../../domain/time/localDate';
 import {useServices} from '../../../services/ServicesContext';
 import {QueryView} from '../../common/QueryView';
@@ -16,6 +16,7 @@ import {AddGameSheet} from './AddGameSheet';
 import {AddTeamSheet} from './AddTeamSheet';
 import {EventMenu} from './EventMenu';
 import type {EventSheetProps, OpenSheet} from './EventSheetProps';
+import {EventSummaryCard} from './EventSummaryCard';
 import {TeamList} from './TeamList';
 import {TeamMenu} from './TeamMenu';
 
@@ -57,12 +58,16 @@ export function EventDetailScreen({navigation, route}: ScreenProps<'EventDetail'
     </Row>
   );
   return (
-    <Screen isScrollable={false} header={header} footer={footer}>
+    <SidePanelScreen
+      panelContent={overview && <EventSummaryCard overview={overview} />}
+      header={header}
+      footer={footer}
+    >
       <QueryView query={query}>
         {value => value && <TeamList overview={value} onOpenSheet={setSheet} />}
       </QueryView>
       {overview && sheet && <EventSheet sheet={sheet} overview={overview} onClose={() => setSheet(null)} />}
-    </Screen>
+    </SidePanelScreen>
   );
 }
 

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {combineLatest, first} from 'rxjs';
 
 import {getLayoutDraftId} from '../../../database/scouting/EventRepository';
-import {reviseRecord} from '../../../domain/scouting/eventEdits';
+import {reviseRecord} from '../../../domain/reviseRecord';
 import {listReferencedItemIds} from '../../../domain/scouting/itemReferences';
 import {useServices} from '../../../services/ServicesContext';
 import {useQuery} from '../../common/useQuery';
@@ -12,7 +12,7 @@ import type {ScreenProps} from '../../routes';
 
 /** Corrects an event's own layout. An item that a saved or unsaved mark refers to cannot be deleted. */
 export function EventLayoutScreen({route}: ScreenProps<'EventLayout'>): ReactElement {
-  const {eventId} = route.params;
+  const {eventId, initialTool} = route.params;
   const {eventRepository, pointDraftRepository, clock} = useServices();
   const query = useQuery(
     () =>
@@ -30,6 +30,7 @@ export function EventLayoutScreen({route}: ScreenProps<'EventLayout'>): ReactEle
     <FieldEditor
       draftId={getLayoutDraftId(eventId)}
       initialField={{name: event.name, layout: event.layout}}
+      initialTool={initialTool}
       isNameEditable={false}
       lockedItemIds={new Set([...points, ...draftEntries].flatMap(listReferencedItemIds))}
       onSave={({layout}, deleteDraftOperation) =>

@@ -2,16 +2,15 @@ import {type ReactElement, useState} from 'react';
 
 import {MenuRow} from '../../../components/MenuRow';
 import {MenuSheet} from '../../../components/MenuSheet';
-import {reviseRecord} from '../../../domain/scouting/eventEdits';
+import {reviseRecord} from '../../../domain/reviseRecord';
 import type {ScoutingEvent} from '../../../domain/scouting/scoutingEvent';
-import {formatCount} from '../../../domain/text/numbers';
 import type {LocalDate} from '../../../domain/time/localDate';
 import {useServices} from '../../../services/ServicesContext';
 import {useFileExport} from '../../backup/useFileExport';
+import {DeleteRow} from '../../common/DeleteRow';
 import {NameSheet} from '../../common/NameSheet';
 import {useSave} from '../../common/useSave';
 import {useAppNavigation} from '../../routes';
-import {DeleteRow} from '../DeleteRow';
 import {DateSheet} from '../events/DateSheet';
 import type {EventSheetProps} from './EventSheetProps';
 
@@ -72,7 +71,8 @@ export function EventMenu({overview: {event, teams, games, points}, onClose}: Ev
       <DeleteRow
         label="Delete event"
         recordName={event.name}
-        message={`This also deletes its layout, ${formatCount(teams.length, 'team')}, ${formatCount(games.length, 'game')} and ${formatCount(points.length, 'scouted point')}.`}
+        cascadeCounts={{team: teams.length, game: games.length, 'scouted point': points.length}}
+        note="Its copy of the layout goes with it."
         onDelete={() => eventRepository.deleteEvent(event.id).then(() => navigation.goBack())}
       />
     </MenuSheet>

@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
+import {Button, type ButtonProps} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {FieldThumbnail} from '../../../components/field/FieldThumbnail';
 import {Icon} from '../../../components/Icon';
 import {Touchable} from '../../../components/Touchable';
+import {useScreenLayout} from '../../../components/useScreenLayout';
 import type {EventOverview} from '../../../domain/scouting/eventData';
 import {joinLabels} from '../../../domain/text/joinLabels';
 import {formatCount} from '../../../domain/text/numbers';
@@ -14,42 +15,62 @@ import {radius, spacing} from '../../../theme/layout';
 import {useAppTheme} from '../../../theme/useAppTheme';
 import {useAppNavigation} from '../../routes';
 
-export function EventSummaryCard({
-  overview: {event, teams, games, points},
-}: {
+interface Props {
   overview: EventOverview;
-}): ReactElement {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Describes the layout until there is a point to analyse. */
+export function EventSummaryCard({overview: {event, teams, games, points}, style}: Props): ReactElement {
   const navigation = useAppNavigation();
   const {colors} = useAppTheme();
-  const eventId = event.id;
+  const {bunkers, gaps, zones} = event.layout;
+  const thumbnailWidth = useScreenLayout().isShort ? 88 : 104;
+  const openLayout = (): void => navigation.navigate('EventLayout', {eventId: event.id});
+  const openAnalytics = (): void => navigation.navigate('Analytics', {eventId: event.id});
   return (
-    <Card style={styles.card}>
-      <Touchable
-        accessibilityLabel="Field layout"
-        onPress={() => navigation.navigate('EventLayout', {eventId})}
-        style={styles.layoutButton}
-      >
-        <FieldThumbnail layout={event.layout} maxWidth={104} maxHeight={130} />
+    <Card style={[styles.card, style]}>
+      <Touchable accessibilityLabel="Field layout" onPress={openLayout} style={styles.layoutButton}>
+        <FieldThumbnail layout={event.layout} maxWidth={thumbnailWidth} maxHeight={thumbnailWidth * 1.25} />
         <View style={[styles.editBadge, {backgroundColor: colors.control}]}>
           <Icon name="pencil-outline" size={16} />
         </View>
       </Touchable>
-      <View style={styles.details}>
-        <View style={styles.counts}>
-          <AppText variant="numberLarge">{formatCount(points.length, 'point')}</AppText>
-          <AppText variant="caption" color="secondaryText">
-            {joinLabels([formatCount(teams.length, 'team'), formatCount(games.length, 'game')])}
-          </AppText>
-        </View>
-        <Button
-          label="Analytics"
-          icon="chart-bar"
-          size="small"
-          color="accent"
-          onPress={() => navigation.navigate('Analytics', {eventId})}
+      {points.length === 0 ? (
+        <Details
+          headline={formatCount(bunkers.length, 'bunker')}
+          counts={[formatCount(gaps.length, 'gap'), formatCount(zones.length, 'zone')]}
+          action={{label: 'Edit layout', icon: 'vector-square-edit', onPress: openLayout}}
         />
-      </View>
+      ) : (
+        <Details
+          headline={formatCount(points.length, 'point')}
+          counts={[formatCount(teams.length, 'team'), formatCount(games.length, 'game')]}
+          action={{label: 'Analytics', icon: 'chart-bar', onPress: openAnalytics}}
+        />
+      )}
     </Card>
+  );
+}
+
+interface DetailsProps {
+  headline: string;
+  counts: string[];
+  action: ButtonProps;
+}
+
+function Details({headline, counts, action}: DetailsProps): ReactElement {
+  const {isShort} = useScreenLayout();
+  return (
+    <View style={styles.details}>
+      <View style={styles.counts}>
+        <AppText variant={isShort ? 'number' : 'numberLarge'}>{headline}</AppText>
+        <AppText variant="caption" color="secondaryText">
+          {joinLabels(counts)}
+        </AppText>
+      </View>
+      <Button {...action} size="small" color="accent" />
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {FormCard} from '../../../components/FormCard';
@@ -8,16 +8,15 @@ import {IconButton} from '../../../components/IconButton';
 import {layoutStyles} from '../../../components/layoutStyles';
 import {MenuRow} from '../../../components/MenuRow';
 import {Row} from '../../../components/Row';
-import {ResultStrip} from '../../../components/scouting/ResultStrip';
+import {GameScore} from '../../../components/scouting/GameScore';
+import {ToolButton} from '../../../components/ToolButton';
 import {Touchable} from '../../../components/Touchable';
-import {formatResults, formatScore} from '../../../domain/scouting/pointResults';
+import {useScreenLayout} from '../../../components/useScreenLayout';
+import {formatResults} from '../../../domain/scouting/pointResults';
 import type {Game, Team} from '../../../domain/scouting/scoutingEvent';
 import type {ScoutPoint} from '../../../domain/scouting/scoutPoint';
 import {spacing} from '../../../theme/layout';
 import {useAppNavigation} from '../../routes';
-
-/** With larger text, a game's label needs the width of the result strip. */
-const MAX_STRIP_FONT_SCALE = 1.4;
 
 interface Props {
   team: Team;
@@ -29,13 +28,14 @@ interface Props {
 
 export function TeamCard({team, games, pointsByGameId, onAddGamePress, onMenuPress}: Props): ReactElement {
   const navigation = useAppNavigation();
+  const {isNarrow} = useScreenLayout();
   const points = games.flatMap(game => pointsByGameId.get(game.id) ?? []);
   return (
     <View style={styles.item}>
       <FormCard>
         <Row gap={0} style={styles.header}>
           <View style={layoutStyles.fill}>
-            <AppText role="heading" variant="title">
+            <AppText role="heading" variant={isNarrow ? 'titleSmall' : 'title'}>
               {team.name}
             </AppText>
             <AppText variant="caption" color="secondaryText">
@@ -43,11 +43,13 @@ export function TeamCard({team, games, pointsByGameId, onAddGamePress, onMenuPre
             </AppText>
           </View>
           {points.length > 0 && (
-            <IconButton
+            <ToolButton
+              label="Report"
               icon="clipboard-text-outline"
               color="accent"
               accessibilityLabel={`${team.name} scouting report`}
               onPress={() => navigation.navigate('ScoutingReport', {eventId: team.eventId, teamId: team.id})}
+              style={styles.reportButton}
             />
           )}
           <IconButton
@@ -70,7 +72,6 @@ export function TeamCard({team, games, pointsByGameId, onAddGamePress, onMenuPre
 
 function GameRow({team, game, points}: {team: Team; game: Game; points: ScoutPoint[]}): ReactElement {
   const navigation = useAppNavigation();
-  const {fontScale} = useWindowDimensions();
   return (
     <Touchable
       accessibilityLabel={`${team.name}, ${game.label}`}
@@ -81,10 +82,7 @@ function GameRow({team, game, points}: {team: Team; game: Game; points: ScoutPoi
       <AppText numberOfLines={2} style={layoutStyles.fill}>
         {game.label}
       </AppText>
-      {fontScale <= MAX_STRIP_FONT_SCALE && <ResultStrip results={points.map(point => point.result)} />}
-      <AppText variant="numberSmall" style={styles.score}>
-        {formatScore(points)}
-      </AppText>
+      <GameScore points={points} />
       <Icon name="chevron-right" color="secondaryText" />
     </Touchable>
   );
@@ -94,5 +92,11 @@ const styles = StyleSheet.create({
   item: {paddingBottom: spacing.gap},
   header: {paddingVertical: spacing.small, marginRight: -spacing.gap},
   gameRow: {minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.small},
-  score: {minWidth: 32, textAlign: 'right'},
+  reportButton: {
+    flexGrow: 0,
+    flexShrink: 0,
+    flexBasis: 'auto',
+    minHeight: 52,
+    paddingHorizontal: spacing.small,
+  },
 });

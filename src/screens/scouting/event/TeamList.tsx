@@ -1,9 +1,10 @@
 import {FlashList} from '@shopify/flash-list';
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {EmptyState} from '../../../components/EmptyState';
 import {IconPicture} from '../../../components/IconPicture';
+import {useHasSidePanel} from '../../../components/SidePanelScreen';
 import {useScreenLayout} from '../../../components/useScreenLayout';
 import {groupBy} from '../../../domain/groupBy';
 import type {EventOverview} from '../../../domain/scouting/eventData';
@@ -12,6 +13,7 @@ import {UnsavedPoints} from '../UnsavedPoints';
 import type {OpenSheet} from './EventSheetProps';
 import {EventSummaryCard} from './EventSummaryCard';
 import {TeamCard} from './TeamCard';
+import {UnsavedLayout} from './UnsavedLayout';
 
 interface Props {
   overview: EventOverview;
@@ -19,8 +21,28 @@ interface Props {
 }
 
 export const TeamList = memo(function TeamList({overview, onOpenSheet}: Props) {
+  const hasSidePanel = useHasSidePanel();
   const gamesByTeamId = groupBy(overview.games, game => game.teamId);
   const pointsByGameId = groupBy(overview.points, point => point.gameId);
+  const header = (
+    <View>
+      <UnsavedPoints
+        includesGame={game => game.eventId === overview.event.id}
+        buttonStyle={styles.headerItem}
+      />
+      <UnsavedLayout eventId={overview.event.id} buttonStyle={styles.headerItem} />
+      {!hasSidePanel && <EventSummaryCard overview={overview} style={styles.headerItem} />}
+    </View>
+  );
+
+  if (overview.teams.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={styles.emptyContent}>
+        {header}
+        <NoTeams />
+      </ScrollView>
+    );
+  }
   return (
     <FlashList
       data={overview.teams}
@@ -34,23 +56,17 @@ export const TeamList = memo(function TeamList({overview, onOpenSheet}: Props) {
           onMenuPress={() => onOpenSheet({kind: 'teamMenu', team})}
         />
       )}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <UnsavedPoints includesGame={game => game.eventId === overview.event.id} />
-          <EventSummaryCard overview={overview} />
-        </View>
-      }
-      ListEmptyComponent={NoTeams}
+      ListHeaderComponent={header}
       maintainVisibleContentPosition={{disabled: true}}
     />
   );
 });
 
 function NoTeams(): ReactElement {
-  const {isShort} = useScreenLayout();
+  const {isShort, isLandscape} = useScreenLayout();
   return (
     <EmptyState
-      picture={!isShort && <IconPicture icon="account-group" />}
+      picture={(!isShort || isLandscape) && <IconPicture icon="account-group" />}
       title="No teams yet"
       message="Add the game you are about to watch, and its team is added with it."
     />
@@ -58,5 +74,6 @@ function NoTeams(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: {gap: spacing.gap, paddingBottom: spacing.gap},
+  emptyContent: {flexGrow: 1},
+  headerItem: {marginBottom: spacing.gap},
 });

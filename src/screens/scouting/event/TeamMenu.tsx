@@ -2,13 +2,13 @@ import {type ReactElement, useState} from 'react';
 
 import {MenuRow} from '../../../components/MenuRow';
 import {MenuSheet} from '../../../components/MenuSheet';
-import {reviseRecord, validateTeamName} from '../../../domain/scouting/eventEdits';
+import {reviseRecord} from '../../../domain/reviseRecord';
+import {validateTeamName} from '../../../domain/scouting/eventEdits';
 import type {Team} from '../../../domain/scouting/scoutingEvent';
-import {formatCount} from '../../../domain/text/numbers';
 import {useServices} from '../../../services/ServicesContext';
+import {DeleteRow} from '../../common/DeleteRow';
 import {NameSheet} from '../../common/NameSheet';
 import {useAppNavigation} from '../../routes';
-import {DeleteRow} from '../DeleteRow';
 import type {EventSheetProps} from './EventSheetProps';
 
 export function TeamMenu({overview, team, onClose}: EventSheetProps & {team: Team}): ReactElement {
@@ -47,7 +47,8 @@ export function TeamMenu({overview, team, onClose}: EventSheetProps & {team: Tea
       <DeleteRow
         label="Delete team"
         recordName={team.name}
-        message={`This also deletes its ${formatCount(gameIds.size, 'game')} and ${formatCount(pointCount, 'scouted point')}.`}
+        cascadeCounts={{game: gameIds.size, 'scouted point': pointCount}}
+        note="This cannot be undone."
         onDelete={() => eventRepository.deleteTeam(team.id).then(onClose)}
       />
     </MenuSheet>

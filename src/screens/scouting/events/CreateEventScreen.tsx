@@ -1,18 +1,19 @@
 import {type ReactElement, useState} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, ScrollView, StyleSheet} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 
 import {Button} from '../../../components/Button';
 import {FieldError} from '../../../components/FieldError';
 import {FormCard} from '../../../components/FormCard';
 import {MenuRow} from '../../../components/MenuRow';
-import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {SectionHeader} from '../../../components/SectionHeader';
+import {SidePanelScreen, useHasSidePanel} from '../../../components/SidePanelScreen';
 import {TextField} from '../../../components/TextField';
 import {MAX_NAME_LENGTH} from '../../../domain/scouting/eventEdits';
 import {formatLocalDate, toLocalDate} from '../../../domain/time/localDate';
 import {useServices} from '../../../services/ServicesContext';
+import {spacing} from '../../../theme/layout';
 import {QueryView} from '../../common/QueryView';
 import {useDiscardGuard} from '../../common/useDiscardGuard';
 import {useQuery} from '../../common/useQuery';
@@ -24,6 +25,7 @@ import {TemplatePicker} from './TemplatePicker';
 export function CreateEventScreen({navigation}: ScreenProps<'CreateEvent'>): ReactElement {
   const {eventRepository, fieldRepository, noticeStore, clock} = useServices();
   const query = useQuery(() => fieldRepository.observeTemplates(), [fieldRepository]);
+  const hasSidePanel = useHasSidePanel();
   const [name, setName] = useState('');
   const [date, setDate] = useState(() => toLocalDate(clock.getWallTimeMs()));
   const [templateId, setTemplateId] = useState<string>();
@@ -71,11 +73,8 @@ export function CreateEventScreen({navigation}: ScreenProps<'CreateEvent'>): Rea
     navigation.navigate('FieldEditor', {templateId: newTemplateId});
   }
 
-  return (
-    <Screen
-      header={<ScreenHeader title="New event" onBack={navigation.goBack} />}
-      footer={<Button label="Create Event" fill="accent" size="large" onPress={createEvent} />}
-    >
+  const inputs = (
+    <>
       <TextField
         label="Event name"
         value={name}
@@ -84,7 +83,7 @@ export function CreateEventScreen({navigation}: ScreenProps<'CreateEvent'>): Rea
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="words"
         returnKeyType="done"
-        autoFocus
+        autoFocus={!hasName}
       />
       <FormCard>
         <MenuRow
@@ -94,21 +93,36 @@ export function CreateEventScreen({navigation}: ScreenProps<'CreateEvent'>): Rea
           onPress={openDateSheet}
         />
       </FormCard>
-      <SectionHeader title="Field" detail="The event keeps its own copy" />
-      <FieldError message={hasSubmitted && !template ? 'Draw a field for this event first.' : undefined} />
-      <QueryView query={query}>
-        {templates => (
-          <TemplatePicker
-            templates={templates}
-            selectedId={template?.id}
-            onSelect={setTemplateId}
-            onCreate={createTemplate}
-          />
-        )}
-      </QueryView>
+    </>
+  );
+  return (
+    <SidePanelScreen
+      panelContent={inputs}
+      header={<ScreenHeader title="New event" onBack={navigation.goBack} />}
+      footer={<Button label="Create Event" fill="accent" size="large" onPress={createEvent} />}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {!hasSidePanel && inputs}
+        <SectionHeader title="Field" detail="The event keeps its own copy" />
+        <FieldError message={hasSubmitted && !template ? 'Draw a field for this event first.' : undefined} />
+        <QueryView query={query}>
+          {templates => (
+            <TemplatePicker
+              templates={templates}
+              selectedId={template?.id}
+              onSelect={setTemplateId}
+              onCreate={createTemplate}
+            />
+          )}
+        </QueryView>
+      </ScrollView>
       {isPickingDate && (
         <DateSheet date={date} onSelect={selectDate} onClose={() => setIsPickingDate(false)} />
       )}
-    </Screen>
+    </SidePanelScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.gap},
+});

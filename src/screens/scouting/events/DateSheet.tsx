@@ -5,7 +5,7 @@ import {Calendar, en, registerTranslation} from 'react-native-paper-dates';
 
 import {Sheet, SheetContent} from '../../../components/Sheet';
 import {type LocalDate, toLocalDate} from '../../../domain/time/localDate';
-import {radius} from '../../../theme/layout';
+import {spacing} from '../../../theme/layout';
 import {useAppTheme} from '../../../theme/useAppTheme';
 
 registerTranslation('en', en);
@@ -35,6 +35,6 @@ export function DateSheet({date, onSelect, onClose}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Calendar fills its parent. This height holds a month of six weeks.
-  calendar: {height: 420, borderRadius: radius.card, overflow: 'hidden'},
+  // Calendar fills its parent. The height holds six weeks, and seven 46 pt days need the sheet's margins too.
+  calendar: {height: 420, marginHorizontal: -spacing.margin, overflow: 'hidden'},
 });

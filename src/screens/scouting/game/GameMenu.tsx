@@ -2,13 +2,12 @@ import {type ReactElement, useState} from 'react';
 
 import {MenuRow} from '../../../components/MenuRow';
 import {MenuSheet} from '../../../components/MenuSheet';
+import {reviseRecord} from '../../../domain/reviseRecord';
 import type {GameData} from '../../../domain/scouting/eventData';
-import {reviseRecord} from '../../../domain/scouting/eventEdits';
-import {formatCount} from '../../../domain/text/numbers';
 import {useServices} from '../../../services/ServicesContext';
+import {DeleteRow} from '../../common/DeleteRow';
 import {NameSheet} from '../../common/NameSheet';
 import {useAppNavigation} from '../../routes';
-import {DeleteRow} from '../DeleteRow';
 
 export function GameMenu({
   data: {game, team, points},
@@ -37,7 +36,8 @@ export function GameMenu({
       <DeleteRow
         label="Delete game"
         recordName={game.label}
-        message={`This also deletes its ${formatCount(points.length, 'scouted point')}. ${team.name} stays in the event.`}
+        cascadeCounts={{'scouted point': points.length}}
+        note={`${team.name} stays in the event.`}
         onDelete={() => eventRepository.deleteGame(game.id).then(() => navigation.goBack())}
       />
     </MenuSheet>

@@ -2,9 +2,10 @@ import {type ReactElement, useCallback, useState} from 'react';
 
 import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
+import {PointLegend} from '../../../components/scouting/PointLegend';
 import {ScoutingEmptyState} from '../../../components/scouting/ScoutingEmptyState';
-import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
+import {SidePanelScreen} from '../../../components/SidePanelScreen';
 import type {MarkedPoint} from '../../../domain/scouting/scoutPoint';
 import {joinLabels} from '../../../domain/text/joinLabels';
 import {useServices} from '../../../services/ServicesContext';
@@ -13,6 +14,7 @@ import type {ScreenProps} from '../../routes';
 import {UnsavedPoints} from '../UnsavedPoints';
 import {useFocusedQuery} from '../useFocusedQuery';
 import {GameMenu} from './GameMenu';
+import {GameSummaryCard} from './GameSummaryCard';
 import {PointGrid} from './PointGrid';
 import {PointMenu} from './PointMenu';
 
@@ -51,23 +53,29 @@ export function GameScreen({navigation, route}: ScreenProps<'Game'>): ReactEleme
       onPress={() => navigation.navigate('ScoutBoard', {gameId})}
     />
   );
+  const panelContent = data && data.points.length > 0 && (
+    <>
+      <GameSummaryCard data={data} />
+      <PointLegend />
+    </>
+  );
   return (
-    <Screen isScrollable={false} header={header} footer={footer}>
+    <SidePanelScreen panelContent={panelContent} header={header} footer={footer}>
       <UnsavedPoints includesGame={game => game.id === gameId} />
       <QueryView query={query}>
         {value =>
-          value?.points.length ? (
-            <PointGrid data={value} onMenuPress={setMenuPoint} />
-          ) : (
+          value?.points.length === 0 ? (
             <ScoutingEmptyState
               title="No points yet"
               message="Tap where the five players go, pick the result and save."
             />
+          ) : (
+            value && <PointGrid data={value} onMenuPress={setMenuPoint} />
           )
         }
       </QueryView>
       {data && isMenuOpen && <GameMenu data={data} onClose={() => setIsMenuOpen(false)} />}
       {menuPoint && <PointMenu point={menuPoint} onClose={() => setMenuPoint(null)} />}
-    </Screen>
+    </SidePanelScreen>
   );
 }

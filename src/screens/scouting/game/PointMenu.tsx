@@ -3,10 +3,9 @@ import type {ReactElement} from 'react';
 import {MenuRow} from '../../../components/MenuRow';
 import {MenuSheet} from '../../../components/MenuSheet';
 import type {MarkedPoint} from '../../../domain/scouting/scoutPoint';
-import {formatCount} from '../../../domain/text/numbers';
 import {useServices} from '../../../services/ServicesContext';
+import {DeleteRow} from '../../common/DeleteRow';
 import {useAppNavigation} from '../../routes';
-import {DeleteRow} from '../DeleteRow';
 
 export function PointMenu({point, onClose}: {point: MarkedPoint; onClose: () => void}): ReactElement {
   const {pointRepository} = useServices();
@@ -30,7 +29,8 @@ export function PointMenu({point, onClose}: {point: MarkedPoint; onClose: () => 
       <DeleteRow
         label="Delete point"
         recordName={`point ${number}`}
-        message={`This also deletes its ${formatCount(players.length, 'player')} and ${formatCount(lanes.length, 'lane')}. The other points keep their numbers.`}
+        cascadeCounts={{player: players.length, lane: lanes.length}}
+        note="The other points keep their numbers."
         onDelete={() => pointRepository.deletePoint(point).then(onClose)}
       />
     </MenuSheet>
