@@ -31,6 +31,10 @@ test('export of a long game', async ({app, page}) => {
   await openSampleEvent(app, ['Static, Scrimmage', 'Export']);
   await captureScreen(page, 'export-long-game');
   await saveImages(app, 5);
+  // Keeps the next capture pending, so that every device shows the progress.
+  await page.evaluate(() => {
+    HTMLCanvasElement.prototype.toDataURL = () => new Promise(() => undefined);
+  });
   await app.tapControl('Share image');
   await captureScreen(page, 'export-progress');
 });

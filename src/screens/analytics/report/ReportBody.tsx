@@ -45,7 +45,7 @@ function SampleSummary({report: {summary, sampleWarning}}: {report: ScoutingRepo
       {sampleWarning !== null && (
         <Row gap={6}>
           <Icon name="alert" size={18} color="break" />
-          <AppText variant="bodyStrong" color="break" style={layoutStyles.shrink}>
+          <AppText variant="bodyStrong" style={layoutStyles.shrink}>
             {sampleWarning}
           </AppText>
         </Row>
