@@ -4,8 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {Calendar, en, registerTranslation} from 'react-native-paper-dates';
 
 import {Sheet, SheetContent} from '../../../components/Sheet';
+import {useScreenLayout} from '../../../components/useScreenLayout';
 import {type LocalDate, toLocalDate} from '../../../domain/time/localDate';
-import {spacing} from '../../../theme/layout';
+import {radius, spacing} from '../../../theme/layout';
 import {useAppTheme} from '../../../theme/useAppTheme';
 
 registerTranslation('en', en);
@@ -17,11 +18,12 @@ interface Props {
 }
 
 export function DateSheet({date, onSelect, onClose}: Props): ReactElement {
+  const {isNarrow} = useScreenLayout();
   const {colors} = useAppTheme();
   return (
     <Sheet onDismiss={onClose}>
       <SheetContent title="Event date" onClose={onClose}>
-        <View style={[styles.calendar, {backgroundColor: colors.card}]}>
+        <View style={[styles.calendar, isNarrow && styles.narrowCalendar, {backgroundColor: colors.card}]}>
           <Calendar
             locale="en"
             mode="single"
@@ -35,6 +37,8 @@ export function DateSheet({date, onSelect, onClose}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Calendar fills its parent. The height holds six weeks, and seven 46 pt days need the sheet's margins too.
-  calendar: {height: 420, marginHorizontal: -spacing.margin, overflow: 'hidden'},
+  // Calendar fills its parent. This height holds a month of six weeks.
+  calendar: {height: 420, borderRadius: radius.card, overflow: 'hidden'},
+  // Seven days of 46 pt need the sheet's margins too.
+  narrowCalendar: {marginHorizontal: -spacing.margin},
 });
