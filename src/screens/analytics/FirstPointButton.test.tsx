@@ -8,10 +8,11 @@ async function openEmptyAnalytics(overrides = {}) {
   await renderApp({records: prepareEventRecords({...buildEventData([]), ...overrides})});
   await pressControl('Scouting');
   await pressControl('Spring Open');
+  await pressControl('Northside options');
   await pressControl('Analytics');
 }
 
-it('opens the Scout Board when the event has a game', async () => {
+it('opens the Scout Board when the team has a game', async () => {
   await openEmptyAnalytics();
 
   await pressControl('Scout a point');
@@ -19,7 +20,7 @@ it('opens the Scout Board when the event has a game', async () => {
   expect(await screen.findByRole('button', {name: 'Save and next point'})).toBeOnTheScreen();
 });
 
-it('opens the Scout Board after creating a game when the event has none', async () => {
+it('opens the Scout Board after creating a game when the team has none', async () => {
   await openEmptyAnalytics({games: []});
 
   await pressControl('Scout a point');
