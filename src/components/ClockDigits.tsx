@@ -1,11 +1,11 @@
 import {type ReactElement, useMemo} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
+import type {Size} from '../domain/field/geometry';
 import {createClockColor} from '../theme/backdropColors';
 import {type ColorName, isToneColor} from '../theme/createColors';
 import {useAppTheme} from '../theme/useAppTheme';
 import {AppText} from './AppText';
-import type {Size} from '../domain/field/geometry';
 import {useMeasuredSize} from './useMeasuredSize';
 
 // Metrics of Barlow Condensed Bold with tabular figures, in em.
