@@ -1,6 +1,5 @@
 import {formatCount} from '../text/numbers';
 import type {Analytics} from './computeAnalytics';
-import {computeBreakLosses} from './itemStatistics';
 import {getRate} from './statistic';
 import {formatPointShare} from './statisticFormats';
 
@@ -22,8 +21,8 @@ export interface Finding {
 }
 
 /** Of the habitual bunkers, the one that costs the most players, and then the one furthest upfield. */
-function findBunkerHabit({occupancy, points}: Analytics): Finding | null {
-  const shotCounts = new Map(computeBreakLosses(points).map(({subject, count}) => [subject, count]));
+function findBunkerHabit({occupancy, breakLosses}: Analytics): Finding | null {
+  const shotCounts = new Map(breakLosses.map(({subject, count}) => [subject, count]));
   const [bunker] = occupancy
     .filter(statistic => getRate(statistic) >= MIN_HABIT_RATE)
     .map(statistic => ({...statistic, shotCount: shotCounts.get(statistic.subject) ?? 0}))

@@ -21,43 +21,69 @@ export type ItemStatistic = SubjectStatistic<ResolvedItem>;
 export type OptionalItemStatistic = SubjectStatistic<ResolvedItem | MissingItem>;
 export type PathStatistic = SubjectStatistic<SecondaryPath>;
 
-export interface BunkerStatistics {
+export interface ItemStatistics {
   /** Per bunker: points in which a player broke to it ÷ points. */
   occupancy: ItemStatistic[];
   /** Per bunker: players who were not eliminated on the break ÷ players who broke to it, lowest first. */
   breakSurvival: ItemStatistic[];
+  /** Per bunker: points in which a player was eliminated on the way to it ÷ points. */
+  breakLosses: ItemStatistic[];
+  /** Per gap: the scouted team's players eliminated on the break, of all such players. */
+  breakKills: OptionalItemStatistic[];
+  /** Per target: kills ÷ lanes shot. */
+  laneEffectiveness: ItemStatistic[];
+  /** The ten most frequent moves from a first bunker to a second, of all such moves. */
+  secondaryPaths: PathStatistic[];
+  /** Per zone: players who broke to it ÷ points. */
+  zonePlayers: OptionalItemStatistic[];
+  /** Per zone: points with at least one run-and-gun into it ÷ points. */
+  runAndGunByZone: OptionalItemStatistic[];
 }
 
-export function computeBunkerStatistics(points: readonly ResolvedPoint[]): BunkerStatistics {
-  const counter = new SubjectCounter<ResolvedItem>();
+function createSecondaryPath(from: ResolvedItem, to: ResolvedItem): SecondaryPath {
+  return {key: `${from.key}>${to.key}`, label: `${from.label} to ${to.label}`, from, to};
+}
+
+/** Counts every mark in one pass. `listedZones` get a row even without a player. */
+export function computeItemStatistics(
+  points: readonly ResolvedPoint[],
+  listedZones: readonly ResolvedItem[],
+): ItemStatistics {
+  const bunkers = new SubjectCounter<ResolvedItem>();
+  const lossBunkers = new SubjectCounter<ResolvedItem>();
+  const killGaps = new SubjectCounter<ResolvedItem | MissingItem>();
+  const laneTargets = new SubjectCounter<ResolvedItem>();
+  const paths = new SubjectCounter<SecondaryPath>();
+  const zones = new SubjectCounter<ResolvedItem | MissingItem>(listedZones);
+  const runAndGunZones = new SubjectCounter(listedZones);
+
   for (const point of points) {
-    for (const {bunker, isOutOnBreak} of point.players) {
-      if (bunker) counter.addObservation(bunker, point, !isOutOnBreak);
+    for (const player of point.players) {
+      const {bunker, zone, isOutOnBreak} = player;
+      zones.addObservation(zone ?? NO_ZONE, point);
+      if (zone && player.isRunAndGun) runAndGunZones.addObservation(zone, point);
+      if (isOutOnBreak) killGaps.addObservation(player.eliminationGap ?? NO_GAP, point);
+      if (!bunker) continue;
+      bunkers.addObservation(bunker, point, !isOutOnBreak);
+      if (isOutOnBreak) lossBunkers.addObservation(bunker, point);
+      if (player.secondaryBunker)
+        paths.addObservation(createSecondaryPath(bunker, player.secondaryBunker), point);
     }
-  }
-  return {occupancy: counter.listFrequencies(points.length), breakSurvival: counter.listRates('ascending')};
-}
-
-/** Per bunker: points in which a player was eliminated on the way to it ÷ points. */
-export function computeBreakLosses(points: readonly ResolvedPoint[]): ItemStatistic[] {
-  const counter = new SubjectCounter<ResolvedItem>();
-  for (const point of points) {
-    for (const {bunker, isOutOnBreak} of point.players) {
-      if (bunker && isOutOnBreak) counter.addObservation(bunker, point);
-    }
-  }
-  return counter.listFrequencies(points.length);
-}
-
-/** Per target: kills ÷ lanes shot. */
-export function computeLaneEffectiveness(points: readonly ResolvedPoint[]): ItemStatistic[] {
-  const counter = new SubjectCounter<ResolvedItem>();
-  for (const point of points) {
     for (const {target, isKill} of point.lanes) {
-      if (target) counter.addObservation(target, point, isKill);
+      if (target) laneTargets.addObservation(target, point, isKill);
     }
   }
-  return counter.listRates('descending');
+
+  return {
+    occupancy: bunkers.listFrequencies(points.length),
+    breakSurvival: bunkers.listRates('ascending'),
+    breakLosses: lossBunkers.listFrequencies(points.length),
+    breakKills: killGaps.listShares(),
+    laneEffectiveness: laneTargets.listRates('descending'),
+    secondaryPaths: paths.listShares().slice(0, MAX_SECONDARY_PATH_COUNT),
+    zonePlayers: zones.listShares().map(statistic => ({...statistic, total: points.length})),
+    runAndGunByZone: runAndGunZones.listFrequencies(points.length),
+  };
 }
 
 /** Returns the bunker that shoots at the target of `statistic` most often, or null if no bunker does. */
@@ -70,54 +96,4 @@ export function findCommonLaneOrigin({subject, points}: ItemStatistic): Resolved
     }
   }
   return counter.listShares()[0]?.subject ?? null;
-}
-
-/** Per gap: the scouted team's players eliminated on the break, of all such players. */
-export function computeBreakKills(points: readonly ResolvedPoint[]): OptionalItemStatistic[] {
-  const counter = new SubjectCounter<ResolvedItem | MissingItem>();
-  for (const point of points) {
-    for (const {isOutOnBreak, eliminationGap} of point.players) {
-      if (isOutOnBreak) counter.addObservation(eliminationGap ?? NO_GAP, point);
-    }
-  }
-  return counter.listShares();
-}
-
-/** The ten most frequent moves from a first bunker to a second, of all such moves. */
-export function computeSecondaryPaths(points: readonly ResolvedPoint[]): PathStatistic[] {
-  const counter = new SubjectCounter<SecondaryPath>();
-  for (const point of points) {
-    for (const {bunker: from, secondaryBunker: to} of point.players) {
-      if (!from || !to) continue;
-      const path = {key: `${from.key}>${to.key}`, label: `${from.label} to ${to.label}`, from, to};
-      counter.addObservation(path, point);
-    }
-  }
-  return counter.listShares().slice(0, MAX_SECONDARY_PATH_COUNT);
-}
-
-/** Per zone: players who broke to it ÷ points. */
-export function computeZonePlayers(
-  points: readonly ResolvedPoint[],
-  listedZones: readonly ResolvedItem[],
-): OptionalItemStatistic[] {
-  const counter = new SubjectCounter<ResolvedItem | MissingItem>(listedZones);
-  for (const point of points) {
-    for (const {zone} of point.players) counter.addObservation(zone ?? NO_ZONE, point);
-  }
-  return counter.listShares().map(statistic => ({...statistic, total: points.length}));
-}
-
-/** Per zone: points with at least one run-and-gun into it ÷ points. */
-export function computeRunAndGunByZone(
-  points: readonly ResolvedPoint[],
-  listedZones: readonly ResolvedItem[],
-): OptionalItemStatistic[] {
-  const counter = new SubjectCounter(listedZones);
-  for (const point of points) {
-    for (const {zone, isRunAndGun} of point.players) {
-      if (isRunAndGun && zone) counter.addObservation(zone, point);
-    }
-  }
-  return counter.listFrequencies(points.length);
 }

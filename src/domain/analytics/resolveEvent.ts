@@ -37,12 +37,13 @@ export interface ResolvedEvent {
   nearZones: ResolvedItem[];
 }
 
-function resolvePlayer({findItem, findZone}: ItemResolver, player: Player): ResolvedPlayer {
-  const {slot, bunkerId, secondaryBunkerId, elimGapId} = player;
+function resolvePlayer({findItem, resolvePosition}: ItemResolver, player: Player): ResolvedPlayer {
+  const {slot, secondaryBunkerId, elimGapId} = player;
+  const {bunker, zone} = resolvePosition(player);
   return {
     slot,
-    bunker: findItem(bunkerId),
-    zone: findZone(bunkerId, player),
+    bunker,
+    zone,
     secondaryBunker: secondaryBunkerId === null ? null : findItem(secondaryBunkerId),
     isRunAndGun: player.runAndGun,
     isOutOnBreak: player.eliminated && player.elimPhase === 'break',

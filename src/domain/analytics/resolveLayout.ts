@@ -21,12 +21,17 @@ export interface ResolvedItem extends Subject {
   depth: number;
 }
 
+interface ResolvedPosition {
+  bunker: ResolvedItem | null;
+  zone: ResolvedItem | null;
+}
+
 /** Looks items up for a team that starts from one end. */
 export interface ItemResolver {
   /** Returns null for a null or unknown id. */
   findItem: (itemId: string | null) => ResolvedItem | null;
-  /** Returns the zone of the bunker with `bunkerId`, or of `position` for a player in open field. */
-  findZone: (bunkerId: string | null, position: FieldPosition) => ResolvedItem | null;
+  /** Returns the bunker with `bunkerId` and its zone, or the zone of the position for a player in open field. */
+  resolvePosition: (position: FieldPosition & {bunkerId: string | null}) => ResolvedPosition;
 }
 
 function resolveItem(layout: FieldLayout, item: LayoutItem, nearEnd: FieldEnd): ResolvedItem {
@@ -49,20 +54,19 @@ function createItemResolver(layout: FieldLayout, itemsById: Map<string | null, R
     return zones.find(zone => !zone?.isFarZone) ?? zones[0] ?? null;
   }
 
-  const zoneCache = new Map<string, ResolvedItem | null>();
+  const positionsByBunkerId = new Map<string | null, ResolvedPosition>();
+
+  function resolveUncachedPosition(bunkerId: string | null, position: FieldPosition): ResolvedPosition {
+    const bunker = layout.bunkers.find(({id}) => id === bunkerId);
+    const resolvedPosition = {bunker: findItem(bunkerId), zone: findZoneAt(bunker ?? position)};
+    if (bunker) positionsByBunkerId.set(bunkerId, resolvedPosition);
+    return resolvedPosition;
+  }
+
   return {
     findItem,
-    findZone(bunkerId, position) {
-      if (bunkerId === null) return findZoneAt(position);
-      let zone = zoneCache.get(bunkerId);
-      if (zone === undefined) {
-        const bunker = layout.bunkers.find(({id}) => id === bunkerId);
-        if (!bunker) return findZoneAt(position);
-        zone = findZoneAt(bunker);
-        zoneCache.set(bunkerId, zone);
-      }
-      return zone;
-    },
+    resolvePosition: position =>
+      positionsByBunkerId.get(position.bunkerId) ?? resolveUncachedPosition(position.bunkerId, position),
   };
 }
 
