@@ -6,7 +6,7 @@ import type {CancelTimeout, Clock} from '../platform/Clock';
 import type {AudioOutput} from './AudioOutput';
 import {getSoundDurationMs} from './cueSounds';
 
-export const LOOKAHEAD_MS = 15 * SECOND_MS;
+const LOOKAHEAD_MS = 15 * SECOND_MS;
 const REFILL_INTERVAL_MS = SECOND_MS;
 const POLL_INTERVAL_MS = 40;
 /** A cue that is later than this is skipped. The margin covers a command's own cue and the start of a context. */

@@ -54,10 +54,13 @@ function createItemResolver(layout: FieldLayout, itemsById: Map<string | null, R
     return zones.find(zone => !zone?.isFarZone) ?? zones[0] ?? null;
   }
 
+  const bunkersById = new Map<string | null, FieldPosition>(
+    layout.bunkers.map(bunker => [bunker.id, bunker]),
+  );
   const positionsByBunkerId = new Map<string | null, ResolvedPosition>();
 
   function resolveUncachedPosition(bunkerId: string | null, position: FieldPosition): ResolvedPosition {
-    const bunker = layout.bunkers.find(({id}) => id === bunkerId);
+    const bunker = bunkersById.get(bunkerId);
     const resolvedPosition = {bunker: findItem(bunkerId), zone: findZoneAt(bunker ?? position)};
     if (bunker) positionsByBunkerId.set(bunkerId, resolvedPosition);
     return resolvedPosition;

@@ -64,9 +64,21 @@ export function findNearestTarget(layout: FieldLayout, touch: FieldTouch): Bunke
   return findNearestItem(layout, [...listNearbyBunkers(layout, touch), ...layout.gaps], touch);
 }
 
+function isInZone(position: FieldPosition, zone: Zone): boolean {
+  const {points} = zone;
+  // The bounding box rejects most zones at a fraction of the cost of the distance.
+  return (
+    points.some(point => point[0] >= position.x - EDGE_TOLERANCE) &&
+    points.some(point => point[0] <= position.x + EDGE_TOLERANCE) &&
+    points.some(point => point[1] >= position.y - EDGE_TOLERANCE) &&
+    points.some(point => point[1] <= position.y + EDGE_TOLERANCE) &&
+    getDistanceToPolygon(position, listVertices(zone)) <= EDGE_TOLERANCE
+  );
+}
+
 /** Returns the zones that contain `position`, edges included, smallest first. */
 export function listZonesAt(layout: FieldLayout, position: FieldPosition): Zone[] {
   return layout.zones
-    .filter(zone => getDistanceToPolygon(position, listVertices(zone)) <= EDGE_TOLERANCE)
+    .filter(zone => isInZone(position, zone))
     .sort((first, second) => getPolygonArea(listVertices(first)) - getPolygonArea(listVertices(second)));
 }

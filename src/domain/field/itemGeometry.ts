@@ -23,7 +23,7 @@ export function listVertices(item: LayoutItem): FieldPosition[] {
 
 /** Returns a bunker's centre, a gap's midpoint or the centre of a zone's bounding box. */
 export function getItemCentre(item: LayoutItem): FieldPosition {
-  return getRectCentre(getBounds(listVertices(item)));
+  return isBunker(item) ? {x: item.x, y: item.y} : getRectCentre(getBounds(listVertices(item)));
 }
 
 /** Converts `polygon`, in feet around the origin, to field coordinates at the position and rotation of `bunker`. */

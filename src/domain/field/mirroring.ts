@@ -7,7 +7,7 @@ import {
   type LayoutItem,
   listItems,
 } from './fieldLayout';
-import {getItemOutline, listVertices, setVertices} from './itemGeometry';
+import {getBoundingRadius, getItemOutline, listVertices, setVertices} from './itemGeometry';
 
 export const CENTRE_LINE_X = 0.5;
 
@@ -35,7 +35,10 @@ export function createMirror<Item extends LayoutItem>(source: Item, mirrorId: st
 
 /** An item that only borders on the centre line belongs to its half. */
 export function getItemHalf(size: FieldSize, item: LayoutItem): FieldHalf {
-  const outline = getItemOutline(size, item);
+  // Away from the centre line, a bunker's centre decides and its outline need not be computed.
+  const isClearOfCentreLine =
+    isBunker(item) && Math.abs(item.x - CENTRE_LINE_X) * size.length > getBoundingRadius(item);
+  const outline = isClearOfCentreLine ? listVertices(item) : getItemOutline(size, item);
   const isInLeftHalf = outline.some(({x}) => x < CENTRE_LINE_X);
   const isInRightHalf = outline.some(({x}) => x > CENTRE_LINE_X);
   if (isInLeftHalf === isInRightHalf) return 'centre';

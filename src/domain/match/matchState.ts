@@ -132,7 +132,7 @@ export interface Adjustment {
 }
 
 /** The values that "Adjust" can give the game clock. It never expires the clock. */
-export function getAdjustableClockRange(rules: MatchRules, match: MatchState): Range {
+function getAdjustableClockRange(rules: MatchRules, match: MatchState): Range {
   return {min: Math.min(SECOND_MS, match.gameRemainingMs), max: getPeriodLengthMs(rules, match.period)};
 }
 
