@@ -1,6 +1,6 @@
 import {
   getFieldPoint,
-  getTargetCentre,
+  getTargetCenter,
   openEditor,
   openFields,
   openFieldsTab,
@@ -17,7 +17,7 @@ function matchPoint({x, y}) {
 }
 
 async function measureDistance(app, firstName, secondName) {
-  const [first, second] = [await getTargetCentre(app, firstName), await getTargetCentre(app, secondName)];
+  const [first, second] = [await getTargetCenter(app, firstName), await getTargetCenter(app, secondName)];
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
@@ -88,10 +88,10 @@ test.describe('a bundled field', () => {
   });
 
   test('moves the mirror with a dragged bunker', async ({app}) => {
-    await app.dragFinger(await getTargetCentre(app, 'Home'), await getFieldPoint(app, 8, 45));
+    await app.dragFinger(await getTargetCenter(app, 'Home'), await getFieldPoint(app, 8, 45));
 
     await expect
-      .poll(() => getTargetCentre(app, 'Home (far)'))
+      .poll(() => getTargetCenter(app, 'Home (far)'))
       .toEqual(matchPoint(await getFieldPoint(app, 142, 45)));
   });
 
@@ -115,7 +115,7 @@ test.describe('a bundled field', () => {
   test('pans on a drag that starts in open field', async ({app}) => {
     await app.tapControl('Zoom in');
     await expect(app.getControl('Dorito Corner')).toBeHidden();
-    const home = await getTargetCentre(app, 'Home');
+    const home = await getTargetCenter(app, 'Home');
 
     await app.dragFinger({x: home.x - 65, y: home.y + 55}, {x: home.x + 150, y: home.y + 55});
 

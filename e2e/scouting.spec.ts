@@ -1,4 +1,4 @@
-import {getTargetCentre, moveFingers, openEditor, renameSelection} from './support/fieldSteps';
+import {getTargetCenter, moveFingers, openEditor, renameSelection} from './support/fieldSteps';
 import {expect, test} from './support/fixtures';
 import {
   addGame,
@@ -105,7 +105,7 @@ test('the nearest target is named during a touch drag', async ({app}) => {
   await app.tapControl('Home');
   await app.tapControl('Lane', 'radio');
 
-  await moveFingers(app, [[await getTargetCentre(app, 'Home'), await getTargetCentre(app, 'Can (far)')]]);
+  await moveFingers(app, [[await getTargetCenter(app, 'Home'), await getTargetCenter(app, 'Can (far)')]]);
 
   await expect(app.getText('Can (far)')).toBeVisible();
 });
@@ -114,9 +114,9 @@ test('a touch drag that ends on no target says why nothing was added', async ({a
   await openSampleBoard(app);
   await app.tapControl('Home');
   await app.tapControl('Lane', 'radio');
-  const farHome = await getTargetCentre(app, 'Home (far)');
+  const farHome = await getTargetCenter(app, 'Home (far)');
 
-  await app.dragFinger(await getTargetCentre(app, 'Home'), {x: farHome.x, y: farHome.y - 42});
+  await app.dragFinger(await getTargetCenter(app, 'Home'), {x: farHome.x, y: farHome.y - 42});
 
   await expect(app.getText('No lane added. End the drag on a bunker or a gap.')).toBeVisible();
 });

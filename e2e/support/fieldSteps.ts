@@ -34,7 +34,7 @@ export async function tapField(app: AppDriver, depthFt: number, offsetFt: number
   await app.page.touchscreen.tap(x, y);
 }
 
-export async function getTargetCentre(app: AppDriver, name: string) {
+export async function getTargetCenter(app: AppDriver, name: string) {
   const box = await app.getControl(name).boundingBox();
   return {x: box.x + box.width / 2, y: box.y + box.height / 2};
 }
@@ -63,7 +63,7 @@ export async function moveFingers(app: AppDriver, paths, stepCount = 10) {
   return () => session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
 }
 
-/** Spreads two fingers around `centre` from 60 to 180 points apart. */
+/** Spreads two fingers around `center` from 60 to 180 points apart. */
 export async function pinchOpen(app: AppDriver, {x, y}) {
   const paths = [-1, 1].map(direction => [30, 90].map(distance => ({x: x + direction * distance, y})));
   const liftFingers = await moveFingers(app, paths);

@@ -1,5 +1,5 @@
 import type {AppDriver} from './AppDriver';
-import {getTargetCentre} from './fieldSteps';
+import {getTargetCenter} from './fieldSteps';
 
 export const BREAKOUT = ['Dorito 1', 'Tower', 'Home', 'Can', 'Snake 1'];
 
@@ -32,5 +32,5 @@ export async function tapControls(app: AppDriver, names: (string | RegExp)[]) {
 }
 
 export async function dragBetweenTargets(app: AppDriver, fromName: string, toName: string) {
-  await app.dragFinger(await getTargetCentre(app, fromName), await getTargetCentre(app, toName));
+  await app.dragFinger(await getTargetCenter(app, fromName), await getTargetCenter(app, toName));
 }

@@ -11,7 +11,7 @@ import {radius, spacing} from '../theme/layout';
 
 const MAX_DIALOG_WIDTH = 420;
 
-/** A centred dialog, away from the control that opened it. Its backdrop ignores taps, so a double tap leaves it open. */
+/** A centered dialog, away from the control that opened it. Its backdrop ignores taps, so a double tap leaves it open. */
 export const ConfirmationHost = observer(function ConfirmationHost() {
   const {confirmationStore, tapGuard} = useServices();
   const {request} = confirmationStore;

@@ -55,7 +55,7 @@ interface Props {
 /** The base of sheets and dialogs. It is open while it is mounted. */
 export function AppModal({maxWidth, onDismiss, ignoresBackdropTap, style, children}: Props): ReactElement {
   const registerModal = useContext(ModalRegistryContext);
-  // On iOS, Paper applies a `maxWidth` style to an inner view, which is then not centred.
+  // On iOS, Paper applies a `maxWidth` style to an inner view, which is then not centered.
   const width = Math.min(useWindowDimensions().width, maxWidth);
   useEffect(() => registerModal?.(), [registerModal]);
 

@@ -21,7 +21,7 @@ export interface ButtonProps extends Omit<TouchableProps, 'accessibilityLabel' |
   /** Defaults to `label`. */
   accessibilityLabel?: string;
   icon?: IconName;
-  /** Defaults to the colour that is legible on `fill`. */
+  /** Defaults to the color that is legible on `fill`. */
   color?: ColorName;
   size?: keyof typeof SIZES;
 }

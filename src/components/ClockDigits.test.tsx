@@ -21,7 +21,7 @@ async function getDigitColor(props) {
   return StyleSheet.flatten(screen.getByText('7').props.style).color;
 }
 
-it('draws a timer in a phase colour at 7:1 on the background', async () => {
+it('draws a timer in a phase color at 7:1 on the background', async () => {
   const color = await getDigitColor({color: 'break'});
 
   expect(getContrastRatio(color, LIGHT_THEME.colors.background)).toBeGreaterThanOrEqual(7);
@@ -31,6 +31,6 @@ it('leaves onFill unchanged', async () => {
   expect(await getDigitColor({color: 'onFill'})).toBe('#ffffff');
 });
 
-it('draws a score in the exact team colour', async () => {
+it('draws a score in the exact team color', async () => {
   expect(await getDigitColor({color: 'teamA', role: 'none'})).toBe(LIGHT_THEME.colors.teamA);
 });

@@ -23,12 +23,12 @@ interface Props {
   accessibilityLabel: string;
   /** Pass "none" for a number that is not a time. */
   role?: 'timer' | 'none';
-  /** A timer in a tone colour is adjusted to a contrast of 7:1. */
+  /** A timer in a tone color is adjusted to a contrast of 7:1. */
   color?: ColorName;
   style?: StyleProp<ViewStyle>;
 }
 
-/** Centres the glyphs rather than the line box, which keeps its full height because phones clip a shorter one. */
+/** Centers the glyphs rather than the line box, which keeps its full height because phones clip a shorter one. */
 function computeTextLayout(text: string, {width, height}: Size) {
   const textWidthEm = [...text].reduce(
     (sum, character) => sum + (character === ':' ? COLON_WIDTH : DIGIT_WIDTH),

@@ -6,7 +6,7 @@ import {radius, spacing} from '../theme/layout';
 import {useAppTheme} from '../theme/useAppTheme';
 import {AppText} from './AppText';
 
-/** A clock's phase, as a word on its colour. */
+/** A clock's phase, as a word on its color. */
 export function PhasePill({label, color}: {label: string; color: ToneColor}): ReactElement {
   const {colors} = useAppTheme();
   return (

@@ -27,7 +27,7 @@ interface Props {
   durationMs: number;
   isRunning: boolean;
   color: ToneColor;
-  /** Returns the content at the centre of the ring. */
+  /** Returns the content at the center of the ring. */
   children: (diameter: number) => ReactNode;
 }
 

@@ -14,7 +14,7 @@ interface Props {
   onBack: () => void;
   /** Icon buttons at the right edge. */
   actions?: ReactNode;
-  /** Overrides the text colours on a filled screen. */
+  /** Overrides the text colors on a filled screen. */
   color?: ColorName;
 }
 

@@ -13,7 +13,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children?: ReactNode;
 }
 
-/** Returns the text colour that is legible on `fill`. */
+/** Returns the text color that is legible on `fill`. */
 export function getContentColor(fill: ColorName | undefined): ColorName {
   return fill === undefined || ['background', 'card', 'control'].includes(fill) ? 'text' : 'onFill';
 }

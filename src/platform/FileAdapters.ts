@@ -25,7 +25,7 @@ export interface ImageFile {
   uri: string;
 }
 
-/** Owns the export cache. File names must be sanitized. A cancelled share resolves like a completed one. */
+/** Owns the export cache. File names must be sanitized. A canceled share resolves like a completed one. */
 export interface FileSharer {
   shareImages(images: readonly ImageFile[]): Promise<void>;
   shareJson(fileName: string, json: string): Promise<void>;

@@ -13,7 +13,7 @@ export interface BackdropColors {
 export function createBackdropColors({colors, dark, palette}: AppTheme, tone: ToneColor): BackdropColors {
   const contrast = getBackdropContrast(dark);
   const {paint} = dark ? palette.dark : palette.light;
-  // Light variants use the bright colours too, because a thin layer of a dark colour looks grey.
+  // Light variants use the bright colors too, because a thin layer of a dark color looks gray.
   const brightColor = {...colors, ...SIGNAL_COLORS.dark, accent: paint, live: paint}[tone];
   const tint = ensureContrast(brightColor, colors.background, contrast.pattern);
   return {

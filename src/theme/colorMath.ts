@@ -8,7 +8,7 @@ extend([a11yPlugin, mixPlugin, oklchPlugin]);
 /** Narrows a 0-1 range to less than 0.01. */
 const BISECTION_STEP_COUNT = 7;
 
-/** OKLCH channels: `lightness` is 0-1, and `chroma` is 0 for grey and about 0.3 at most. */
+/** OKLCH channels: `lightness` is 0-1, and `chroma` is 0 for gray and about 0.3 at most. */
 export interface Shade {
   lightness: number;
   chroma: number;

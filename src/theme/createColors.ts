@@ -14,7 +14,7 @@ const BLACK = '#000000';
 const NEAR_BLACK_CONTRAST = 2;
 const ACCENT_CONTROL_CONTRAST = 1.3;
 
-/** Colours with the same meaning in every theme. */
+/** Colors with the same meaning in every theme. */
 export const SIGNAL_COLORS = {
   dark: {
     teamA: '#ff5a52',
@@ -55,7 +55,7 @@ export type ColorName =
   | 'card'
   | 'control'
   | 'outline'
-  /** Text and icons on a surface filled with a tone colour. */
+  /** Text and icons on a surface filled with a tone color. */
   | 'onFill'
   /** The fill of the countdown board: the accent, adjusted until `onFill` has the contrast of a clock. */
   | 'board'

@@ -23,7 +23,7 @@ it('generates the design tokens for Volt in dark', () => {
 it.each([
   ['dark', MD3DarkTheme],
   ['light', MD3LightTheme],
-])("replaces every default colour of Paper's %s theme", (_, defaultTheme) => {
+])("replaces every default color of Paper's %s theme", (_, defaultTheme) => {
   const {colors} = createTheme(DEFAULT_PALETTE, defaultTheme.dark);
 
   const defaultRoles = Object.keys(defaultTheme.colors).filter(role =>

@@ -14,7 +14,7 @@ export interface AppTheme extends MD3Theme {
 
 const PAPER_FONTS = configureFonts({config: {fontFamily: fontFamilies.medium, fontWeight: 'normal'}});
 
-/** Maps every Material role, so that no component of Paper falls back to a default colour. */
+/** Maps every Material role, so that no component of Paper falls back to a default color. */
 function createMaterialColors(colors: Colors): MD3Theme['colors'] {
   const {accent, backdrop, background, card, control, error, onFill, outline, secondaryText, text} = colors;
   const accentContainer = mixColors(card, accent, 0.2);

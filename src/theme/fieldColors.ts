@@ -11,7 +11,7 @@ export interface FieldColors {
   /** The ground outside the boundary, where a view is larger than the field. */
   surround: string;
   grid: string;
-  /** The centre line, start stations and gaps. */
+  /** The center line, start stations and gaps. */
   line: string;
   bunker: BunkerColors;
   farBunker: BunkerColors;

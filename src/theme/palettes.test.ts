@@ -56,7 +56,7 @@ describe.each(['dark', 'light'])('%s variants', variant => {
     expect(listPairNames(similarPairs)).toEqual([]);
   });
 
-  it('have team colours that differ by at least 35', () => {
+  it('have team colors that differ by at least 35', () => {
     const differences = [...colorsByPalette.values()].map(({teamA, teamB}) =>
       getColorDifference(teamA, teamB),
     );

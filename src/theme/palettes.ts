@@ -15,7 +15,7 @@ interface PaletteVariant {
   /** Cards, controls, outlines and text take their hue from it. */
   background: string;
   accent: string;
-  /** The colour of the backdrop's pattern and glow. */
+  /** The color of the backdrop's pattern and glow. */
   paint: string;
 }
 

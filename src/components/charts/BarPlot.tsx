@@ -8,7 +8,7 @@ import {PlotArea, type PlotProps} from './PlotArea';
 const MIN_BAR_HEIGHT = 4;
 const GAP_SHARE = 0.36;
 
-/** A value of 0 is drawn as a grey stub. */
+/** A value of 0 is drawn as a gray stub. */
 export function BarPlot({values, domain}: PlotProps): ReactElement {
   const {colors} = useAppTheme();
 

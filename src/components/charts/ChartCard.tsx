@@ -26,7 +26,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A card with a plot between labelled axes. */
+/** A card with a plot between labeled axes. */
 export function ChartCard({
   title,
   headline,

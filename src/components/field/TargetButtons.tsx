@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Bunker, FieldLayout, Gap} from '../../domain/field/fieldLayout';
 import {getCircleBounds, isPointInRect} from '../../domain/field/geometry';
 import type {FieldTouch} from '../../domain/field/hitTesting';
-import {getItemCentre} from '../../domain/field/itemGeometry';
+import {getItemCenter} from '../../domain/field/itemGeometry';
 import {formatItemName} from '../../domain/field/mirroring';
 import {type FieldProjection, toFieldTouch, toViewPoint} from '../../domain/field/projection';
 
@@ -21,10 +21,10 @@ const TargetButton = memo(function TargetButton({
   projection,
   onTap,
 }: CommonProps & {item: Bunker | Gap}) {
-  const centre = toViewPoint(projection, getItemCentre(item));
-  if (!isPointInRect(centre, {x: 0, y: 0, ...projection.viewSize})) return null;
-  const {x, y, width, height} = getCircleBounds(centre, BUTTON_RADIUS_METRES * projection.pointsPerMetre);
-  const handleActivate = (): void => onTap(toFieldTouch(projection, centre));
+  const center = toViewPoint(projection, getItemCenter(item));
+  if (!isPointInRect(center, {x: 0, y: 0, ...projection.viewSize})) return null;
+  const {x, y, width, height} = getCircleBounds(center, BUTTON_RADIUS_METRES * projection.pointsPerMetre);
+  const handleActivate = (): void => onTap(toFieldTouch(projection, center));
   return (
     <View
       accessible

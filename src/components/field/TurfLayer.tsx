@@ -3,7 +3,7 @@ import {Path} from 'react-native-svg';
 
 import type {FieldPosition, FieldSize} from '../../domain/field/fieldLayout';
 import {METRES_PER_FOOT} from '../../domain/field/fieldSize';
-import {CENTRE_LINE_X, reflectPosition} from '../../domain/field/mirroring';
+import {CENTER_LINE_X, reflectPosition} from '../../domain/field/mirroring';
 import type {FieldProjection} from '../../domain/field/projection';
 import {useAppTheme} from '../../theme/useAppTheme';
 import {formatOutline, getLineWidth} from './svgPaths';
@@ -47,8 +47,8 @@ function appendReflections(outlines: Outline[]): Outline[] {
 
 /** The grid is measured from each end line, so that both halves match at any field length. */
 function createMarkings({length, width}: FieldSize): Record<'stripes' | 'grid' | 'stations', Outline[]> {
-  const xValues = listGridCoordinates(length, CENTRE_LINE_X);
-  const bands = xValues.map((x, index) => createBox(x, xValues[index + 1] ?? CENTRE_LINE_X));
+  const xValues = listGridCoordinates(length, CENTER_LINE_X);
+  const bands = xValues.map((x, index) => createBox(x, xValues[index + 1] ?? CENTER_LINE_X));
   const lengthwiseLines = listGridCoordinates(width, 1).map(y => [0, 1].map(x => ({x, y})));
   const stationMinY = (1 - STATION_WIDTH_METRES / width) / 2;
   return {
@@ -58,7 +58,7 @@ function createMarkings({length, width}: FieldSize): Record<'stripes' | 'grid' |
   };
 }
 
-/** Turf stripes, the 10 ft grid, the start stations and the centre line. */
+/** Turf stripes, the 10 ft grid, the start stations and the center line. */
 export const TurfLayer = memo(function TurfLayer({projection, isTransparent}: Props) {
   const {fieldColors} = useAppTheme();
   const {stripes, grid, stations} = createMarkings(projection.fieldSize);
@@ -79,7 +79,7 @@ export const TurfLayer = memo(function TurfLayer({projection, isTransparent}: Pr
       />
       <Path d={formatPath(isTransparent ? [...stations, createBox(0, 1)] : stations)} {...lineProps} />
       <Path
-        d={formatPath([createCrossLine(CENTRE_LINE_X)])}
+        d={formatPath([createCrossLine(CENTER_LINE_X)])}
         {...lineProps}
         strokeDasharray={[5 * lineWidth, 4 * lineWidth]}
       />

@@ -13,7 +13,7 @@ interface Props {
   isFaint: boolean;
 }
 
-/** Tints each zone. A mirror has the colour of its source. */
+/** Tints each zone. A mirror has the color of its source. */
 export const ZoneLayer = memo(function ZoneLayer({zones, projection, isFaint}: Props) {
   const {fieldColors} = useAppTheme();
   const sourceIds = [...new Set(zones.map(zone => zone.mirrorOf ?? zone.id))];

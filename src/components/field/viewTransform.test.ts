@@ -3,7 +3,7 @@ import {clampTransform, panTransform, zoomTransform} from './viewTransform';
 const BOUNDS = {frameSize: {width: 400, height: 400}, contentSize: {width: 320, height: 400}};
 const UNZOOMED = {zoom: 1, x: 0, y: 0};
 
-it('centres a field that is narrower than the frame', () => {
+it('centers a field that is narrower than the frame', () => {
   expect(clampTransform(UNZOOMED, BOUNDS)).toEqual({zoom: 1, x: 40, y: 0});
 });
 

@@ -10,7 +10,7 @@ export interface ViewBounds {
   contentSize: Size;
 }
 
-/** Centres content that is smaller than the frame. Larger content leaves no empty margin. */
+/** Centers content that is smaller than the frame. Larger content leaves no empty margin. */
 function clampOffset(offset: number, frameExtent: number, contentExtent: number): number {
   'worklet';
   const freeExtent = frameExtent - contentExtent;

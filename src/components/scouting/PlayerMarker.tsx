@@ -9,8 +9,8 @@ import {useAppTheme} from '../../theme/useAppTheme';
 
 const ENTERING_ANIMATION = ZoomIn.duration(120);
 
-function getBoxStyle({centre, radius}: Marker): ViewStyle {
-  return {left: centre.x - radius, top: centre.y - radius, width: 2 * radius, height: 2 * radius};
+function getBoxStyle({center, radius}: Marker): ViewStyle {
+  return {left: center.x - radius, top: center.y - radius, width: 2 * radius, height: 2 * radius};
 }
 
 /** A child of a FieldDiagram. */

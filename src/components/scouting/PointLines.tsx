@@ -28,7 +28,7 @@ export function PointLines({layout, projection, markers, lanes}: Props): ReactEl
   const {fieldColors} = useAppTheme();
   const station = getStartPosition(projection.nearEnd);
 
-  return markers.map(({player, centre, radius}) => {
+  return markers.map(({player, center, radius}) => {
     const strokeWidth = radius * STROKE_WIDTH_PER_MARKER_RADIUS;
     const controlY = station.y + (getPlayerPosition(layout, player).y - station.y) * BREAK_PATH_CURVATURE;
     const secondaryEnd = findItemPoint(layout, projection, player.secondaryBunkerId);
@@ -38,7 +38,7 @@ export function PointLines({layout, projection, markers, lanes}: Props): ReactEl
         <BreakPath
           start={toViewPoint(projection, station)}
           control={toViewPoint(projection, {x: station.x, y: controlY})}
-          end={centre}
+          end={center}
           strokeWidth={strokeWidth}
           isRunAndGun={player.runAndGun}
         />
@@ -54,11 +54,11 @@ export function PointLines({layout, projection, markers, lanes}: Props): ReactEl
           const end = slot === player.slot && findItemPoint(layout, projection, targetId);
           return (
             end && (
-              <LaneLine key={index} start={centre} end={end} strokeWidth={strokeWidth} outcome={outcome} />
+              <LaneLine key={index} start={center} end={end} strokeWidth={strokeWidth} outcome={outcome} />
             )
           );
         })}
-        {secondaryEnd && <SecondaryArrow start={centre} end={secondaryEnd} strokeWidth={strokeWidth} />}
+        {secondaryEnd && <SecondaryArrow start={center} end={secondaryEnd} strokeWidth={strokeWidth} />}
       </Fragment>
     );
   });

@@ -12,12 +12,12 @@ export function createLabelOptions(
   projection: FieldProjection,
   marks: PointMarks,
 ): LabelOptions {
-  const centres = [
-    ...computeMarkers(layout, projection, marks.players).map(marker => marker.centre),
+  const centers = [
+    ...computeMarkers(layout, projection, marks.players).map(marker => marker.center),
     ...marks.lanes.flatMap(lane => findItemPoint(layout, projection, lane.targetId) ?? []),
   ];
   return {
     priorityIds: listReferencedItemIds(marks),
-    obstacles: centres.map(centre => getCircleBounds(centre, getMarkerRadius(projection))),
+    obstacles: centers.map(center => getCircleBounds(center, getMarkerRadius(projection))),
   };
 }

@@ -1,4 +1,4 @@
-import {getItemCentre} from '../field/itemGeometry';
+import {getItemCenter} from '../field/itemGeometry';
 import {groupBy} from '../groupBy';
 import {joinLabels} from '../text/joinLabels';
 import type {ResolvedPlayer, ResolvedPoint} from './resolveEvent';
@@ -29,7 +29,7 @@ export function computeRunAndGunRate(label: string, points: readonly ResolvedPoi
 /** Names the bunkers from one sideline to the other: "Dorito 1 · Home ×2 · Snake 1 · Open field". */
 function formatBreakout({players}: ResolvedPoint): string {
   const getOrder = ({bunker}: ResolvedPlayer): number =>
-    bunker ? getItemCentre(bunker.item).y : OPEN_FIELD_ORDER;
+    bunker ? getItemCenter(bunker.item).y : OPEN_FIELD_ORDER;
   const getLabel = ({bunker}: ResolvedPlayer): string => bunker?.label ?? 'Open field';
   const sortedPlayers = [...players].sort(
     (first, second) => getOrder(first) - getOrder(second) || compareText(getLabel(first), getLabel(second)),

@@ -17,7 +17,7 @@ it('gives a bunker in the opposing half a row of its own', () => {
   expect(formatRows(occupancy)).toEqual(['Snake 1 2/2', 'Snake 1 (far) 2/2']);
 });
 
-it('gives a bunker on the centre line one row', () => {
+it('gives a bunker on the center line one row', () => {
   const {occupancy} = analyzePoints(scoutFromBothEnds(['Snake 50']));
 
   expect(formatRows(occupancy)).toEqual(['Snake 50 2/2']);
@@ -51,7 +51,7 @@ describe('with a zone per half', () => {
     expect(formatRows(zonePlayers)).toEqual(['Half 4/2', 'Half (far) 2/2']);
   });
 
-  it('counts a player on the centre line for the near zone', () => {
+  it('counts a player on the center line for the near zone', () => {
     const {zonePlayers} = analyzePoints(scoutFromBothEnds(['Snake 50']), {layout});
 
     expect(formatRows(zonePlayers)).toEqual(['Half 2/2']);

@@ -7,7 +7,7 @@ import {
   listItems,
 } from '../field/fieldLayout';
 import {listZonesAt} from '../field/hitTesting';
-import {getItemCentre} from '../field/itemGeometry';
+import {getItemCenter} from '../field/itemGeometry';
 import {createMirrorIdMap, formatItemName, getItemHalf, isInFarHalf} from '../field/mirroring';
 import type {Subject} from './statistic';
 
@@ -35,7 +35,7 @@ export interface ItemResolver {
 }
 
 function resolveItem(layout: FieldLayout, item: LayoutItem, nearEnd: FieldEnd): ResolvedItem {
-  const {x} = getItemCentre(item);
+  const {x} = getItemCenter(item);
   return {
     key: `${item.id}/${nearEnd}`,
     label: formatItemName(layout, item, nearEnd),
@@ -50,7 +50,7 @@ function createItemResolver(layout: FieldLayout, itemsById: Map<string | null, R
 
   function findZoneAt(position: FieldPosition): ResolvedItem | null {
     const zones = listZonesAt(layout, position).map(zone => findItem(zone.id));
-    // A position on the centre line is in a zone and in its mirror. It counts for the near one.
+    // A position on the center line is in a zone and in its mirror. It counts for the near one.
     return zones.find(zone => !zone?.isFarZone) ?? zones[0] ?? null;
   }
 
@@ -80,8 +80,8 @@ export function resolveLayout(layout: FieldLayout): Record<FieldEnd, ItemResolve
   const leftItems = new Map(items.map(item => [item.id, resolveItem(layout, item, 'left')]));
 
   function resolveFromRight(item: LayoutItem): ResolvedItem {
-    const counterpartId = mirrorIds.get(item.id) ?? (getItemHalf(layout, item) === 'centre' ? item.id : null);
-    // An unpaired item off the centre line is near from one end and far from the other: two rows.
+    const counterpartId = mirrorIds.get(item.id) ?? (getItemHalf(layout, item) === 'center' ? item.id : null);
+    // An unpaired item off the center line is near from one end and far from the other: two rows.
     return (counterpartId !== null && leftItems.get(counterpartId)) || resolveItem(layout, item, 'right');
   }
 

@@ -1,7 +1,7 @@
 import type {FieldLayout, LayoutItem} from '../field/fieldLayout';
 import {METRES_PER_FOOT, toMetres} from '../field/fieldSize';
 import {getDistance} from '../field/geometry';
-import {getItemCentre} from '../field/itemGeometry';
+import {getItemCenter} from '../field/itemGeometry';
 import {createMirrorIdMap} from '../field/mirroring';
 import {groupBy} from '../groupBy';
 import type {MarkedPoint} from '../scouting/scoutPoint';
@@ -39,9 +39,9 @@ export function inferItemMatches(stored: readonly MarkedPoint[], incoming: reado
 export function matchLayoutItems(stored: FieldLayout, incoming: FieldLayout, earlierMatches: IdMap): IdMap {
   const storedCounterparts = createMirrorIdMap(stored);
   const incomingCounterparts = createMirrorIdMap(incoming);
-  const getCentreInMetres = (item: LayoutItem) => toMetres(stored, getItemCentre(item));
+  const getCenterInMetres = (item: LayoutItem) => toMetres(stored, getItemCenter(item));
   const isNear = (first: LayoutItem, second: LayoutItem) =>
-    getDistance(getCentreInMetres(first), getCentreInMetres(second)) <= MAX_MATCH_DISTANCE_M;
+    getDistance(getCenterInMetres(first), getCenterInMetres(second)) <= MAX_MATCH_DISTANCE_M;
 
   function matchItems(storedItems: readonly LayoutItem[], incomingItems: readonly LayoutItem[]): IdMap {
     const storedByName = groupBy(storedItems, item => normalizeName(item.name));

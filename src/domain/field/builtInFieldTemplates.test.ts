@@ -23,11 +23,11 @@ describe.each(TEMPLATES)('$name', template => {
     expect(listDuplicateItems(layout)).toEqual([]);
   });
 
-  it('has the dorito, centre and snake zones', () => {
+  it('has the dorito, center and snake zones', () => {
     expect(layout.zones.map(zone => zone.name)).toEqual(['Dorito side', 'Centre', 'Snake side']);
   });
 
-  it('pairs every bunker that is off the centre line', () => {
+  it('pairs every bunker that is off the center line', () => {
     const mirrorIds = createMirrorIdMap(layout);
 
     expect(layout.bunkers.filter(bunker => bunker.x !== 0.5 && !mirrorIds.has(bunker.id))).toEqual([]);

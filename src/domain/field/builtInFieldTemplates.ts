@@ -9,7 +9,7 @@ const WIDTH_FT = 120;
 
 function appendMirrors<Item extends LayoutItem>(items: Item[]): Item[] {
   const mirrors = items
-    .filter(item => getItemHalf(TOURNAMENT_FIELD_SIZE, item) !== 'centre')
+    .filter(item => getItemHalf(TOURNAMENT_FIELD_SIZE, item) !== 'center')
     .map(item => createMirror(item, `${item.id}-mirror`));
   return [...items, ...mirrors];
 }

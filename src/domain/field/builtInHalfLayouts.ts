@@ -3,7 +3,7 @@ import type {BunkerShape} from './fieldLayout';
 type BunkerRow = [name: string, shape: BunkerShape, xFt: number, yFt: number, rotationDeg?: number];
 type GapRow = [name: string, x1Ft: number, y1Ft: number, x2Ft: number, y2Ft: number];
 
-/** The left half and the centre line of a 150 x 120 ft field. Earlier bunkers are labelled first. */
+/** The left half and the center line of a 150 x 120 ft field. Earlier bunkers are labeled first. */
 export interface HalfLayout {
   id: string;
   name: string;

@@ -17,10 +17,10 @@ const ARC_STEP_DEG = 18;
 const CROSS_ARM_RATIO = 0.3;
 const WEDGE_TIP_RATIO = 0.45;
 
-function createQuarterArc(centreX: number, radius: number, startDeg: number): Point[] {
+function createQuarterArc(centerX: number, radius: number, startDeg: number): Point[] {
   return Array.from({length: 90 / ARC_STEP_DEG}, (_, index) => {
     const {x, y} = rotatePoint({x: radius, y: 0}, startDeg + (index + 0.5) * ARC_STEP_DEG);
-    return {x: centreX + x, y};
+    return {x: centerX + x, y};
   });
 }
 

@@ -1,6 +1,6 @@
 import {type FieldLayout, isBunker, isZone, type LayoutItem, listItems} from './fieldLayout';
 import {getBounds, getCircleBounds, isPointInRect, type Rect} from './geometry';
-import {getItemCentre, getItemOutline} from './itemGeometry';
+import {getItemCenter, getItemOutline} from './itemGeometry';
 import {computeLabelPositions, type PlacedLabel} from './labelPlacement';
 import {isInFarHalf} from './mirroring';
 import {type FieldProjection, toViewPoint} from './projection';
@@ -10,11 +10,11 @@ const MIN_DETAIL_RATIO = 1.15;
 const POINT_ANCHOR_RADIUS_PT = 3;
 
 export interface LabelOptions {
-  /** Bunkers, gaps and zones that are labelled first, in this order, in either half. */
+  /** Bunkers, gaps and zones that are labeled first, in this order, in either half. */
   priorityIds?: readonly string[];
   /** Omits every label that is not in `priorityIds`. */
   isPriorityOnly?: boolean;
-  /** Boxes in view points that no label covers. An item under an obstacle is labelled beside that obstacle. */
+  /** Boxes in view points that no label covers. An item under an obstacle is labeled beside that obstacle. */
   obstacles?: readonly Rect[];
   /** Defaults to a size that follows the projection's scale. */
   fontSize?: number;
@@ -23,7 +23,7 @@ export interface LabelOptions {
 function getViewBounds(projection: FieldProjection, item: LayoutItem): Rect {
   return isBunker(item)
     ? getBounds(getItemOutline(projection.fieldSize, item).map(vertex => toViewPoint(projection, vertex)))
-    : getCircleBounds(toViewPoint(projection, getItemCentre(item)), POINT_ANCHOR_RADIUS_PT);
+    : getCircleBounds(toViewPoint(projection, getItemCenter(item)), POINT_ANCHOR_RADIUS_PT);
 }
 
 function mergeRects(rects: readonly Rect[]): Rect {
@@ -50,16 +50,16 @@ export function computeFieldLabels(
   const entries = listItems(layout).map(item => ({
     item,
     rank: getRank(item),
-    centre: toViewPoint(projection, getItemCentre(item)),
+    center: toViewPoint(projection, getItemCenter(item)),
     bounds: getViewBounds(projection, item),
   }));
   const requests = entries
-    .filter(({rank, centre}) => rank < Infinity && isPointInRect(centre, {x: 0, y: 0, ...viewSize}))
+    .filter(({rank, center}) => rank < Infinity && isPointInRect(center, {x: 0, y: 0, ...viewSize}))
     .sort((first, second) => first.rank - second.rank)
-    .map(({item, rank, centre, bounds}) => ({
+    .map(({item, rank, center, bounds}) => ({
       id: item.id,
       text: item.name,
-      anchor: mergeRects([bounds, ...obstacles.filter(obstacle => isPointInRect(centre, obstacle))]),
+      anchor: mergeRects([bounds, ...obstacles.filter(obstacle => isPointInRect(center, obstacle))]),
       isPriority: rank < priorityIds.length,
     }));
   const softObstacles = entries.filter(({item}) => isBunker(item)).map(({bounds}) => bounds);

@@ -27,7 +27,7 @@ export const coordinateSchema = z.number().min(0).max(1);
 const layoutItemSchema = z.object({
   id: idSchema,
   name: z.string(),
-  /** Id of the item that this one reflects across the centre line; null for a source or an unpaired item. */
+  /** Id of the item that this one reflects across the center line; null for a source or an unpaired item. */
   mirrorOf: idSchema.nullable(),
 });
 

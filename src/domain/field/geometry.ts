@@ -73,13 +73,13 @@ export function getBounds(points: readonly Point[]): Rect {
   return {x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y};
 }
 
-export function getRectCentre(rect: Rect): Point {
+export function getRectCenter(rect: Rect): Point {
   return {x: rect.x + rect.width / 2, y: rect.y + rect.height / 2};
 }
 
 /** Returns the bounding box of a circle, such as a marker that labels must avoid. */
-export function getCircleBounds(centre: Point, radius: number): Rect {
-  return {x: centre.x - radius, y: centre.y - radius, width: 2 * radius, height: 2 * radius};
+export function getCircleBounds(center: Point, radius: number): Rect {
+  return {x: center.x - radius, y: center.y - radius, width: 2 * radius, height: 2 * radius};
 }
 
 export function isPointInRect({x, y}: Point, rect: Rect): boolean {

@@ -8,7 +8,7 @@ import {
 } from '../../../test/fieldBuilders';
 import {createBuiltInFieldTemplates} from './builtInFieldTemplates';
 import {findNearestBunker, findNearestTarget, listZonesAt} from './hitTesting';
-import {getItemCentre} from './itemGeometry';
+import {getItemCenter} from './itemGeometry';
 import {createProjection, toFieldTouch, toViewPoint, transformProjection} from './projection';
 
 /** 360 pt less the screen margins. */
@@ -22,7 +22,7 @@ describe.each(createBuiltInFieldTemplates())('$name at 360 pt', ({layout}) => {
     ['right', 1],
     ['left', 4],
     ['right', 4],
-  ])('hits each bunker and gap at its centre from the %s end at zoom %d', (nearEnd, zoom) => {
+  ])('hits each bunker and gap at its center from the %s end at zoom %d', (nearEnd, zoom) => {
     const base = createProjection(layout, {maxWidth: FIELD_WIDTH_PT, nearEnd});
     const projection = transformProjection(
       base,
@@ -31,7 +31,7 @@ describe.each(createBuiltInFieldTemplates())('$name at 360 pt', ({layout}) => {
     );
 
     const hits = targets.map(target => {
-      const {x, y} = toViewPoint(projection, getItemCentre(target));
+      const {x, y} = toViewPoint(projection, getItemCenter(target));
       return findNearestTarget(layout, toFieldTouch(projection, {x: Math.round(x), y: Math.round(y)}));
     });
 
@@ -39,7 +39,7 @@ describe.each(createBuiltInFieldTemplates())('$name at 360 pt', ({layout}) => {
   });
 });
 
-it('prefers the end of a snake beam to a can whose centre is nearer', () => {
+it('prefers the end of a snake beam to a can whose center is nearer', () => {
   const layout = buildLayout(
     buildBunker('Snake', 40, 100, {shape: 'snakeBeam'}),
     buildBunker('Can', 48.5, 100),

@@ -1,7 +1,7 @@
 import type {Bunker, FieldLayout, FieldPosition, FieldSize, Gap, LayoutItem, Zone} from './fieldLayout';
 import {toMetres} from './fieldSize';
 import {getDistance, getDistanceToPolygon, getPolygonArea} from './geometry';
-import {getBoundingRadius, getItemCentre, getItemOutline, listVertices} from './itemGeometry';
+import {getBoundingRadius, getItemCenter, getItemOutline, listVertices} from './itemGeometry';
 
 export interface FieldTouch {
   position: FieldPosition;
@@ -20,7 +20,7 @@ export interface FieldDrag {
 /** Absorbs rounding errors, so that a position on a zone's edge is inside it. */
 const EDGE_TOLERANCE = 1e-9;
 
-/** Returns the item whose outline is nearest to `touch`, or null if none is within its radius. The nearer centre breaks a tie. */
+/** Returns the item whose outline is nearest to `touch`, or null if none is within its radius. The nearer center breaks a tie. */
 function findNearestItem<Item extends LayoutItem>(
   size: FieldSize,
   items: readonly Item[],
@@ -34,11 +34,11 @@ function findNearestItem<Item extends LayoutItem>(
         point,
         getItemOutline(size, item).map(vertex => toMetres(size, vertex)),
       ),
-      centreDistance: getDistance(point, toMetres(size, getItemCentre(item))),
+      centerDistance: getDistance(point, toMetres(size, getItemCenter(item))),
     }))
     .filter(hit => hit.distance <= touch.hitRadius)
     .sort(
-      (first, second) => first.distance - second.distance || first.centreDistance - second.centreDistance,
+      (first, second) => first.distance - second.distance || first.centerDistance - second.centerDistance,
     );
   return hits[0]?.item ?? null;
 }

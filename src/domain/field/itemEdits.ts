@@ -17,22 +17,22 @@ import {getBounds, getDistance, getPolygonArea, type Point} from './geometry';
 import {type FieldTouch, findNearestBunker} from './hitTesting';
 import {listVertices, setVertices} from './itemGeometry';
 import {createBunkerName, createGapName, createNumberedName} from './itemNames';
-import {CENTRE_LINE_X} from './mirroring';
+import {CENTER_LINE_X} from './mirroring';
 
-const CENTRE_SNAP_METRES = 2.5 * METRES_PER_FOOT;
+const CENTER_SNAP_METRES = 2.5 * METRES_PER_FOOT;
 const MIN_GAP_LENGTH_METRES = 0.3;
 const MIN_ZONE_AREA_SQUARE_METRES = 0.5;
 
-/** Moves a position that is close to the centre line onto it. */
-export function snapToCentreLine(size: FieldSize, {x, y}: FieldPosition): FieldPosition {
-  return {x: Math.abs(x - CENTRE_LINE_X) * size.length <= CENTRE_SNAP_METRES ? CENTRE_LINE_X : x, y};
+/** Moves a position that is close to the center line onto it. */
+export function snapToCenterLine(size: FieldSize, {x, y}: FieldPosition): FieldPosition {
+  return {x: Math.abs(x - CENTER_LINE_X) * size.length <= CENTER_SNAP_METRES ? CENTER_LINE_X : x, y};
 }
 
-/** A bunker points at the opposing end. On the centre line, a pointed one turns infield so that the layout stays symmetric. */
+/** A bunker points at the opposing end. On the center line, a pointed one turns infield so that the layout stays symmetric. */
 function getDefaultRotation(shape: BunkerShape, {x, y}: FieldPosition): number {
   const isPointed = ['triangle', 'wedge'].includes(SHAPE_SPECS[shape].kind);
-  if (x === CENTRE_LINE_X && isPointed) return y < 0.5 ? 90 : 270;
-  return x > CENTRE_LINE_X ? 180 : 0;
+  if (x === CENTER_LINE_X && isPointed) return y < 0.5 ? 90 : 270;
+  return x > CENTER_LINE_X ? 180 : 0;
 }
 
 export function createBunker(
@@ -41,9 +41,9 @@ export function createBunker(
   shape: BunkerShape,
   position: FieldPosition,
 ): Bunker {
-  const centre = snapToCentreLine(layout, position);
-  const name = createBunkerName(layout, shape, centre);
-  return {id, name, mirrorOf: null, shape, ...centre, rotationDeg: getDefaultRotation(shape, centre)};
+  const center = snapToCenterLine(layout, position);
+  const name = createBunkerName(layout, shape, center);
+  return {id, name, mirrorOf: null, shape, ...center, rotationDeg: getDefaultRotation(shape, center)};
 }
 
 /** Returns a gap with both ends at `touch`. */
@@ -72,7 +72,7 @@ export function translateItem(size: FieldSize, item: LayoutItem, offset: Point):
   const movedVertices = vertices.map(({x, y}) => clampToField({x: x + offsetX, y: y + offsetY}));
   return setVertices(
     item,
-    isBunker(item) ? movedVertices.map(vertex => snapToCentreLine(size, vertex)) : movedVertices,
+    isBunker(item) ? movedVertices.map(vertex => snapToCenterLine(size, vertex)) : movedVertices,
   );
 }
 

@@ -8,9 +8,9 @@ import {
   type LayoutItem,
 } from './fieldLayout';
 import {METRES_PER_FOOT} from './fieldSize';
-import {getBounds, getRectCentre, type Point, rotatePoint} from './geometry';
+import {getBounds, getRectCenter, type Point, rotatePoint} from './geometry';
 
-/** Returns the positions that define `item`: a bunker's centre, a gap's two ends or a zone's corners. */
+/** Returns the positions that define `item`: a bunker's center, a gap's two ends or a zone's corners. */
 export function listVertices(item: LayoutItem): FieldPosition[] {
   if (isBunker(item)) return [{x: item.x, y: item.y}];
   if (isGap(item))
@@ -21,9 +21,9 @@ export function listVertices(item: LayoutItem): FieldPosition[] {
   return item.points.map(([x, y]) => ({x, y}));
 }
 
-/** Returns a bunker's centre, a gap's midpoint or the centre of a zone's bounding box. */
-export function getItemCentre(item: LayoutItem): FieldPosition {
-  return isBunker(item) ? {x: item.x, y: item.y} : getRectCentre(getBounds(listVertices(item)));
+/** Returns a bunker's center, a gap's midpoint or the center of a zone's bounding box. */
+export function getItemCenter(item: LayoutItem): FieldPosition {
+  return isBunker(item) ? {x: item.x, y: item.y} : getRectCenter(getBounds(listVertices(item)));
 }
 
 /** Converts `polygon`, in feet around the origin, to field coordinates at the position and rotation of `bunker`. */

@@ -10,8 +10,8 @@ import {
 import {clampToField, METRES_PER_FOOT, toMetres} from './fieldSize';
 import {getDistance, subtractPoints} from './geometry';
 import type {FieldTouch} from './hitTesting';
-import {moveVertex, setRotation, snapToCentreLine, translateItem} from './itemEdits';
-import {getItemCentre, listVertices, transformToBunker} from './itemGeometry';
+import {moveVertex, setRotation, snapToCenterLine, translateItem} from './itemEdits';
+import {getItemCenter, listVertices, transformToBunker} from './itemGeometry';
 
 const ROTATION_SNAP_DEG = 5;
 /** Distance from a bunker's edge to its rotation handle, in hit radii. */
@@ -30,7 +30,7 @@ export interface ItemHandle {
 export function createMoveHandle(size: FieldSize, item: LayoutItem): ItemHandle {
   return {
     kind: 'move',
-    position: getItemCentre(item),
+    position: getItemCenter(item),
     applyDrag: (start, end) => translateItem(size, item, subtractPoints(end, start)),
   };
 }
@@ -56,7 +56,7 @@ export function listHandles(size: FieldSize, item: LayoutItem, hitRadius: number
   const vertexHandles = listVertices(item).map<ItemHandle>((position, index) => ({
     kind: 'vertex',
     position,
-    applyDrag: (_start, end) => moveVertex(item, index, isZone(item) ? snapToCentreLine(size, end) : end),
+    applyDrag: (_start, end) => moveVertex(item, index, isZone(item) ? snapToCenterLine(size, end) : end),
   }));
   return [createMoveHandle(size, item), ...vertexHandles];
 }

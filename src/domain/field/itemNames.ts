@@ -11,7 +11,7 @@ import {
   listItems,
 } from './fieldLayout';
 import {METRES_PER_FOOT} from './fieldSize';
-import {CENTRE_LINE_X} from './mirroring';
+import {CENTER_LINE_X} from './mirroring';
 
 const HOME_MAX_DEPTH_METRES = 25 * METRES_PER_FOOT;
 const HOME_MAX_OFFSET_METRES = 8 * METRES_PER_FOOT;
@@ -69,14 +69,14 @@ export function createGapName(layout: FieldLayout, startBunker: Bunker | null): 
     : createNumberedName('Gap', layout.gaps);
 }
 
-/** Names a bunker as players call it: "Home" before a start station, "Snake 50" on the centre line, else "Snake 1". */
+/** Names a bunker as players call it: "Home" before a start station, "Snake 50" on the center line, else "Snake 1". */
 export function createBunkerName(layout: FieldLayout, shape: BunkerShape, {x, y}: FieldPosition): string {
   const isAtStartStation =
     Math.min(x, 1 - x) * layout.length <= HOME_MAX_DEPTH_METRES &&
     Math.abs(y - 0.5) * layout.width <= HOME_MAX_OFFSET_METRES;
-  const centreLineName = `${BASE_NAMES[shape]} 50`;
+  const centerLineName = `${BASE_NAMES[shape]} 50`;
   if (isAtStartStation && isNameFree('Home', layout.bunkers)) return 'Home';
-  if (x === CENTRE_LINE_X && isNameFree(centreLineName, layout.bunkers)) return centreLineName;
+  if (x === CENTER_LINE_X && isNameFree(centerLineName, layout.bunkers)) return centerLineName;
   return createNumberedName(BASE_NAMES[shape], layout.bunkers);
 }
 

@@ -1,12 +1,12 @@
 import {clampToRange} from '../range';
 import {estimateWidthEm} from '../text/estimateWidthEm';
-import {doRectsOverlap, getRectCentre, type Rect, type Size} from './geometry';
+import {doRectsOverlap, getRectCenter, type Rect, type Size} from './geometry';
 
 const LABEL_LINE_HEIGHT_EM = 1.2;
 const MAX_LABEL_WIDTH_EM = 9;
 const LABEL_PADDING_EM = 0.4;
 const ANCHOR_MARGIN_PT = 1;
-/** A label under one beam of an upright snake would seem to name the next, so such anchors are labelled at the side. */
+/** A label under one beam of an upright snake would seem to name the next, so such anchors are labeled at the side. */
 const TALL_ANCHOR_RATIO = 1.5;
 
 export interface LabelRequest {
@@ -37,13 +37,13 @@ function estimateLabelSize(text: string, fontSize: number): Size {
 
 /** Returns the boxes below, left of, right of and above `anchor`, shifted into the view. */
 function listCandidates(anchor: Rect, size: Size, viewSize: Size): Rect[] {
-  const centre = getRectCentre(anchor);
-  const centredX = centre.x - size.width / 2;
-  const centredY = centre.y - size.height / 2;
-  const below = {x: centredX, y: anchor.y + anchor.height + ANCHOR_MARGIN_PT};
-  const above = {x: centredX, y: anchor.y - size.height - ANCHOR_MARGIN_PT};
-  const left = {x: anchor.x - size.width - ANCHOR_MARGIN_PT, y: centredY};
-  const right = {x: anchor.x + anchor.width + ANCHOR_MARGIN_PT, y: centredY};
+  const center = getRectCenter(anchor);
+  const centeredX = center.x - size.width / 2;
+  const centeredY = center.y - size.height / 2;
+  const below = {x: centeredX, y: anchor.y + anchor.height + ANCHOR_MARGIN_PT};
+  const above = {x: centeredX, y: anchor.y - size.height - ANCHOR_MARGIN_PT};
+  const left = {x: anchor.x - size.width - ANCHOR_MARGIN_PT, y: centeredY};
+  const right = {x: anchor.x + anchor.width + ANCHOR_MARGIN_PT, y: centeredY};
   const isTall = anchor.height > TALL_ANCHOR_RATIO * anchor.width;
   return (isTall ? [left, right, below, above] : [below, above, left, right])
     .map(({x, y}) => ({

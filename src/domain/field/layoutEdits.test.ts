@@ -7,7 +7,7 @@ const LAYOUT = buildLayout(buildBunker('Wing 1', 37.5, 30, {shape: 'wing', rotat
 const [SOURCE, MIRROR] = LAYOUT.bunkers;
 
 describe('with mirroring on', () => {
-  it('reflects a new bunker across the centre line', () => {
+  it('reflects a new bunker across the center line', () => {
     expect(MIRROR).toMatchObject({name: 'Wing 1', mirrorOf: SOURCE.id, x: 0.75, y: 0.25, rotationDeg: 150});
   });
 
@@ -17,7 +17,7 @@ describe('with mirroring on', () => {
     expect(gaps[1]).toMatchObject({x1: 1, y1: 0.25, x2: 0.75, y2: 0.5});
   });
 
-  it('reflects a zone that borders on the centre line', () => {
+  it('reflects a zone that borders on the center line', () => {
     const {zones} = buildLayout(buildZone('Zone', [0, 0], [75, 60]));
 
     expect(zones[1].points.map(([x]) => x)).toEqual([1, 0.5, 0.5, 1]);
@@ -28,7 +28,7 @@ describe('with mirroring on', () => {
     ['a bunker across', 'bunkers', buildBunker('Snake', 71, 30, {shape: 'snakeBeam'})],
     ['a gap across', 'gaps', buildGap('Gap', [70, 30], [80, 30])],
     ['a zone across', 'zones', buildZone('Zone', [0, 0], [100, 40])],
-  ])('gives %s the centre line no mirror', (_, key, item) => {
+  ])('gives %s the center line no mirror', (_, key, item) => {
     expect(buildLayout(item)[key]).toEqual([item]);
   });
 
@@ -40,13 +40,13 @@ describe('with mirroring on', () => {
     expect(putItem(LAYOUT, {...MIRROR, x: 0.875}, MIRROR_ON).bunkers[0]).toEqual({...SOURCE, x: 0.125});
   });
 
-  it('removes the counterpart of a bunker that moves onto the centre line', () => {
+  it('removes the counterpart of a bunker that moves onto the center line', () => {
     expect(putItem(LAYOUT, {...MIRROR, x: 0.5}, MIRROR_ON).bunkers).toEqual([
       {...MIRROR, x: 0.5, mirrorOf: null},
     ]);
   });
 
-  it('creates a mirror for a bunker that leaves the centre line', () => {
+  it('creates a mirror for a bunker that leaves the center line', () => {
     const bunker = buildBunker('Can', 75, 30);
 
     expect(putItem(buildLayout(bunker), {...bunker, x: 0.25}, MIRROR_ON).bunkers).toHaveLength(2);

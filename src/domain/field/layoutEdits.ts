@@ -46,7 +46,7 @@ function unlinkPair(layout: FieldLayout, item: LayoutItem, counterpart: LayoutIt
 
 /**
  * Adds `item`, or replaces the item that has its id. With `isMirrorOn`, its counterpart follows: it is created when
- * `item` is added to a half or leaves the centre line, and removed when `item` reaches that line.
+ * `item` is added to a half or leaves the center line, and removed when `item` reaches that line.
  * Without it, an edit unlinks the pair.
  */
 export function putItem(
@@ -55,16 +55,16 @@ export function putItem(
   {isMirrorOn, newMirrorId}: MirrorOptions,
 ): FieldLayout {
   const counterpart = findCounterpart(layout, item);
-  const isOnCentreLine = getItemHalf(layout, item) === 'centre';
+  const isOnCenterLine = getItemHalf(layout, item) === 'center';
 
   if (!counterpart) {
     const previousItem = findItem(layout, item.id);
-    const wasInHalf = previousItem !== null && getItemHalf(layout, previousItem) !== 'centre';
-    const needsMirror = isMirrorOn && !isOnCentreLine && !wasInHalf;
+    const wasInHalf = previousItem !== null && getItemHalf(layout, previousItem) !== 'center';
+    const needsMirror = isMirrorOn && !isOnCenterLine && !wasInHalf;
     return upsertItems(layout, needsMirror ? [item, createMirror(item, newMirrorId)] : [item]);
   }
   if (!isMirrorOn) return unlinkPair(layout, item, counterpart);
-  if (isOnCentreLine) return upsertItems(removeItem(layout, counterpart.id), [{...item, mirrorOf: null}]);
+  if (isOnCenterLine) return upsertItems(removeItem(layout, counterpart.id), [{...item, mirrorOf: null}]);
   return upsertItems(layout, [
     item,
     {...reflectItem(item), id: counterpart.id, mirrorOf: counterpart.mirrorOf},

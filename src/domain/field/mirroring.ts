@@ -9,21 +9,21 @@ import {
 } from './fieldLayout';
 import {getBoundingRadius, getItemOutline, listVertices, setVertices} from './itemGeometry';
 
-export const CENTRE_LINE_X = 0.5;
+export const CENTER_LINE_X = 0.5;
 
-/** "centre" is on or across the centre line. */
-export type FieldHalf = FieldEnd | 'centre';
+/** "center" is on or across the center line. */
+export type FieldHalf = FieldEnd | 'center';
 
 export function getOppositeEnd(end: FieldEnd): FieldEnd {
   return end === 'left' ? 'right' : 'left';
 }
 
-/** Reflects `position` across the centre line. */
+/** Reflects `position` across the center line. */
 export function reflectPosition({x, y}: FieldPosition): FieldPosition {
   return {x: 1 - x, y};
 }
 
-/** Returns `item` reflected across the centre line, with the same id, name and link. */
+/** Returns `item` reflected across the center line, with the same id, name and link. */
 export function reflectItem<Item extends LayoutItem>(item: Item): Item {
   const reflected = setVertices(item, listVertices(item).map(reflectPosition));
   return isBunker(item) ? {...reflected, rotationDeg: (540 - item.rotationDeg) % 360} : reflected;
@@ -33,15 +33,15 @@ export function createMirror<Item extends LayoutItem>(source: Item, mirrorId: st
   return {...reflectItem(source), id: mirrorId, mirrorOf: source.id};
 }
 
-/** An item that only borders on the centre line belongs to its half. */
+/** An item that only borders on the center line belongs to its half. */
 export function getItemHalf(size: FieldSize, item: LayoutItem): FieldHalf {
-  // Away from the centre line, a bunker's centre decides and its outline need not be computed.
-  const isClearOfCentreLine =
-    isBunker(item) && Math.abs(item.x - CENTRE_LINE_X) * size.length > getBoundingRadius(item);
-  const outline = isClearOfCentreLine ? listVertices(item) : getItemOutline(size, item);
-  const isInLeftHalf = outline.some(({x}) => x < CENTRE_LINE_X);
-  const isInRightHalf = outline.some(({x}) => x > CENTRE_LINE_X);
-  if (isInLeftHalf === isInRightHalf) return 'centre';
+  // Away from the center line, a bunker's center decides and its outline need not be computed.
+  const isClearOfCenterLine =
+    isBunker(item) && Math.abs(item.x - CENTER_LINE_X) * size.length > getBoundingRadius(item);
+  const outline = isClearOfCenterLine ? listVertices(item) : getItemOutline(size, item);
+  const isInLeftHalf = outline.some(({x}) => x < CENTER_LINE_X);
+  const isInRightHalf = outline.some(({x}) => x > CENTER_LINE_X);
+  if (isInLeftHalf === isInRightHalf) return 'center';
   return isInLeftHalf ? 'left' : 'right';
 }
 

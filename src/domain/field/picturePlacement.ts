@@ -10,7 +10,7 @@ export interface PicturePlacement extends Rect {
   quarterTurns: number;
 }
 
-/** Centres the whole picture on the field. By default its longer side runs along the field's length. */
+/** Centers the whole picture on the field. By default its longer side runs along the field's length. */
 export function fitPicture(
   size: FieldSize,
   pictureSize: Size,
@@ -41,7 +41,7 @@ function stretchRegion(placement: PicturePlacement, region: Rect): PicturePlacem
   };
 }
 
-/** Scales about the centre of the field. */
+/** Scales about the center of the field. */
 export function scalePicture(placement: PicturePlacement, factor: number): PicturePlacement {
   const extent = 1 / factor;
   return stretchRegion(placement, {x: (1 - extent) / 2, y: (1 - extent) / 2, width: extent, height: extent});

@@ -34,7 +34,7 @@ it('fits the field within maxHeight', () => {
 });
 
 it.each(['left', 'right'])(
-  'crops at the centre line from the %s end when visibleFraction is 0.5',
+  'crops at the center line from the %s end when visibleFraction is 0.5',
   nearEnd => {
     const projection = createProjection(SIZE, {maxWidth: 400, nearEnd, visibleFraction: 0.5});
 

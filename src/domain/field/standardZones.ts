@@ -5,7 +5,7 @@ const ZONE_NAMES = ['Dorito side', 'Centre', 'Snake side'];
 
 /**
  * Returns three equal bands from end line to end line, with "Snake side" where most snake beams are.
- * They cross the centre line, so they have no mirrors.
+ * They cross the center line, so they have no mirrors.
  */
 export function createStandardZones(bunkers: readonly Bunker[], createId: (index: number) => string): Zone[] {
   const beams = bunkers.filter(bunker => bunker.shape === 'snakeBeam');

@@ -78,7 +78,7 @@ describe('overtime', () => {
     });
   });
 
-  it('is cancelled when Change awards the last regulation point', () => {
+  it('is canceled when Change awards the last regulation point', () => {
     const change = {type: 'changePoint', matchIndex: 0, team: 'A', elapsedMs: 920_000};
 
     expect(computeState(OVERTIME, [change], 920_000).summary).toMatchObject({

@@ -1,6 +1,6 @@
 import type {Bunker, FieldLayout, FieldPosition, Gap} from '../field/fieldLayout';
 import {type FieldTouch, findNearestBunker, findNearestGap, findNearestTarget} from '../field/hitTesting';
-import {getItemCentre} from '../field/itemGeometry';
+import {getItemCenter} from '../field/itemGeometry';
 import {findLane, movePlayer, type PlayerLocation, setLane, updatePlayer} from './entryEdits';
 import type {PointEntry} from './pointDraft';
 import type {Player} from './scoutPoint';
@@ -42,7 +42,7 @@ export function rejectGesture(entry: PointEntry, warning: string): BoardChange {
 
 /** Snaps to `bunker`, or keeps `position` in open field. */
 export function toPlayerLocation(position: FieldPosition, bunker: Target | null): PlayerLocation {
-  return bunker ? {bunkerId: bunker.id, ...getItemCentre(bunker)} : {bunkerId: null, ...position};
+  return bunker ? {bunkerId: bunker.id, ...getItemCenter(bunker)} : {bunkerId: null, ...position};
 }
 
 /** A drag that returns to the player's own bunker has no target, so it adds nothing. */

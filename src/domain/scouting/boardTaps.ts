@@ -1,7 +1,7 @@
 import type {FieldLayout} from '../field/fieldLayout';
 import {getDistance, getDistanceToSegment} from '../field/geometry';
 import {type FieldTouch, findNearestBunker} from '../field/hitTesting';
-import {getItemCentre} from '../field/itemGeometry';
+import {getItemCenter} from '../field/itemGeometry';
 import {type FieldProjection, HIT_RADIUS_PT, toViewPoint} from '../field/projection';
 import {
   type BoardChange,
@@ -37,7 +37,7 @@ function findNearestInRange<Item>(
 export function findNearestMarker({layout, projection, entry}: BoardView, touch: FieldTouch): Marker | null {
   const point = toViewPoint(projection, touch.position);
   return findNearestInRange(computeMarkers(layout, projection, entry.players), marker =>
-    getDistance(point, marker.centre),
+    getDistance(point, marker.center),
   );
 }
 
@@ -46,7 +46,7 @@ function findNearestLane({layout, projection, entry}: BoardView, touch: FieldTou
   const point = toViewPoint(projection, touch.position);
   const markers = computeMarkers(layout, projection, entry.players);
   const segments = entry.lanes.flatMap(lane => {
-    const start = markers.find(marker => marker.player.slot === lane.slot)?.centre;
+    const start = markers.find(marker => marker.player.slot === lane.slot)?.center;
     const end = findItemPoint(layout, projection, lane.targetId);
     return start && end ? [{lane, start, end}] : [];
   });
@@ -62,8 +62,8 @@ function findTappedPlayer(view: BoardView, touch: FieldTouch, target: Target | n
   if (!marker) return null;
   if (!target || target.id === marker.player.bunkerId) return marker.player;
   const point = toViewPoint(view.projection, touch.position);
-  const targetPoint = toViewPoint(view.projection, getItemCentre(target));
-  return getDistance(point, marker.centre) < getDistance(point, targetPoint) ? marker.player : null;
+  const targetPoint = toViewPoint(view.projection, getItemCenter(target));
+  return getDistance(point, marker.center) < getDistance(point, targetPoint) ? marker.player : null;
 }
 
 export function findSelectedPlayer({

@@ -1,6 +1,6 @@
 import {createBuiltInFieldTemplates} from '../field/builtInFieldTemplates';
 import {type FieldLayout, type LayoutItem, listItems} from '../field/fieldLayout';
-import {getItemCentre} from '../field/itemGeometry';
+import {getItemCenter} from '../field/itemGeometry';
 import {formatItemName} from '../field/mirroring';
 import {createPlayer} from './entryEdits';
 import type {Player, PointMarks} from './scoutPoint';
@@ -16,7 +16,7 @@ export function getItemByName(layout: FieldLayout, name: string): LayoutItem {
 
 export function createPlayerInBunker(layout: FieldLayout, slot: number, bunkerName: string): Player {
   const bunker = getItemByName(layout, bunkerName);
-  return createPlayer(slot, {bunkerId: bunker.id, ...getItemCentre(bunker)});
+  return createPlayer(slot, {bunkerId: bunker.id, ...getItemCenter(bunker)});
 }
 
 /** Returns the point that illustrates scouting until the user has one. */

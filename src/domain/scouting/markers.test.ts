@@ -9,17 +9,17 @@ const PROJECTION = createProjection(LAYOUT, {maxWidth: 360});
 it.each([2, 3, 4, 5])('does not overlap the markers of %i players in one bunker', playerCount => {
   const markers = computeMarkers(LAYOUT, PROJECTION, buildEntry(Array(playerCount).fill('Home')).players);
 
-  const distances = markers.slice(1).map(marker => getDistance(marker.centre, markers[0].centre));
+  const distances = markers.slice(1).map(marker => getDistance(marker.center, markers[0].center));
 
   expect(Math.min(...distances)).toBeCloseTo(2 * markers[0].radius);
 });
 
 it('keeps a marker in the corner inside the field', () => {
-  const [{centre, radius}] = computeMarkers(LAYOUT, PROJECTION, [
+  const [{center, radius}] = computeMarkers(LAYOUT, PROJECTION, [
     createPlayer(1, {bunkerId: null, x: 1, y: 0}),
   ]);
 
-  expect(centre).toEqual({x: expect.closeTo(radius), y: expect.closeTo(radius)});
+  expect(center).toEqual({x: expect.closeTo(radius), y: expect.closeTo(radius)});
 });
 
 it('draws a player at the corrected position of the bunker', () => {
@@ -27,7 +27,7 @@ it('draws a player at the corrected position of the bunker', () => {
     bunker.id === getItemId('Home') ? {...bunker, x: 0.2, y: 0.25} : bunker,
   );
 
-  const [{centre}] = computeMarkers({...LAYOUT, bunkers}, PROJECTION, buildEntry(['Home']).players);
+  const [{center}] = computeMarkers({...LAYOUT, bunkers}, PROJECTION, buildEntry(['Home']).players);
 
-  expect(centre).toEqual({x: expect.closeTo(90), y: expect.closeTo(360)});
+  expect(center).toEqual({x: expect.closeTo(90), y: expect.closeTo(360)});
 });

@@ -1,6 +1,6 @@
 import {type FieldLayout, type FieldPosition, findItem} from '../field/fieldLayout';
 import type {Point} from '../field/geometry';
-import {getItemCentre} from '../field/itemGeometry';
+import {getItemCenter} from '../field/itemGeometry';
 import {type FieldProjection, toViewPoint} from '../field/projection';
 import {groupBy} from '../groupBy';
 import {clampToRange} from '../range';
@@ -12,7 +12,7 @@ const MARKER_RADIUS_RANGE_PT = {min: 7, max: 16};
 /** A player's circle, in view points. */
 export interface Marker {
   player: Player;
-  centre: Point;
+  center: Point;
   radius: number;
 }
 
@@ -25,14 +25,14 @@ export function getPlayerPosition(layout: FieldLayout, player: Player): FieldPos
   return layout.bunkers.find(bunker => bunker.id === player.bunkerId) ?? player;
 }
 
-/** Returns the centre of a bunker or gap in view points, or null if `layout` has no item with `itemId`. */
+/** Returns the center of a bunker or gap in view points, or null if `layout` has no item with `itemId`. */
 export function findItemPoint(
   layout: FieldLayout,
   projection: FieldProjection,
   itemId: string | null,
 ): Point | null {
   const item = findItem(layout, itemId);
-  return item && toViewPoint(projection, getItemCentre(item));
+  return item && toViewPoint(projection, getItemCenter(item));
 }
 
 /** Players at one position form a ring around it, and no marker crosses the field's boundary. */
@@ -57,8 +57,8 @@ export function computeMarkers(
         y: clampCoordinate(position.y, layout.width),
       });
       const angle = Math.PI + (2 * Math.PI * index) / group.length;
-      const centre = {x: x + ringRadius * Math.cos(angle), y: y + ringRadius * Math.sin(angle)};
-      return {player, centre, radius};
+      const center = {x: x + ringRadius * Math.cos(angle), y: y + ringRadius * Math.sin(angle)};
+      return {player, center, radius};
     });
   });
 }

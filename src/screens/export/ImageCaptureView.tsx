@@ -39,6 +39,6 @@ export function ImageCaptureView({image, onReady}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Keeps the image off neighbouring screens during a swipe back. A capture ignores the clipping of ancestors.
+  // Keeps the image off neighboring screens during a swipe back. A capture ignores the clipping of ancestors.
   container: {overflow: 'hidden'},
 });

@@ -38,7 +38,7 @@ export const ImagePreviewList = memo(function ImagePreviewList({images, isZoomed
     const pixelSize = getPixelSize(image.size);
     return (
       <View style={styles.preview}>
-        <ScrollView horizontal scrollEnabled={isZoomed} contentContainerStyle={styles.centred}>
+        <ScrollView horizontal scrollEnabled={isZoomed} contentContainerStyle={styles.centered}>
           <View style={[styles.border, {borderColor: colors.outline}]}>
             <ScaledImage image={image} width={imageWidth} />
           </View>
@@ -64,7 +64,7 @@ export const ImagePreviewList = memo(function ImagePreviewList({images, isZoomed
           initialNumToRender={1}
           maxToRenderPerBatch={1}
           windowSize={2}
-          contentContainerStyle={styles.centred}
+          contentContainerStyle={styles.centered}
         />
       )}
     </View>
@@ -72,7 +72,7 @@ export const ImagePreviewList = memo(function ImagePreviewList({images, isZoomed
 });
 
 const styles = StyleSheet.create({
-  centred: {flexGrow: 1, justifyContent: 'center'},
+  centered: {flexGrow: 1, justifyContent: 'center'},
   preview: {gap: spacing.small, paddingBottom: spacing.gap},
   border: {borderWidth: BORDER_WIDTH, borderRadius: radius.small, overflow: 'hidden'},
 });

@@ -12,7 +12,7 @@ import {spacing} from '../../theme/layout';
 interface Props {
   teamNames: TeamNames;
   score: Score;
-  /** Overrides all colours on a filled screen. */
+  /** Overrides all colors on a filled screen. */
   color?: ColorName;
 }
 

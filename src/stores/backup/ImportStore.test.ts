@@ -12,7 +12,7 @@ async function checkFile(file) {
   return services;
 }
 
-it('stays idle when the picker is cancelled', async () => {
+it('stays idle when the picker is canceled', async () => {
   const {importStore} = await checkFile(null);
 
   expect(importStore.state.status).toBe('idle');

@@ -49,7 +49,7 @@ describe('bunkers', () => {
     expect([editor.validateField(), editor.feedback]).toEqual([false, 'noBunkers']);
   });
 
-  it('snaps a bunker placed near the centre line onto it', () => {
+  it('snaps a bunker placed near the center line onto it', () => {
     editor.selectShape('temple');
 
     tapField([73, 60]);
@@ -71,7 +71,7 @@ describe('bunkers', () => {
     expect(editor.layout.bunkers[0]).toMatchObject({x: expect.closeTo(0.3), y: 0.5});
   });
 
-  it('drops the dragged item when a drag is cancelled', () => {
+  it('drops the dragged item when a drag is canceled', () => {
     const drag = startEditorDrag(editor, createTouch(30, 30));
     drag.onMove(createTouch(50, 50));
 
@@ -195,7 +195,7 @@ describe('a pair whose mirror a mark refers to', () => {
 
   it.each([
     ['deleted', () => editor.deleteSelection()],
-    ['merged on the centre line', () => dragFinger([30, 30], [75, 30])],
+    ['merged on the center line', () => dragFinger([30, 30], [75, 30])],
   ])('cannot be %s', (_, runAction) => {
     runAction();
 

@@ -10,7 +10,7 @@ import {
   isBunker,
   type LayoutItem,
 } from '../../domain/field/fieldLayout';
-import {createZone, isDegenerate, setRotation, snapToCentreLine} from '../../domain/field/itemEdits';
+import {createZone, isDegenerate, setRotation, snapToCenterLine} from '../../domain/field/itemEdits';
 import {listDuplicateItems} from '../../domain/field/itemNames';
 import {deleteItem, hasAllItems, putItem} from '../../domain/field/layoutEdits';
 import {createStandardZones} from '../../domain/field/standardZones';
@@ -136,7 +136,7 @@ export class FieldEditorStore {
 
   addZoneCorner(position: FieldPosition): void {
     this.selectItem(null);
-    this.zoneCorners = [...this.zoneCorners, snapToCentreLine(this.layout, position)];
+    this.zoneCorners = [...this.zoneCorners, snapToCenterLine(this.layout, position)];
   }
 
   /** Turns the tapped corners into a zone, or drops them if there are too few. */

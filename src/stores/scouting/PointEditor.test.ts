@@ -1,6 +1,6 @@
 import {buildEntry, getItemId, LAYOUT, listBunkerNames} from '../../../test/scoutingBuilders';
 import {createBuiltInFieldTemplates} from '../../domain/field/builtInFieldTemplates';
-import {getItemCentre} from '../../domain/field/itemGeometry';
+import {getItemCenter} from '../../domain/field/itemGeometry';
 import {createProjection, toFieldTouch, toViewPoint} from '../../domain/field/projection';
 import {getItemByName} from '../../domain/scouting/examplePoint';
 import {PointEditor} from './PointEditor';
@@ -13,7 +13,7 @@ const OPEN_FIELD = {x: 0.005, y: 0.19};
 
 /** `target` is an item's name or a field position. */
 function getTouch(target, projection = PROJECTION) {
-  const position = typeof target === 'string' ? getItemCentre(getItemByName(LAYOUT, target)) : target;
+  const position = typeof target === 'string' ? getItemCenter(getItemByName(LAYOUT, target)) : target;
   return toFieldTouch(projection, toViewPoint(projection, position));
 }
 
@@ -65,7 +65,7 @@ describe('position mode', () => {
       ['right', 1],
       ['left', 3],
       ['right', 3],
-    ])("snaps a tap on each bunker's centre to it, from end %s at zoom %i", (side, zoom) => {
+    ])("snaps a tap on each bunker's center to it, from end %s at zoom %i", (side, zoom) => {
       const projection = createProjection(layout, {maxWidth: FIELD_WIDTH * zoom, nearEnd: side});
 
       const bunkerIds = layout.bunkers.map(bunker => {
@@ -96,7 +96,7 @@ describe('position mode', () => {
     expect(listBunkerNames(editor.entry)).toEqual(['Home', 'Home']);
   });
 
-  it("adds a player to a bunker within a neighbour's hit radius", () => {
+  it("adds a player to a bunker within a neighbor's hit radius", () => {
     const editor = createEditor(['Snake 1']);
     const projection = createProjection(LAYOUT, {maxWidth: 200});
 

@@ -16,20 +16,20 @@ interface Props {
   color: ToneColor;
 }
 
-export function BadgeView({badge: {centre, text, caption, weight}, radius, color}: Props): ReactElement {
+export function BadgeView({badge: {center, text, caption, weight}, radius, color}: Props): ReactElement {
   const {colors, fieldColors} = useAppTheme();
   const isFilled = weight >= MIN_FILLED_WEIGHT;
   const contentColor = isFilled ? 'onFill' : color;
   const circleStyle = {
-    left: centre.x - radius,
-    top: centre.y - radius,
+    left: center.x - radius,
+    top: center.y - radius,
     width: 2 * radius,
     height: 2 * radius,
     borderRadius: radius,
     borderColor: colors[color],
     backgroundColor: isFilled ? colors[color] : fieldColors.markerOutline,
   };
-  const captionStyle = {left: centre.x - CAPTION_WIDTH / 2, top: centre.y + radius};
+  const captionStyle = {left: center.x - CAPTION_WIDTH / 2, top: center.y + radius};
   return (
     <>
       <View style={[styles.badge, circleStyle]}>

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import {SecondaryArrow} from '../../../components/scouting/MarkShapes';
 import type {PathStatistic} from '../../../domain/analytics/itemStatistics';
-import {getItemCentre} from '../../../domain/field/itemGeometry';
+import {getItemCenter} from '../../../domain/field/itemGeometry';
 import {toViewPoint} from '../../../domain/field/projection';
 import type {ToneColor} from '../../../theme/createColors';
 import {type DiagramProps, StatisticDiagram} from './StatisticDiagram';
@@ -19,13 +19,13 @@ export function SecondaryDiagram({statistics, ...diagramProps}: Props): ReactEle
     <StatisticDiagram
       {...diagramProps}
       badges={[]}
-      labelledItems={statistics.flatMap(({subject}) => [subject.from.item, subject.to.item])}
+      labeledItems={statistics.flatMap(({subject}) => [subject.from.item, subject.to.item])}
       renderMarks={(projection, badgeRadius) =>
         statistics.map(({subject: {key, from, to}, count}) => (
           <SecondaryArrow
             key={key}
-            start={toViewPoint(projection, getItemCentre(from.item))}
-            end={toViewPoint(projection, getItemCentre(to.item))}
+            start={toViewPoint(projection, getItemCenter(from.item))}
+            end={toViewPoint(projection, getItemCenter(to.item))}
             strokeWidth={badgeRadius * (0.08 + (0.16 * count) / maxCount)}
           />
         ))

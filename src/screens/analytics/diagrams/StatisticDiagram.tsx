@@ -5,7 +5,7 @@ import {Circle} from 'react-native-svg';
 import {FieldDiagram} from '../../../components/field/FieldDiagram';
 import type {FieldLayout, LayoutItem} from '../../../domain/field/fieldLayout';
 import {getCircleBounds} from '../../../domain/field/geometry';
-import {getItemCentre} from '../../../domain/field/itemGeometry';
+import {getItemCenter} from '../../../domain/field/itemGeometry';
 import {createProjection, type FieldProjection} from '../../../domain/field/projection';
 import {clampToRange} from '../../../domain/range';
 import type {ToneColor} from '../../../theme/createColors';
@@ -31,7 +31,7 @@ interface Props extends DiagramProps {
   badges: readonly Badge[];
   color: ToneColor;
   /** Items to name besides those of the badges. */
-  labelledItems?: readonly LayoutItem[];
+  labeledItems?: readonly LayoutItem[];
   showsGaps?: boolean;
   showsZones?: boolean;
   /** Returns SVG elements to draw under the badges. */
@@ -45,13 +45,13 @@ export function StatisticDiagram({
   maxHeight,
   badges,
   color,
-  labelledItems = [],
+  labeledItems = [],
   showsGaps = false,
   showsZones,
   renderMarks,
 }: Props): ReactElement {
   const {colors} = useAppTheme();
-  const positions = [...badges.map(badge => badge.position), ...labelledItems.map(getItemCentre)];
+  const positions = [...badges.map(badge => badge.position), ...labeledItems.map(getItemCenter)];
   const maxX = Math.max(...positions.map(({x}) => x));
   const visibleFraction = clampToRange(maxX + CROP_MARGIN, VISIBLE_FRACTION_RANGE);
   const projection = createProjection(layout, {maxWidth, maxHeight, visibleFraction});
@@ -69,19 +69,19 @@ export function StatisticDiagram({
         labels={{
           priorityIds: [
             ...shownBadges.flatMap(badge => badge.itemId ?? []),
-            ...labelledItems.map(({id}) => id),
+            ...labeledItems.map(({id}) => id),
           ],
           isPriorityOnly: true,
-          obstacles: shownBadges.map(({centre}) => getCircleBounds(centre, radius)),
+          obstacles: shownBadges.map(({center}) => getCircleBounds(center, radius)),
           fontSize: radius * LABEL_SIZE_PER_RADIUS,
         }}
         marks={
           <>
-            {positionedBadges.map(({centre, weight}, index) => (
+            {positionedBadges.map(({center, weight}, index) => (
               <Circle
                 key={index}
-                cx={centre.x}
-                cy={centre.y}
+                cx={center.x}
+                cy={center.y}
                 r={radius * (1 + weight)}
                 fill={colors[color]}
                 fillOpacity={0.2}

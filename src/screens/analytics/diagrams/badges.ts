@@ -1,6 +1,6 @@
 import type {FieldPosition, LayoutItem} from '../../../domain/field/fieldLayout';
 import {getDistance, type Point} from '../../../domain/field/geometry';
-import {getItemCentre} from '../../../domain/field/itemGeometry';
+import {getItemCenter} from '../../../domain/field/itemGeometry';
 import {type FieldProjection, toViewPoint} from '../../../domain/field/projection';
 import {clampToRange} from '../../../domain/range';
 
@@ -11,7 +11,7 @@ export interface Badge {
   position: FieldPosition;
   /** The item whose name goes beside the badge, if any. */
   itemId: string | null;
-  /** Printed under a badge that is not at its item's centre. */
+  /** Printed under a badge that is not at its item's center. */
   caption?: string;
   /** Null draws a player. */
   text: string | null;
@@ -22,13 +22,13 @@ export interface Badge {
 }
 
 export interface PositionedBadge extends Badge {
-  centre: Point;
+  center: Point;
   /** False leaves only the halo. */
   isShown: boolean;
 }
 
 export function createItemBadge(item: LayoutItem, text: string | null, weight: number): Badge {
-  return {position: getItemCentre(item), itemId: item.id, text, weight};
+  return {position: getItemCenter(item), itemId: item.id, text, weight};
 }
 
 /** Keeps each badge inside the view, and shows the first twelve that overlap no earlier one. */
@@ -38,18 +38,18 @@ export function positionBadges(
   radius: number,
 ): PositionedBadge[] {
   const {width, height} = projection.viewSize;
-  const shownCentres: Point[] = [];
+  const shownCenters: Point[] = [];
   return badges.map(badge => {
     const {x, y} = toViewPoint(projection, badge.position);
-    const centre = {
+    const center = {
       x: clampToRange(x, {min: radius, max: width - radius}),
       y: clampToRange(y, {min: radius, max: height - radius}),
     };
     const hasRoom =
-      shownCentres.length < MAX_SHOWN_BADGE_COUNT &&
-      shownCentres.every(other => getDistance(centre, other) >= 2 * radius);
+      shownCenters.length < MAX_SHOWN_BADGE_COUNT &&
+      shownCenters.every(other => getDistance(center, other) >= 2 * radius);
     const isShown = badge.isAlwaysShown || hasRoom;
-    if (isShown) shownCentres.push(centre);
-    return {...badge, centre, isShown};
+    if (isShown) shownCenters.push(center);
+    return {...badge, center, isShown};
   });
 }

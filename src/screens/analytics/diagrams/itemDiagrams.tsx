@@ -12,9 +12,9 @@ import {
   formatAsPercent,
   type RatioFormatter,
 } from '../../../domain/analytics/statisticFormats';
-import {getBounds, getRectCentre} from '../../../domain/field/geometry';
-import {getItemCentre, listVertices} from '../../../domain/field/itemGeometry';
-import {CENTRE_LINE_X} from '../../../domain/field/mirroring';
+import {getBounds, getRectCenter} from '../../../domain/field/geometry';
+import {getItemCenter, listVertices} from '../../../domain/field/itemGeometry';
+import {CENTER_LINE_X} from '../../../domain/field/mirroring';
 import {toViewPoint} from '../../../domain/field/projection';
 import type {ToneColor} from '../../../theme/createColors';
 import {type Badge, createItemBadge} from './badges';
@@ -50,13 +50,13 @@ export function LaneDiagram({statistics, ...diagramProps}: Props<ItemStatistic>)
       {...diagramProps}
       showsGaps
       badges={createPercentBadges(statistics)}
-      labelledItems={lanes.map(lane => lane.origin)}
+      labeledItems={lanes.map(lane => lane.origin)}
       renderMarks={projection =>
         lanes.map(({origin, statistic}) => (
           <LaneLine
             key={statistic.subject.key}
-            start={toViewPoint(projection, getItemCentre(origin))}
-            end={toViewPoint(projection, getItemCentre(statistic.subject.item))}
+            start={toViewPoint(projection, getItemCenter(origin))}
+            end={toViewPoint(projection, getItemCenter(statistic.subject.item))}
             strokeWidth={2 + 2 * getRate(statistic)}
             outcome={statistic.count > 0 ? 'kill' : 'none'}
           />
@@ -84,10 +84,10 @@ export function ZoneDiagram({
   const badges = statistics.flatMap(statistic => {
     const {item} = statistic.subject;
     if (!item) return [];
-    // A zone that crosses the centre line gets its badge in the near half, where players break to.
+    // A zone that crosses the center line gets its badge in the near half, where players break to.
     const bounds = getBounds(listVertices(item));
-    const width = bounds.x < CENTRE_LINE_X ? Math.min(bounds.width, CENTRE_LINE_X - bounds.x) : bounds.width;
-    const position = getRectCentre({...bounds, width});
+    const width = bounds.x < CENTER_LINE_X ? Math.min(bounds.width, CENTER_LINE_X - bounds.x) : bounds.width;
+    const position = getRectCenter({...bounds, width});
     return {
       position,
       itemId: null,

@@ -45,7 +45,7 @@ const PendingCorners = observer(function PendingCorners({editor, projection}: Pr
         />
       )}
       {corners.map((corner, index) => (
-        <Handle key={index} kind="vertex" centre={toViewPoint(projection, corner)} />
+        <Handle key={index} kind="vertex" center={toViewPoint(projection, corner)} />
       ))}
     </>
   );

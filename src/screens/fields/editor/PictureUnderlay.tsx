@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {Image, StyleSheet} from 'react-native';
 
-import {getRectCentre} from '../../../domain/field/geometry';
+import {getRectCenter} from '../../../domain/field/geometry';
 import {type FieldProjection, getViewRotationDeg, toViewPoint} from '../../../domain/field/projection';
 import type {TracedPicture} from '../../../stores/field/TracedPicture';
 
@@ -12,7 +12,7 @@ interface Props {
 
 export const PictureUnderlay = observer(function PictureUnderlay({picture, projection}: Props) {
   const {placement, image} = picture;
-  const centre = toViewPoint(projection, getRectCentre(placement));
+  const center = toViewPoint(projection, getRectCenter(placement));
   const lengthPt = placement.width * projection.fieldSize.length * projection.pointsPerMetre;
   const widthPt = placement.height * projection.fieldSize.width * projection.pointsPerMetre;
   const [width, height] = placement.quarterTurns % 2 === 0 ? [lengthPt, widthPt] : [widthPt, lengthPt];
@@ -27,8 +27,8 @@ export const PictureUnderlay = observer(function PictureUnderlay({picture, proje
       style={[
         styles.picture,
         {
-          left: centre.x - width / 2,
-          top: centre.y - height / 2,
+          left: center.x - width / 2,
+          top: center.y - height / 2,
           width,
           height,
           transform: [{rotate: `${rotationDeg}deg`}],

@@ -4,7 +4,7 @@ import {Circle, G, Path} from 'react-native-svg';
 import {formatOutline, formatPolyline} from '../../../components/field/svgPaths';
 import {isBunker, isGap, type LayoutItem} from '../../../domain/field/fieldLayout';
 import {getCircleBounds, type Point, type Rect} from '../../../domain/field/geometry';
-import {getItemCentre, getItemOutline} from '../../../domain/field/itemGeometry';
+import {getItemCenter, getItemOutline} from '../../../domain/field/itemGeometry';
 import {type ItemHandle, listHandles} from '../../../domain/field/itemHandles';
 import {type FieldProjection, getHitRadius, toViewPoint} from '../../../domain/field/projection';
 import {useAppTheme} from '../../../theme/useAppTheme';
@@ -18,19 +18,19 @@ const HANDLE_STYLES: Record<ItemHandle['kind'], {radius: number; symbol?: string
 
 interface HandleProps {
   kind: ItemHandle['kind'];
-  centre: Point;
+  center: Point;
 }
 
 /** A bunker or a gap is its own move handle. */
 function listVisibleHandles(projection: FieldProjection, item: LayoutItem): HandleProps[] {
   return listHandles(projection.fieldSize, item, getHitRadius(projection))
     .filter(({kind}) => kind !== 'move' || !(isBunker(item) || isGap(item)))
-    .map(({kind, position}) => ({kind, centre: toViewPoint(projection, position)}));
+    .map(({kind, position}) => ({kind, center: toViewPoint(projection, position)}));
 }
 
 export function listHandleBounds(projection: FieldProjection, item: LayoutItem): Rect[] {
-  return listVisibleHandles(projection, item).map(({kind, centre}) =>
-    getCircleBounds(centre, HANDLE_STYLES[kind].radius),
+  return listVisibleHandles(projection, item).map(({kind, center}) =>
+    getCircleBounds(center, HANDLE_STYLES[kind].radius),
   );
 }
 
@@ -54,9 +54,9 @@ const HandleSymbol = memo(function HandleSymbol({kind}: Pick<HandleProps, 'kind'
   );
 });
 
-export function Handle({kind, centre}: HandleProps): ReactElement {
+export function Handle({kind, center}: HandleProps): ReactElement {
   return (
-    <G transform={[1, 0, 0, 1, centre.x, centre.y]}>
+    <G transform={[1, 0, 0, 1, center.x, center.y]}>
       <HandleSymbol kind={kind} />
     </G>
   );
@@ -77,7 +77,7 @@ export function SelectionMarks({
     <>
       {rotationHandle && (
         <Path
-          d={formatPolyline([toViewPoint(projection, getItemCentre(item)), rotationHandle.centre])}
+          d={formatPolyline([toViewPoint(projection, getItemCenter(item)), rotationHandle.center])}
           stroke={colors.accent}
           strokeDasharray={[2, 2]}
         />

@@ -37,15 +37,7 @@ const GameProgressBar = observer(function GameProgressBar() {
   );
 });
 
-function LabelledTime({
-  label,
-  time,
-  isLarge,
-}: {
-  label: string;
-  time: string;
-  isLarge?: boolean;
-}): ReactElement {
+function LabeledTime({label, time, isLarge}: {label: string; time: string; isLarge?: boolean}): ReactElement {
   return (
     <Row accessible aria-label={`${label}, ${time}`} gap={6}>
       <AppText color="secondaryText">{label}</AppText>
@@ -70,8 +62,8 @@ export const LiveDetails = observer(function LiveDetails() {
     <View style={styles.liveDetails}>
       <GameProgressBar />
       <Row justify="space-between" style={styles.wrappingRow}>
-        <LabelledTime label={pointLabel} time={pointTime} />
-        {timeToHalftime !== null && <LabelledTime label="Halftime in" time={timeToHalftime} />}
+        <LabeledTime label={pointLabel} time={pointTime} />
+        {timeToHalftime !== null && <LabeledTime label="Halftime in" time={timeToHalftime} />}
         {hasPenaltyWarning && (
           <AppText variant="label" color="error">
             Major penalty loses the point
@@ -92,7 +84,7 @@ export const BreakDetails = observer(function BreakDetails() {
 
   return (
     <Row justify="space-evenly" style={styles.wrappingRow}>
-      <LabelledTime label={clockLabel} time={gameTime} isLarge />
+      <LabeledTime label={clockLabel} time={gameTime} isLarge />
       {isBreak && lastPoint && (
         <Row gap={spacing.tiny}>
           <Icon name={lastPoint.winner ? 'swap-horizontal-bold' : 'equal'} size={22} color="break" />

@@ -25,7 +25,7 @@ interface TeamProps {
 }
 
 interface TeamTextProps extends TeamProps {
-  /** Overrides the colour on a filled panel. */
+  /** Overrides the color on a filled panel. */
   color?: ColorName;
 }
 

@@ -15,7 +15,7 @@ import {spacing} from '../../../theme/layout';
 import {useAppTheme} from '../../../theme/useAppTheme';
 import {getTeamColor} from '../teamColors';
 
-/** The final scoreboard, under a banner in the winner's colour. */
+/** The final scoreboard, under a banner in the winner's color. */
 export function ResultCard({match}: {match: MatchSummary}): ReactElement {
   const {colors} = useAppTheme();
   const {isShort} = useScreenLayout();

@@ -13,7 +13,7 @@ import {DragOverlay} from './DragOverlay';
 import {SelectionRings} from './SelectionRings';
 
 /** In points per metre. On a smaller field, only the items that the marks use are named. */
-const MIN_FULLY_LABELLED_SCALE = 7;
+const MIN_FULLY_LABELED_SCALE = 7;
 
 export const BoardField = observer(function BoardField({board: {editor}, viewport}: BoardViewportProps) {
   const {layout, entry} = editor;
@@ -37,7 +37,7 @@ export const BoardField = observer(function BoardField({board: {editor}, viewpor
       layout={layout}
       labels={{
         ...createLabelOptions(layout, projection, entry),
-        isPriorityOnly: projection.pointsPerMetre < MIN_FULLY_LABELLED_SCALE,
+        isPriorityOnly: projection.pointsPerMetre < MIN_FULLY_LABELED_SCALE,
       }}
       marks={<PointLines layout={layout} projection={projection} markers={markers} lanes={entry.lanes} />}
       onTap={handleTap}

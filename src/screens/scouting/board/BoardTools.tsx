@@ -22,7 +22,7 @@ const MIN_PICKER_WIDTH = 96;
 
 type ToolProps = Pick<TouchableProps, 'style'>;
 
-/** Condensed, so that five labelled buttons fit a 320 pt screen. */
+/** Condensed, so that five labeled buttons fit a 320 pt screen. */
 export function ToolLabel({label, color}: {label: string; color?: ColorName}): ReactElement {
   return (
     <AppText variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit style={styles.toolLabel}>

@@ -8,7 +8,7 @@ import {FieldOverlay} from '../../../components/field/FieldOverlay';
 import {formatOutline, formatPolyline} from '../../../components/field/svgPaths';
 import {PlayerMarker} from '../../../components/scouting/PlayerMarker';
 import type {Point} from '../../../domain/field/geometry';
-import {getItemCentre, getItemOutline} from '../../../domain/field/itemGeometry';
+import {getItemCenter, getItemOutline} from '../../../domain/field/itemGeometry';
 import {formatItemName} from '../../../domain/field/mirroring';
 import {type FieldProjection, toViewPoint} from '../../../domain/field/projection';
 import {clampToRange} from '../../../domain/range';
@@ -33,7 +33,7 @@ export const DragOverlay = observer(function DragOverlay({editor, projection, ma
     <>
       <FieldOverlay projection={projection}>
         {target && <TargetHighlight target={target} projection={projection} />}
-        <DragLine editor={editor} projection={projection} start={marker.centre} />
+        <DragLine editor={editor} projection={projection} start={marker.center} />
       </FieldOverlay>
       <PlayerMarker {...marker} />
       {target && <TargetName target={target} projection={projection} />}
@@ -60,7 +60,7 @@ interface TargetProps {
 
 function TargetHighlight({target, projection}: TargetProps): ReactElement {
   const {highlight} = useAppTheme().fieldColors;
-  const {x, y} = toViewPoint(projection, getItemCentre(target));
+  const {x, y} = toViewPoint(projection, getItemCenter(target));
   return (
     <>
       <Circle cx={x} cy={y} r={HALO_RADIUS} fill={highlight} fillOpacity={0.16} stroke={highlight} />
@@ -78,12 +78,12 @@ function TargetHighlight({target, projection}: TargetProps): ReactElement {
 
 function TargetName({target, projection}: TargetProps): ReactElement {
   const {colors} = useAppTheme();
-  const {x, y} = toViewPoint(projection, getItemCentre(target));
+  const {x, y} = toViewPoint(projection, getItemCenter(target));
   const {width, height} = NAME_BOX_SIZE;
-  const centreY = y < NAME_OFFSET + height / 2 ? y + NAME_OFFSET : y - NAME_OFFSET;
+  const centerY = y < NAME_OFFSET + height / 2 ? y + NAME_OFFSET : y - NAME_OFFSET;
   const left = clampToRange(x - width / 2, {min: 0, max: projection.viewSize.width - width});
   return (
-    <View style={[styles.nameBox, {left, top: centreY - height / 2}]}>
+    <View style={[styles.nameBox, {left, top: centerY - height / 2}]}>
       <View style={[styles.namePill, {backgroundColor: colors.text}]}>
         <AppText variant="bodyStrong" color="onFill" numberOfLines={1} allowFontScaling={false}>
           {formatItemName(projection.fieldSize, target, projection.nearEnd)}

@@ -17,15 +17,15 @@ export const SelectionRings = observer(function SelectionRings({editor, projecti
   const laneEnd = findItemPoint(layout, projection, selection?.laneTargetId ?? null);
   return (
     <>
-      <Ring centre={marker.centre} radius={marker.radius + RING_MARGIN} />
-      {laneEnd && <Ring centre={laneEnd} radius={marker.radius + RING_MARGIN / 2} />}
+      <Ring center={marker.center} radius={marker.radius + RING_MARGIN} />
+      {laneEnd && <Ring center={laneEnd} radius={marker.radius + RING_MARGIN / 2} />}
     </>
   );
 });
 
-function Ring({centre, radius}: {centre: Point; radius: number}): ReactElement {
+function Ring({center, radius}: {center: Point; radius: number}): ReactElement {
   const {fieldColors} = useAppTheme();
-  const {x, y, ...size} = getCircleBounds(centre, radius);
+  const {x, y, ...size} = getCircleBounds(center, radius);
   return (
     <View
       style={[styles.ring, size, {left: x, top: y, borderRadius: radius, borderColor: fieldColors.highlight}]}
