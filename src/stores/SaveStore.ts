@@ -12,6 +12,7 @@ interface SaveFailure {
 /** The one path for writes: it records each failed save until a retry succeeds or the user dismisses it. */
 export class SaveStore {
   private readonly failures = new Map<object, SaveFailure>();
+  private readonly savingOwners = new Set<object>();
 
   constructor() {
     makeObservable<this, 'failures' | 'setFailure'>(this, {
@@ -32,18 +33,22 @@ export class SaveStore {
 
   /** Runs `operation` and never rejects. The outcome replaces any earlier failure of the same `owner`. */
   async attemptSave(owner: object, operation: SaveOperation): Promise<void> {
+    this.savingOwners.add(owner);
     try {
       await operation();
       this.clearFailure(owner);
     } catch (error) {
       this.setFailure(owner, {error, operation});
+    } finally {
+      this.savingOwners.delete(owner);
     }
   }
 
+  /** Skips an owner whose save is in progress, because an operation that creates a record would create two. */
   async retryFailures(): Promise<void> {
     for (const owner of [...this.failures.keys()]) {
       const failure = this.failures.get(owner);
-      if (failure) await this.attemptSave(owner, failure.operation);
+      if (failure && !this.savingOwners.has(owner)) await this.attemptSave(owner, failure.operation);
     }
   }
 

@@ -88,6 +88,22 @@ describe('saving', () => {
     expect(await listPoints(services)).toHaveLength(1);
   });
 
+  it('stores one point when Retry is pressed during a second save', async () => {
+    const services = await createServices();
+    const board = await openBoard(services);
+    const owner = {};
+    const attemptSave = () => services.saveStore.attemptSave(owner, () => board.savePoint());
+    board.editor.setEntry(WON_ENTRY);
+    await waitForWrites(services);
+    await services.storage.setFull(true);
+    await attemptSave();
+    await services.storage.setFull(false);
+
+    await Promise.all([attemptSave(), services.saveStore.retryFailures()]);
+
+    expect((await listPoints(services)).map(point => point.number)).toEqual([1]);
+  });
+
   it('keeps the entry when the disk is full', async () => {
     const services = await createServices();
     const board = await openBoard(services);
