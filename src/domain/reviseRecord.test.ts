@@ -1,5 +1,11 @@
 import {reviseRecord} from './reviseRecord';
 
+const RECORD = {id: 'record', updatedAt: 500, name: 'Northside'};
+
 it('increases updatedAt when the clock was set back', () => {
-  expect(reviseRecord({id: 'record', updatedAt: 500}, {}, 100).updatedAt).toBe(501);
+  expect(reviseRecord(RECORD, {name: 'Static'}, 100).updatedAt).toBe(501);
+});
+
+it('keeps updatedAt when no value changes', () => {
+  expect(reviseRecord(RECORD, {name: 'Northside'}, 900).updatedAt).toBe(500);
 });

@@ -2,6 +2,7 @@ import {action, computed, makeObservable, observable, runInAction} from 'mobx';
 
 import type {SettingsRepository} from '../database/SettingsRepository';
 import type {StoredRecord} from '../domain/record';
+import {reviseRecord} from '../domain/reviseRecord';
 import {DEFAULT_SETTINGS, type Settings} from '../domain/settings/settings';
 import type {Clock} from '../platform/Clock';
 import type {SaveStore} from './SaveStore';
@@ -37,7 +38,7 @@ export class SettingsStore {
 
   /** Applies `changes` at once, and then stores them. */
   updateSettings(changes: Partial<Omit<Settings, keyof StoredRecord>>): Promise<void> {
-    Object.assign(this.settings, changes, {updatedAt: this.clock.getWallTimeMs()});
+    Object.assign(this.settings, reviseRecord<Settings>(this.settings, changes, this.clock.getWallTimeMs()));
     return this.saveStore.attemptSave(this, () => this.repository.saveSettings(this.settings));
   }
 

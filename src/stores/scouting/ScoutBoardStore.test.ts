@@ -104,6 +104,23 @@ describe('saving', () => {
     expect((await listPoints(services)).map(point => point.number)).toEqual([1]);
   });
 
+  it('increases updatedAt when only the marks of a reopened point change', async () => {
+    const services = await createServices([buildPoint(1, {result: WON_ENTRY.result})]);
+
+    await saveEntry(await openBoard(services, buildPoint(1).id));
+
+    expect(await listPoints(services)).toMatchObject([{updatedAt: services.clock.getWallTimeMs()}]);
+  });
+
+  it('keeps updatedAt when a reopened point is saved without an edit', async () => {
+    const services = await createServices([buildPoint(1)]);
+    const board = await openBoard(services, buildPoint(1).id);
+
+    await board.savePoint();
+
+    expect(await listPoints(services)).toMatchObject([{updatedAt: 1}]);
+  });
+
   it('keeps the entry when the disk is full', async () => {
     const services = await createServices();
     const board = await openBoard(services);

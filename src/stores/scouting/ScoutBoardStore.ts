@@ -2,7 +2,7 @@ import {action, compareStructural, computed, makeObservable, observableRef, reac
 import {v4 as createUuid} from 'uuid';
 
 import type {FieldLayout} from '../../domain/field/fieldLayout';
-import {reviseRecord} from '../../domain/reviseRecord';
+import {getRevisionTime} from '../../domain/reviseRecord';
 import {isEntryEmpty, type PointEntry} from '../../domain/scouting/pointDraft';
 import {createMarkedPoint, type MarkedPoint, type PointResult} from '../../domain/scouting/scoutPoint';
 import type {Clock} from '../../platform/Clock';
@@ -117,9 +117,11 @@ export class ScoutBoardStore {
 
   private buildPoint(result: PointResult): MarkedPoint {
     const {game, savedPoint, pointNumber} = this.data;
+    // With a later `updatedAt`, an unedited point would outrank another scout's edit in an import.
+    if (savedPoint && !this.hasUnsavedChanges) return savedPoint;
     const nowMs = this.dependencies.clock.getWallTimeMs();
     const point = savedPoint
-      ? reviseRecord(savedPoint, {result}, nowMs)
+      ? {...savedPoint, result, updatedAt: getRevisionTime(savedPoint, nowMs)}
       : {
           id: createUuid(),
           eventId: game.eventId,
