@@ -1,5 +1,11 @@
 import {MINUTE_MS} from '../time/duration';
-import {getPositionMs, seekStopwatch, STARTED_STOPWATCH, type Stopwatch} from '../time/stopwatch';
+import {
+  getPositionMs,
+  seekStopwatch,
+  STARTED_STOPWATCH,
+  stopStopwatch,
+  type Stopwatch,
+} from '../time/stopwatch';
 import type {DrillPreset} from './drillPreset';
 import {
   type DrillInterval,
@@ -83,13 +89,15 @@ export function computeDrillState(
 /** Moves to the start of the next phase. `state` is the state of `run` at `elapsedMs`. */
 export function skipDrillPhase(
   run: DrillRun,
-  {phase, phaseRemainingMs}: DrillState,
+  {phase, phaseRemainingMs, nextInterval}: DrillState,
   elapsedMs: number,
 ): DrillRun {
   const phaseEndMs = getPositionMs(run.stopwatch, elapsedMs) + phaseRemainingMs;
+  const stopwatch = seekStopwatch(run.stopwatch, elapsedMs, phaseEndMs);
   return {
     ...run,
-    stopwatch: seekStopwatch(run.stopwatch, elapsedMs, phaseEndMs),
+    // A stopwatch that stayed paused at the end would never play the last cue.
+    stopwatch: nextInterval ? stopwatch : stopStopwatch(stopwatch, elapsedMs),
     skippedMs: run.skippedMs + phaseRemainingMs,
     skippedRoundCount: run.skippedRoundCount + (phase === 'work' ? 1 : 0),
   };

@@ -80,6 +80,16 @@ describe('cues', () => {
     ]);
   });
 
+  it('plays "drillEnd" when the last phase is skipped during a pause', async () => {
+    const {drillStore, clock, audioDevice} = await startDrill(45_000);
+
+    drillStore.togglePause();
+    drillStore.skipPhase();
+    clock.advanceTime(1000);
+
+    expect(audioDevice.listPlayedSounds().at(-1)).toEqual({sound: 'drillEnd', timeMs: 45_000});
+  });
+
   it('queues only the lookahead window of the longest drill', async () => {
     const {audioDevice} = await startDrill(20_040, {workS: 600, restS: 600, rounds: 50, bpm: 240});
 
