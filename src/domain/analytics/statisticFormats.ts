@@ -1,4 +1,4 @@
-import {formatCount, formatPercent} from '../text/numbers';
+import {formatCount, formatPercent, formatQuotient} from '../text/numbers';
 import type {Ratio} from './statistic';
 
 export interface FormattedRatio {
@@ -16,9 +16,7 @@ export function formatAsPercent({count, total}: Ratio): FormattedRatio {
 
 /** Returns "1.8" and "43/24". */
 export function formatAsAverage({count, total}: Ratio): FormattedRatio {
-  // Rounding tenths first keeps halves exact: (7 / 20).toFixed(1) is "0.3".
-  const value = total === 0 ? '—' : (Math.round((count * 10) / total) / 10).toFixed(1);
-  return {value, counts: `${count}/${total}`};
+  return {value: formatQuotient(count, total), counts: `${count}/${total}`};
 }
 
 /** Returns "5" and "of 17". */

@@ -1,5 +1,6 @@
 import {buildDrillSession} from '../../../test/trainingBuilders';
 import {
+  formatAverageRating,
   formatTrainingTime,
   groupSessionsByDay,
   listPresetTotals,
@@ -52,7 +53,12 @@ it('splits sessions into days at local midnight', () => {
 
 it.each([
   [3_599_000, '59:59'],
+  [4_140_000, '1.2 h'],
   [12_240_000, '3.4 h'],
 ])('formats a training time of %i ms as "%s"', (totalMs, expected) => {
   expect(formatTrainingTime(totalMs)).toBe(expected);
+});
+
+it('rounds an average rating of 4.35 up', () => {
+  expect(formatAverageRating({ratingSum: 87, sessionCount: 20})).toBe('4.4');
 });

@@ -4,6 +4,7 @@ import {startOfDay} from 'date-fns/startOfDay';
 import {startOfISOWeek} from 'date-fns/startOfISOWeek';
 
 import {groupBy} from '../groupBy';
+import {formatQuotient} from '../text/numbers';
 import {formatDuration, MINUTE_MS} from '../time/duration';
 import {type LocalDate, toLocalDate} from '../time/localDate';
 import type {DrillSession} from './drillSession';
@@ -63,11 +64,11 @@ export function groupSessionsByDay(sessions: readonly DrillSession[]): Map<numbe
 
 /** Returns m:ss below one hour, and from then on hours such as "3.4 h". */
 export function formatTrainingTime(totalMs: number): string {
-  return totalMs < HOUR_MS ? formatDuration(totalMs) : `${(totalMs / HOUR_MS).toFixed(1)} h`;
+  return totalMs < HOUR_MS ? formatDuration(totalMs) : `${formatQuotient(totalMs, HOUR_MS)} h`;
 }
 
 export function formatAverageRating({ratingSum, sessionCount}: DrillTotals): string {
-  return sessionCount === 0 ? '—' : (ratingSum / sessionCount).toFixed(1);
+  return formatQuotient(ratingSum, sessionCount);
 }
 
 /** Returns local midnight of the Monday on or before `date`, so that a weekend lies in one week. */

@@ -3,6 +3,12 @@ export function formatPercent(count: number, total: number): string {
   return total === 0 ? '—' : `${Math.round((count * 100) / total)}%`;
 }
 
+/** Returns the quotient with one decimal, such as "1.8", or "—" when `divisor` is 0. */
+export function formatQuotient(dividend: number, divisor: number): string {
+  // Rounding tenths first keeps halves exact: (7 / 20).toFixed(1) is "0.3".
+  return divisor === 0 ? '—' : (Math.round((dividend * 10) / divisor) / 10).toFixed(1);
+}
+
 /** Returns "1 point" or "3 points". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
