@@ -31,3 +31,14 @@ it('adds a suffix to an incoming name that another record has', () => {
 
   expect(records).toMatchObject([{name: 'Club'}, {name: 'club (2)'}]);
 });
+
+it('normalizes a linear number of names when 1,000 records have one name', () => {
+  const incoming = Array.from({length: 1000}, (_, index) => ({id: `${index}`, updatedAt: 1, name: 'Club'}));
+  const normalize = jest.spyOn(String.prototype, 'normalize');
+
+  mergeWithUniqueNames([], incoming);
+  const callCount = normalize.mock.calls.length;
+  normalize.mockRestore();
+
+  expect(callCount).toBeLessThanOrEqual(5000);
+});

@@ -24,11 +24,16 @@ export function mergeById<Entity extends StoredRecord>(
 /** Returns a function that reserves a name, with a suffix such as " (2)" if it is in use. */
 export function createNameAllocator(namedRecords: readonly {name: string}[]): (name: string) => string {
   const usedNames = new Set(namedRecords.map(record => normalizeName(record.name)));
+  const nextSuffixes = new Map<string, number>();
   return name => {
+    const nameKey = normalizeName(name);
+    let suffix = nextSuffixes.get(nameKey) ?? 2;
     let uniqueName = name;
-    for (let suffix = 2; usedNames.has(normalizeName(uniqueName)); suffix++) {
+    while (usedNames.has(normalizeName(uniqueName))) {
       uniqueName = `${name} (${suffix})`;
+      suffix++;
     }
+    nextSuffixes.set(nameKey, suffix);
     usedNames.add(normalizeName(uniqueName));
     return uniqueName;
   };
