@@ -1,6 +1,4 @@
-import {prepareSave} from '../src/database/operations';
-import {prepareSavePoint} from '../src/database/scouting/pointQueries';
-import {eventsTable, gamesTable, teamsTable} from '../src/database/tables/scoutingTables';
+import {prepareEventRecords} from '../dev/datasets/scoutingRecords';
 import {createBuiltInFieldTemplates} from '../src/domain/field/builtInFieldTemplates';
 import {findItem} from '../src/domain/field/fieldLayout';
 import {formatItemName} from '../src/domain/field/mirroring';
@@ -56,13 +54,7 @@ export function buildPoint(
 
 /** Returns the write operations of EVENT, TEAM, both games and `points`. */
 export function prepareEvent(points = []) {
-  return [
-    prepareSave(eventsTable, EVENT),
-    prepareSave(teamsTable, TEAM),
-    prepareSave(gamesTable, GAME),
-    prepareSave(gamesTable, SECOND_GAME),
-    ...points.flatMap(prepareSavePoint),
-  ];
+  return prepareEventRecords({event: EVENT, teams: [TEAM], games: [GAME, SECOND_GAME], points});
 }
 
 /** Returns each player's bunker as the team reads it from its own end. */

@@ -6,7 +6,7 @@ import {synthesizeSound} from './synthesizeSound';
 const STALL_TIMEOUT_MS = 300;
 const REOPEN_INTERVAL_MS = 2000;
 
-export type AudioStatus = 'starting' | 'running' | 'failed';
+type AudioStatus = 'starting' | 'running' | 'failed';
 
 interface Connection {
   context: CueAudioContext;

@@ -6,7 +6,7 @@ export interface Tone {
   durationMs: number;
 }
 
-export interface SoundDefinition {
+interface SoundDefinition {
   /** Relative amplitude of the fundamental and of each overtone. */
   harmonics: readonly number[];
   tones: readonly Tone[];

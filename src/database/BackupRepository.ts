@@ -18,6 +18,7 @@ import type {MarkedPoint} from '../domain/scouting/scoutPoint';
 import type {AppDatabase} from './AppDatabase';
 import {prepareInitialRecords} from './openDatabase';
 import {prepareDelete, prepareSave, type WriteOperation} from './operations';
+import {prepareDeleteMatching} from './prepareDeleteMatching';
 import {TABLES} from './schema';
 import {PointDraftRepository} from './scouting/PointDraftRepository';
 import {attachMarks} from './scouting/pointQueries';
@@ -145,12 +146,10 @@ export class BackupRepository {
 
   /** Replaces every record and draft with the contents of a fresh install, in one batch. */
   deleteAllRecords(): Promise<void> {
-    return this.database.writeBatch(async () => {
-      const deletionsByTable = await Promise.all(
-        TABLES.map(async table => (await this.database.listIds(table)).map(id => prepareDelete(table, id))),
-      );
-      return [...deletionsByTable.flat(), ...prepareInitialRecords()];
-    });
+    return this.database.writeBatch(async () => [
+      ...(await prepareDeleteMatching(this.database, TABLES)),
+      ...prepareInitialRecords(),
+    ]);
   }
 
   private async readSelection(selection: Selection): Promise<BackupData> {

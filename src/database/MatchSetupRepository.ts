@@ -1,7 +1,12 @@
 import {Q} from '@nozbe/watermelondb';
 import type {Observable} from 'rxjs';
 
-import type {LeagueFormat, RuleSetPreset} from '../domain/match/matchConfig';
+import {
+  getPresetId,
+  type LeagueFormat,
+  type PresetKey,
+  type RuleSetPreset,
+} from '../domain/match/matchConfig';
 import {createDefaultSetup, type MatchSetup} from '../domain/match/matchSetup';
 import type {AppDatabase} from './AppDatabase';
 import {DraftRepository} from './DraftRepository';
@@ -14,13 +19,6 @@ export interface StoredSetups {
   lastSetup: MatchSetup;
   presets: RuleSetPreset[];
   savedFormats: LeagueFormat[];
-}
-
-type PresetKey = Pick<RuleSetPreset, 'mode' | 'ruleSet'>;
-
-/** The id is the same on every phone, so that an import merges presets instead of duplicating them. */
-function getPresetId({mode, ruleSet}: PresetKey): string {
-  return `${mode}-${ruleSet}`;
 }
 
 export class MatchSetupRepository {

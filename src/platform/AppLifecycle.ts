@@ -1,5 +1,5 @@
 /** "inactive" is iOS only: the app is visible but covered, for example by Control Center. */
-export type AppStatus = 'active' | 'inactive' | 'background';
+type AppStatus = 'active' | 'inactive' | 'background';
 
 export interface AppLifecycle {
   getStatus(): AppStatus;

@@ -4,7 +4,7 @@ export interface CueAudioBuffer {
   copyToChannel(samples: Float32Array<ArrayBuffer>, channelIndex: number): void;
 }
 
-export interface CueAudioNode {
+interface CueAudioNode {
   connect(destination: CueAudioNode): unknown;
 }
 
@@ -12,7 +12,7 @@ export interface CueGainNode extends CueAudioNode {
   readonly gain: {value: number};
 }
 
-export interface CueSourceNode extends CueAudioNode {
+interface CueSourceNode extends CueAudioNode {
   buffer: CueAudioBuffer | null;
   start(startTimeS: number): void;
   stop(): void;

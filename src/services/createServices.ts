@@ -26,7 +26,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     ...createPracticeServices(core, database),
     ...createDrillServices(core, database),
     ...createFieldServices(core, database),
-    ...createScoutingServices(core, database),
+    ...createScoutingServices(database),
     ...createBackupServices(core, database),
   };
 

@@ -7,7 +7,7 @@ import type {SaveStore} from './SaveStore';
 const NOTICE_DURATION_MS = 2.5 * SECOND_MS;
 const UNDO_DURATION_MS = 5 * SECOND_MS;
 
-export interface Notice {
+interface Notice {
   id: number;
   message: string;
   /** The write that "Undo" performs. */

@@ -6,6 +6,7 @@ import type {EventData, EventOverview, EventSummary, LatestEvent} from '../../do
 import type {Game, ScoutingEvent, Team} from '../../domain/scouting/scoutingEvent';
 import type {AppDatabase} from '../AppDatabase';
 import {prepareDelete, prepareSave, type WriteOperation} from '../operations';
+import {prepareDeleteMatching} from '../prepareDeleteMatching';
 import {draftsTable} from '../tables/appTables';
 import {pointChoicesTable} from '../tables/backupTables';
 import {
@@ -16,7 +17,7 @@ import {
   teamsTable,
 } from '../tables/scoutingTables';
 import type {PointDraftRepository} from './PointDraftRepository';
-import {attachMarks, prepareDeleteMatching, prepareDeletePoints} from './pointQueries';
+import {attachMarks, prepareDeletePoints} from './pointQueries';
 
 const NEWEST_EVENT_FIRST = [Q.sortBy('date', Q.desc), Q.sortBy('updatedAt', Q.desc)];
 

@@ -1,11 +1,10 @@
 import {Q} from '@nozbe/watermelondb';
 
 import {groupBy} from '../../domain/groupBy';
-import type {StoredRecord} from '../../domain/record';
 import type {MarkedPoint, ScoutPoint} from '../../domain/scouting/scoutPoint';
 import type {AppDatabase} from '../AppDatabase';
 import {prepareDelete, prepareSave, type WriteOperation} from '../operations';
-import type {Table} from '../Table';
+import {prepareDeleteMatching} from '../prepareDeleteMatching';
 import {laneMarksTable, playerMarksTable, scoutPointsTable} from '../tables/scoutingTables';
 
 /** Reads the marks of `points` with one query per table. `marksClause` must select all of them. */
@@ -34,18 +33,6 @@ export function prepareSavePoint(point: MarkedPoint): WriteOperation[] {
     ...point.players.map(player => prepareSave(playerMarksTable, player)),
     ...point.lanes.map(lane => prepareSave(laneMarksTable, lane)),
   ];
-}
-
-/** Returns the deletions of the records that match `clause` in each of `tables`. */
-export async function prepareDeleteMatching(
-  database: AppDatabase,
-  tables: readonly Table<StoredRecord>[],
-  clause: Q.Clause,
-): Promise<WriteOperation[]> {
-  const operationsByTable = await Promise.all(
-    tables.map(async table => (await database.listIds(table, clause)).map(id => prepareDelete(table, id))),
-  );
-  return operationsByTable.flat();
 }
 
 /** Returns the deletions of the points and their marks. */

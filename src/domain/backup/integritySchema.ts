@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {type FieldLayout, listItems} from '../field/fieldLayout';
+import {getPresetId} from '../match/matchConfig';
 import type {MarkedPoint} from '../scouting/scoutPoint';
 import {type BackupData, COLLECTION_NAMES, type CollectionName} from './backupData';
 import {estimateSizeBytes} from './backupFile';
@@ -65,11 +66,7 @@ export const integritySchema = z.custom<BackupData>().superRefine((data, context
     checkRule(name, 'id is not unique', record => isUnique(record.id));
     checkRule(name, `the record is over ${MAX_RECORD_SIZE_BYTES} bytes`, hasStorableSize);
   }
-  checkRule(
-    'ruleSetPresets',
-    'id is not "<mode>-<ruleSet>"',
-    ({id, mode, ruleSet}) => id === `${mode}-${ruleSet}`,
-  );
+  checkRule('ruleSetPresets', 'id is not "<mode>-<ruleSet>"', preset => preset.id === getPresetId(preset));
 
   for (const name of ['fields', 'events'] as const) {
     checkRule(name, 'the id of a layout item is not unique', hasUniqueItemIds);

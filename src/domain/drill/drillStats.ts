@@ -13,7 +13,7 @@ const HOUR_MS = 60 * MINUTE_MS;
 const DAYS_PER_WEEK = 7;
 const CHART_WEEK_COUNT = 8;
 
-export interface DrillTotals {
+interface DrillTotals {
   sessionCount: number;
   roundCount: number;
   totalMs: number;

@@ -1,9 +1,9 @@
 import type {BunkerShape} from './fieldLayout';
 import {type Point, rotatePoint} from './geometry';
 
-export type OutlineKind = 'bar' | 'triangle' | 'wedge' | 'circle' | 'rectangle' | 'cross';
+type OutlineKind = 'bar' | 'triangle' | 'wedge' | 'circle' | 'rectangle' | 'cross';
 
-export interface ShapeSpec {
+interface ShapeSpec {
   label: string;
   kind: OutlineKind;
   /** Extent along the field's length at rotation 0. */

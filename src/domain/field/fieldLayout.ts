@@ -90,6 +90,10 @@ export function listItems(layout: FieldLayout): LayoutItem[] {
   return [...layout.bunkers, ...layout.gaps, ...layout.zones];
 }
 
+export function collectItemIds(layout: FieldLayout): Set<string> {
+  return new Set(listItems(layout).map(item => item.id));
+}
+
 export function findItem(layout: FieldLayout, itemId: string | null): LayoutItem | null {
   return listItems(layout).find(item => item.id === itemId) ?? null;
 }

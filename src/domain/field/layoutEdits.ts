@@ -1,9 +1,18 @@
-import {type FieldLayout, findItem, isBunker, isGap, isZone, type LayoutItem, listItems} from './fieldLayout';
+import {
+  collectItemIds,
+  type FieldLayout,
+  findItem,
+  isBunker,
+  isGap,
+  isZone,
+  type LayoutItem,
+  listItems,
+} from './fieldLayout';
 import {TOURNAMENT_FIELD_SIZE} from './fieldSize';
 import {createNumberedName} from './itemNames';
 import {createMirror, getItemHalf, reflectItem} from './mirroring';
 
-export interface MirrorOptions {
+interface MirrorOptions {
   isMirrorOn: boolean;
   /** Id for a mirror, should the edit create one. */
   newMirrorId: string;
@@ -82,7 +91,7 @@ export function deleteItem(layout: FieldLayout, item: LayoutItem, isMirrorOn: bo
 }
 
 export function hasAllItems(layout: FieldLayout, itemIds: ReadonlySet<string>): boolean {
-  const layoutIds = new Set(listItems(layout).map(item => item.id));
+  const layoutIds = collectItemIds(layout);
   return [...itemIds].every(itemId => layoutIds.has(itemId));
 }
 
@@ -93,11 +102,12 @@ export function restoreItems(
   itemIds: ReadonlySet<string>,
 ): FieldLayout {
   const getSourceId = (item: LayoutItem): string => item.mirrorOf ?? item.id;
-  const missingItems = listItems(savedLayout).filter(item => !findItem(layout, item.id));
+  const layoutIds = collectItemIds(layout);
+  const missingItems = listItems(savedLayout).filter(item => !layoutIds.has(item.id));
   const sourceIds = new Set(missingItems.filter(item => itemIds.has(item.id)).map(getSourceId));
   const restoredItems = missingItems
     .filter(item => sourceIds.has(getSourceId(item)))
     // A source that `layout` kept may have moved, so its mirror returns unlinked.
-    .map(item => (findItem(layout, item.mirrorOf) ? {...item, mirrorOf: null} : item));
+    .map(item => (layoutIds.has(getSourceId(item)) ? {...item, mirrorOf: null} : item));
   return upsertItems(layout, restoredItems);
 }

@@ -1,4 +1,4 @@
-import {createProjection, toFieldPosition, toViewPoint, transformProjection} from './projection';
+import {createProjection, toFieldTouch, toViewPoint, transformProjection} from './projection';
 
 const SIZE = {length: 50, width: 40};
 const ORIENTATIONS = [false, true].flatMap(isHorizontal =>
@@ -24,7 +24,7 @@ it.each(ORIENTATIONS)('inverts a zoomed projection with %o', orientation => {
   const base = createProjection(SIZE, {maxWidth: 400, ...orientation});
   const projection = transformProjection(base, {zoom: 2.5, x: -130, y: -70}, base.viewSize);
 
-  const position = toFieldPosition(projection, toViewPoint(projection, {x: 0.2, y: 0.9}));
+  const {position} = toFieldTouch(projection, toViewPoint(projection, {x: 0.2, y: 0.9}));
 
   expect(position).toEqual({x: expect.closeTo(0.2, 9), y: expect.closeTo(0.9, 9)});
 });
@@ -43,5 +43,8 @@ it.each(['left', 'right'])(
 );
 
 it('maps a point outside the field to its boundary', () => {
-  expect(toFieldPosition(createProjection(SIZE, {maxWidth: 400}), {x: 900, y: -50})).toEqual({x: 1, y: 1});
+  expect(toFieldTouch(createProjection(SIZE, {maxWidth: 400}), {x: 900, y: -50}).position).toEqual({
+    x: 1,
+    y: 1,
+  });
 });

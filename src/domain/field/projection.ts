@@ -89,7 +89,7 @@ export function toViewPoint(projection: FieldProjection, position: FieldPosition
 }
 
 /** The inverse of `toViewPoint`. A point outside the field maps to the nearest position on its boundary. */
-export function toFieldPosition(projection: FieldProjection, point: Point): FieldPosition {
+function toFieldPosition(projection: FieldProjection, point: Point): FieldPosition {
   const [a, b, c, d, e, f] = projection.matrix;
   const determinant = a * d - b * c;
   return clampToField({

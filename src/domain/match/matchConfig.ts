@@ -50,6 +50,13 @@ export const ruleSetPresetSchema = recordSchema.extend({
 
 export type RuleSetPreset = z.infer<typeof ruleSetPresetSchema>;
 
+export type PresetKey = Pick<RuleSetPreset, 'mode' | 'ruleSet'>;
+
+/** The id is the same on every phone, so that an import merges presets instead of duplicating them. */
+export function getPresetId({mode, ruleSet}: PresetKey): string {
+  return `${mode}-${ruleSet}`;
+}
+
 /** A named X-Ball configuration. */
 export const leagueFormatSchema = recordSchema.extend({name: z.string().min(1), config: matchConfigSchema});
 

@@ -34,7 +34,7 @@ export interface MatchSetup extends MatchRules {
   teamNames: [TeamNames, TeamNames];
 }
 
-export type MatchConfigErrors = Partial<Record<keyof MatchConfig, string>>;
+type MatchConfigErrors = Partial<Record<keyof MatchConfig, string>>;
 
 export function createDefaultSetup(presets: readonly RuleSetPreset[] = []): MatchSetup {
   return {

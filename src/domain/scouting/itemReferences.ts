@@ -1,4 +1,4 @@
-import {type FieldLayout, listItems} from '../field/fieldLayout';
+import {collectItemIds, type FieldLayout} from '../field/fieldLayout';
 import type {PointMarks} from './scoutPoint';
 
 /** Returns the ids of the bunkers and gaps that `marks` refer to, positions first. An id can repeat. */
@@ -12,8 +12,8 @@ export function listReferencedItemIds({players, lanes}: PointMarks): string[] {
 
 /** Drops each reference to an item that `layout` lacks. A player whose bunker is missing stays in open field. */
 export function dropMissingReferences<Marks extends PointMarks>(layout: FieldLayout, marks: Marks): Marks {
-  const itemIds = new Set<string | null>(listItems(layout).map(item => item.id));
-  const getValidId = (id: string | null): string | null => (itemIds.has(id) ? id : null);
+  const itemIds = collectItemIds(layout);
+  const getValidId = (id: string | null): string | null => (id !== null && itemIds.has(id) ? id : null);
   return {
     ...marks,
     players: marks.players.map(player => ({
