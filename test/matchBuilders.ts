@@ -15,9 +15,9 @@ export function buildPoints(winners) {
   return [...winners].map((team, index) => ({type: 'scorePoint', team, elapsedMs: 20_000 + index * 70_000}));
 }
 
-/** Gives `actions` 1 s apart, from `startMs` on. */
-export function buildCommands(actions, startMs = 55_000) {
-  return actions.map((action, index) => ({...action, elapsedMs: startMs + index * 1000}));
+/** Gives `actions` 1 s apart, from 55 s on. */
+export function buildCommands(actions) {
+  return actions.map((action, index) => ({...action, elapsedMs: 55_000 + index * 1000}));
 }
 
 /** Returns the deck at `elapsedMs`, merged with its active match, its phase, its next horn and the first match's summary. */

@@ -7,6 +7,7 @@ export interface DatasetOptions {
   getRandom: () => number;
 }
 
+export const DATASET_SEED = 20_270_313;
 export const LARGE_RECORD_COUNT = 10_000;
 export const DAY_MS = 86_400_000;
 

@@ -12,7 +12,7 @@ import {
 } from '../../src/domain/scouting/scoutPoint';
 import {MINUTE_MS} from '../../src/domain/time/duration';
 import {toLocalDate} from '../../src/domain/time/localDate';
-import {createRandomGenerator, pickRandomItem} from './dataset';
+import {createRandomGenerator, DATASET_SEED, pickRandomItem} from './dataset';
 import {type Breakout, BREAKOUTS, simulateBreakout} from './simulateBreakout';
 
 const POINT_INTERVAL_MS = 4 * MINUTE_MS;
@@ -138,10 +138,10 @@ export function simulateEvent(plan: EventPlan, endTimeMs: number, getRandom: () 
 }
 
 /** Returns the same event of `pointCount` points on every call, for benchmarks and tests. */
-export function generateEventData(pointCount: number, seed = 20_270_313): EventData {
+export function generateEventData(pointCount: number): EventData {
   return simulateEvent(
     createUniformPlan(1, pointCount),
     Date.UTC(2027, 2, 13, 12),
-    createRandomGenerator(seed),
+    createRandomGenerator(DATASET_SEED),
   );
 }

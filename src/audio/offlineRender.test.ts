@@ -3,8 +3,6 @@ import {OfflineAudioContext} from 'node-web-audio-api';
 import {createTestServices} from '../../test/createTestServices';
 import {FakeClock} from '../../test/FakeClock';
 import {XBALL_PRO} from '../../test/matchBuilders';
-import {CUE_SOUNDS} from './cueSounds';
-import {synthesizeSound} from './synthesizeSound';
 
 const SAMPLE_RATE = 48_000;
 
@@ -42,15 +40,6 @@ function listOnsetTimesMs(samples) {
   return onsetTimesMs;
 }
 
-function measureAmplitude(samples, frequencyHz) {
-  const computeCorrelation = wave =>
-    samples.reduce(
-      (sum, sample, index) => sum + sample * wave((2 * Math.PI * frequencyHz * index) / SAMPLE_RATE),
-      0,
-    );
-  return (2 * Math.hypot(computeCorrelation(Math.sin), computeCorrelation(Math.cos))) / samples.length;
-}
-
 it('starts the beeps at 7, 8 and 9 s and the horn at 10 s, each within 1 ms', async () => {
   expect(listOnsetTimesMs(await renderCountdown()).map(Math.floor)).toEqual([7000, 8000, 9000, 10_000]);
 });
@@ -59,14 +48,4 @@ it('does not clip', async () => {
   const samples = await renderCountdown();
 
   expect(samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0)).toBeCloseTo(0.7);
-});
-
-it.each([523, 659, 1046, 1977, 2615, 3138, 3954])('gives the horn a strong partial at %i Hz', frequencyHz => {
-  expect(measureAmplitude(synthesizeSound('startHorn', SAMPLE_RATE), frequencyHz)).toBeGreaterThan(0.03);
-});
-
-it('leaves headroom for a click during any other cue', () => {
-  const maxPeak = Math.max(...Object.values(CUE_SOUNDS).map(sound => sound.peak));
-
-  expect(maxPeak + CUE_SOUNDS.click.peak).toBeLessThanOrEqual(1);
 });

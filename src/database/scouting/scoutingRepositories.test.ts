@@ -76,10 +76,18 @@ it('reads the latest event with its latest point', async () => {
   });
 });
 
-it('deletes the marks that an edit removed, and the draft', async () => {
-  await points.savePoint(buildPoint(1, {bunkerNames: ['Can']}), FIRST_POINT_ADDRESS);
+it('deletes the marks that an edit removed', async () => {
+  const editedPoint = buildPoint(1, {bunkerNames: ['Can']});
 
-  expect(await countRows()).toEqual({events: 1, teams: 1, games: 2, scoutPoints: 3, playerMarks: 5});
+  await points.savePoint(editedPoint, FIRST_POINT_ADDRESS);
+
+  expect((await readEventData()).points).toEqual([editedPoint, POINTS[1], POINTS[2]]);
+});
+
+it('deletes the draft of a saved point', async () => {
+  await points.savePoint(POINTS[0], FIRST_POINT_ADDRESS);
+
+  expect(await database.countRecords(draftsTable)).toBe(0);
 });
 
 it.each([

@@ -66,5 +66,6 @@ it('returns the same cues for any split into two windows', () => {
 
       expect([...listCues(config, 0, splitMs), ...listCues(config, splitMs)]).toEqual(cues);
     }),
+    {seed: 20_270_313},
   );
 });

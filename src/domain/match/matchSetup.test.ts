@@ -20,8 +20,11 @@ it.each([
   expect(validateMatchConfig({...XBALL_PRO.config, [key]: value})).toEqual({[key]: message});
 });
 
-it('trims team names and replaces empty ones', () => {
-  const setup = {...XBALL_PRO, teamNames: [{A: ' Red Tide ', B: '  '}, XBALL_PRO.teamNames[1]]};
+it.each([
+  [' Red Tide ', 'Red Tide'],
+  ['  ', 'Team B'],
+])('converts the name "%s" of team B to "%s"', (name, expectedName) => {
+  const setup = {...XBALL_PRO, teamNames: [{A: 'Static', B: name}, XBALL_PRO.teamNames[1]]};
 
-  expect(fillDefaultTeamNames(setup).teamNames[0]).toEqual({A: 'Red Tide', B: 'Team B'});
+  expect(fillDefaultTeamNames(setup).teamNames[0].B).toBe(expectedName);
 });

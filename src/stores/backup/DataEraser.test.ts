@@ -28,14 +28,22 @@ it('leaves no match to resume after a relaunch', async () => {
   expect((await relaunchServices(services)).matchStore.status).toBe('idle');
 });
 
-it('restores the default settings and unmutes', async () => {
+it('restores the default settings', async () => {
   const {dataEraser, settingsStore} = await createTestServices();
   await settingsStore.updateSettings({themeId: 17});
+
+  await dataEraser.deleteAllData();
+
+  expect(settingsStore.settings).toEqual(DEFAULT_SETTINGS);
+});
+
+it('unmutes the cues', async () => {
+  const {dataEraser, settingsStore} = await createTestServices();
   settingsStore.toggleMute();
 
   await dataEraser.deleteAllData();
 
-  expect(settingsStore).toMatchObject({settings: DEFAULT_SETTINGS, isMuted: false});
+  expect(settingsStore.isMuted).toBe(false);
 });
 
 it('clears the export cache', async () => {

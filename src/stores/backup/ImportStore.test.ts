@@ -1,9 +1,12 @@
 import {when} from 'mobx';
+import {firstValueFrom} from 'rxjs';
 
 import {buildEventData, buildFileText, buildPickedFile} from '../../../test/backupBuilders';
 import {createTestServices, waitForWrites} from '../../../test/createTestServices';
 import {createBackupData} from '../../domain/backup/backupData';
 import {DEFAULT_SETTINGS} from '../../domain/settings/settings';
+
+const EVENT_TEXT = buildFileText(buildEventData());
 
 async function checkFile(file) {
   const services = await createTestServices({filePicker: {pickFile: async () => file}});
@@ -36,6 +39,18 @@ it('refuses a file whose text cannot be decoded', async () => {
   expect(importStore.state.error.code).toBe('unreadable');
 });
 
+it.each([
+  ['a newer version', EVENT_TEXT.replace('"version":1', '"version":2')],
+  ['a truncated end', EVENT_TEXT.slice(0, -1)],
+  ['another format name', EVENT_TEXT.replace('paintball-tournament-timer', 'workouts')],
+])('stores nothing from a file with %s', async (_fault, text) => {
+  const {importStore, eventRepository} = await checkFile(buildPickedFile(text));
+
+  await importStore.saveImport();
+
+  expect(await firstValueFrom(eventRepository.observeEvents())).toEqual([]);
+});
+
 it('reports a picker failure as an unreadable file', async () => {
   const {importStore} = await createTestServices({
     filePicker: {pickFile: () => Promise.reject(new Error('No provider'))},
@@ -48,7 +63,7 @@ it('reports a picker failure as an unreadable file', async () => {
 
 it('ignores the result of a file that was closed during its check', async () => {
   const services = await createTestServices({
-    filePicker: {pickFile: async () => buildPickedFile(buildFileText(buildEventData()))},
+    filePicker: {pickFile: async () => buildPickedFile(EVENT_TEXT)},
   });
   const previewRequest = new Promise(resolve => {
     jest.spyOn(services.backupRepository, 'previewImport').mockImplementation(async () => resolve());

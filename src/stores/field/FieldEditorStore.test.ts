@@ -274,6 +274,6 @@ it('keeps the layout valid through any sequence of actions', async () => {
       for (const mirror of mirrors)
         expect(findItem(layout, mirror.mirrorOf)).toMatchObject({name: mirror.name, mirrorOf: null});
     }),
-    {numRuns: 40},
+    {seed: 20_270_313, numRuns: 40},
   );
 });

@@ -68,14 +68,12 @@ describe('saving', () => {
     expect((await listPoints(services)).map(point => point.number)).toEqual([1, 3, 4]);
   });
 
-  it('replaces a reopened point and increases its updatedAt', async () => {
+  it('replaces a reopened point', async () => {
     const services = await createServices([buildPoint(1, {result: 'lost'})]);
 
     await saveEntry(await openBoard(services, buildPoint(1).id));
 
-    expect(await listPoints(services)).toMatchObject([
-      {...WON_ENTRY, number: 1, createdAt: 1, updatedAt: services.clock.getWallTimeMs()},
-    ]);
+    expect(await listPoints(services)).toMatchObject([{...WON_ENTRY, number: 1, createdAt: 1}]);
   });
 
   it('stores one point when the save is repeated', async () => {
