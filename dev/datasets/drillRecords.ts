@@ -32,7 +32,7 @@ export function prepareDrillRecords({size, nowMs, getRandom}: DatasetOptions): W
   const sessionOperations = Array.from({length: sessionCount}, (_, index) => {
     const preset = pickRandomItem(PRESETS, getRandom);
     const completedRounds = getRandom() < EARLY_END_PROBABILITY ? preset.rounds - 2 : preset.rounds;
-    // The exponent makes sessions more frequent towards the present.
+    // The exponent makes sessions more frequent toward the present.
     const ageInDays = Math.floor(((index + getRandom()) / sessionCount) ** 1.15 * dayCount);
     const createdAt = nowMs - ageInDays * DAY_MS - Math.round((20 + getRandom() * 300) * MINUTE_MS);
     return prepareSave(drillSessionsTable, {

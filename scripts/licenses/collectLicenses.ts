@@ -21,7 +21,7 @@ interface Notice {
   name: string;
   license: string;
   copyright: string;
-  /** Undefined when the package ships no licence file. */
+  /** Undefined when the package ships no license file. */
   text?: string;
 }
 

@@ -14,7 +14,7 @@ const createNameArbitrary = items =>
   fc.constantFrom(...items.map(item => formatItemName(LAYOUT, item, 'left')));
 const createOptional = arbitrary => fc.option(arbitrary, {nil: undefined});
 
-// Favouring two bunkers produces ties and repeated breakouts.
+// Favoring two bunkers produces ties and repeated breakouts.
 const bunkerArbitrary = fc.oneof(fc.constantFrom('Home', 'Snake 50'), createNameArbitrary(LAYOUT.bunkers));
 const gapArbitrary = createNameArbitrary(LAYOUT.gaps);
 const coordinateArbitrary = fc.integer({min: 0, max: 60}).map(value => value / 60);

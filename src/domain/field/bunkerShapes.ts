@@ -9,7 +9,7 @@ interface ShapeSpec {
   /** Extent along the field's length at rotation 0. */
   lengthFt: number;
   widthFt: number;
-  /** Polygon in feet around the origin. It is symmetric about the x axis, and points towards +x. */
+  /** Polygon in feet around the origin. It is symmetric about the x axis, and points toward +x. */
   outline: readonly Point[];
 }
 

@@ -36,7 +36,7 @@ function listEdges(polygon: readonly Point[]): [Point, Point][] {
   return polygon.map((vertex, index) => [vertex, polygon[(index + 1) % polygon.length] ?? vertex]);
 }
 
-/** Uses the even-odd rule, with a ray towards +x. */
+/** Uses the even-odd rule, with a ray toward +x. */
 function isPointInPolygon(point: Point, polygon: readonly Point[]): boolean {
   const crossedEdges = listEdges(polygon).filter(
     ([start, end]) =>

@@ -56,7 +56,7 @@ export interface PointMarks {
   lanes: readonly Lane[];
 }
 
-/** A point with its marks: the unit that is saved, drawn, analysed and merged. */
+/** A point with its marks: the unit that is saved, drawn, analyzed and merged. */
 export interface MarkedPoint extends ScoutPoint {
   players: PlayerMark[];
   lanes: LaneMark[];

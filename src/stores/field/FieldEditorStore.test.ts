@@ -84,7 +84,7 @@ describe('bunkers', () => {
     expect(startEditorDrag(editor, createTouch(60, 90))).toBeNull();
   });
 
-  it('turns a bunker towards its dragged rotation handle', () => {
+  it('turns a bunker toward its dragged rotation handle', () => {
     tapField([30, 30]);
 
     dragFinger([40, 30], [30, 50]);
