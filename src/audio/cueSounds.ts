@@ -1,6 +1,6 @@
 import type {CueSound} from '../domain/cues/cue';
 
-export interface Tone {
+interface Tone {
   frequencyHz: number;
   startMs: number;
   durationMs: number;

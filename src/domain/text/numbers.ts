@@ -10,8 +10,8 @@ export function formatQuotient(dividend: number, divisor: number): string {
 }
 
 /** Returns "1 point" or "3 points". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** Returns NaN unless `text` is a non-negative integer, apart from surrounding spaces. */
