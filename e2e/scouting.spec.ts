@@ -86,7 +86,7 @@ test('a touch drag adds a lane, which is saved with its outcome', async ({app}) 
   await app.tapControl('Point 4, Won');
   await app.tapControl('Lane', 'radio');
   await app.tapControl('Snake gap (far)');
-  await expect(app.getText('to Snake gap')).toBeVisible();
+  await expect(app.getText('to Snake gap (far)')).toBeVisible();
   await expect(app.getControl('Kill', 'radio')).toBeChecked();
 });
 

@@ -12,6 +12,9 @@ test('backup screen and its sheets', async ({app, page}) => {
   await app.tapControl('Share an event');
   await captureScreen(page, 'backup-events');
   await app.tapControl('Close');
+  await app.tapControl('Share a field');
+  await captureScreen(page, 'backup-fields');
+  await app.tapControl('Close');
   await app.tapControl('Delete all data');
   await app.typeText('Type DELETE to confirm', 'Delete');
   await captureScreen(page, 'backup-delete');
@@ -62,4 +65,18 @@ test('progress while a file is read', async ({app, page}) => {
   });
   await pickFile(app, '{}');
   await captureScreen(page, 'import-progress');
+});
+
+test('progress while a file is saved', async ({app, page}) => {
+  await pickFile(app, await createSecondScoutFile(app));
+  await app.tapControl('All mine', 'radio');
+  await app.setFault('slow-read');
+  await app.tapControl('Import');
+  await captureScreen(page, 'import-saving');
+});
+
+test('failure to create a file', async ({app, page}) => {
+  await app.setFault('read');
+  await app.tapControl('Back up everything');
+  await captureScreen(page, 'backup-failure');
 });

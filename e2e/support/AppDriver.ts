@@ -43,6 +43,13 @@ export class AppDriver {
     await this.page.evaluate(detail => dispatchEvent(new CustomEvent('advance-time', {detail})), durationMs);
   }
 
+  /** Covers the bottom of the window, and pads the app as KeyboardAvoidingView does on a phone. */
+  async showKeyboard(height: number) {
+    await this.page.getByTestId('keyboard-avoiding-view').evaluate((view, borderHeight) => {
+      view.style.borderBottom = `${borderHeight}px solid gray`;
+    }, height);
+  }
+
   /** Starts a fault, or ends it with null, without a reload. */
   async setFault(fault: string | null) {
     const url = new URL(this.page.url());

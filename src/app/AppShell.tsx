@@ -1,8 +1,10 @@
 import {observer} from 'mobx-react-lite';
-import {KeyboardAvoidingView} from 'react-native';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ModalHost} from '../components/AppModal';
+import {KeyboardFrame, useKeyboardStatus} from '../components/KeyboardFrame';
 import {layoutStyles} from '../components/layoutStyles';
 import {useServices} from '../services/ServicesContext';
 import {AppThemeProvider} from './AppThemeProvider';
@@ -11,33 +13,39 @@ import {CueFlash} from './CueFlash';
 import {NoticeHost} from './NoticeHost';
 import {RootNavigator} from './RootNavigator';
 import {SaveFailureBanner} from './SaveFailureBanner';
-import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
-/** The navigator with the layers that all screens share. One keyboard-avoiding view serves screens and sheets. */
-export const AppShell = observer(function AppShell() {
-  const {saveStore} = useServices();
+export function AppShell(): ReactElement {
+  return (
+    <AppThemeProvider>
+      <KeyboardFrame>
+        <ScreenLayers />
+      </KeyboardFrame>
+      <CueFlash />
+    </AppThemeProvider>
+  );
+}
+
+/** The navigator with the layers that all screens share. */
+const ScreenLayers = observer(function ScreenLayers() {
+  const {saveStore, noticeStore} = useServices();
   const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useIsKeyboardVisible();
   // The banner sits above the screens instead of covering a clock. It takes over the top inset, and the keyboard the bottom one.
   const screenInsets = {
     ...insets,
     top: saveStore.failureKind ? 0 : insets.top,
-    bottom: isKeyboardVisible ? 0 : insets.bottom,
+    bottom: useKeyboardStatus() === 'closed' ? insets.bottom : 0,
   };
 
   return (
-    <AppThemeProvider>
-      <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
-        <SaveFailureBanner />
-        <SafeAreaInsetsContext value={screenInsets}>
-          <ModalHost>
-            <RootNavigator />
-            <NoticeHost />
-            <ConfirmationHost />
-          </ModalHost>
-        </SafeAreaInsetsContext>
-      </KeyboardAvoidingView>
-      <CueFlash />
-    </AppThemeProvider>
+    <View onTouchStart={() => noticeStore.dismissPassiveNotices()} style={layoutStyles.fill}>
+      <SaveFailureBanner />
+      <SafeAreaInsetsContext value={screenInsets}>
+        <ModalHost>
+          <RootNavigator />
+          <NoticeHost />
+          <ConfirmationHost />
+        </ModalHost>
+      </SafeAreaInsetsContext>
+    </View>
   );
 });

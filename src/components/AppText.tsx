@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, Text, type TextProps} from 'react-native';
+import {StyleSheet, Text, type TextProps, type TextStyle} from 'react-native';
 
 import type {ColorName} from '../theme/createColors';
-import {type TextVariant, textVariants} from '../theme/typography';
+import {getMaxFontScale, type TextVariant, textVariants} from '../theme/typography';
 import {useAppTheme} from '../theme/useAppTheme';
 
 export interface AppTextProps extends TextProps {
@@ -10,8 +10,6 @@ export interface AppTextProps extends TextProps {
   color?: ColorName;
   isCentered?: boolean;
 }
-
-export const MAX_FONT_SCALE = 2;
 
 export function AppText({
   variant = 'body',
@@ -21,16 +19,18 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const {colors} = useAppTheme();
+  const {lineHeight, ...textStyle} = StyleSheet.flatten<TextStyle>([textVariants[variant], style]);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(textStyle.fontSize ?? textVariants[variant].fontSize)}
       {...textProps}
       style={[
         styles.text,
-        textVariants[variant],
         {color: colors[color]},
         isCentered && styles.centered,
-        style,
+        textStyle,
+        // A line height does not shrink. If rounding makes it exceed the view, iOS fits the text at 4 pt.
+        !textProps.adjustsFontSizeToFit && {lineHeight},
       ]}
     />
   );

@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import type {ColorName} from '../theme/createColors';
 import {CLOCK_CONTROL_SIZE, MIN_TOUCH_SIZE, radius, spacing} from '../theme/layout';
-import {AppText} from './AppText';
+import {FittedLabel} from './FittedLabel';
 import {Icon, type IconName} from './Icon';
 import {getContentColor, Touchable, type TouchableProps} from './Touchable';
+import {useScreenLayout} from './useScreenLayout';
 
 /** With larger text, the label needs the icon's width. */
 const MAX_ICON_FONT_SCALE = 1.5;
@@ -24,6 +25,8 @@ export interface ButtonProps extends Omit<TouchableProps, 'accessibilityLabel' |
   /** Defaults to the color that is legible on `fill`. */
   color?: ColorName;
   size?: keyof typeof SIZES;
+  /** Defaults to 2. */
+  maxLineCount?: number;
 }
 
 /** `fill="accent"` marks a screen's primary action. */
@@ -33,10 +36,11 @@ export function Button({
   fill = 'control',
   color = getContentColor(fill),
   size = 'medium',
+  maxLineCount,
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
-  const {fontScale} = useWindowDimensions();
+  const {fontScale} = useScreenLayout();
   const {minHeight, ...font} = SIZES[size];
   return (
     <Touchable
@@ -48,9 +52,9 @@ export function Button({
       {icon && fontScale <= MAX_ICON_FONT_SCALE && (
         <Icon name={icon} color={color} size={font.fontSize + 2} />
       )}
-      <AppText variant="button" color={color} isCentered style={[styles.label, font]}>
+      <FittedLabel variant="button" color={color} maxLineCount={maxLineCount} style={[styles.label, font]}>
         {label}
-      </AppText>
+      </FittedLabel>
     </Touchable>
   );
 }

@@ -3,13 +3,15 @@ import {StyleSheet} from 'react-native';
 
 import {parseInteger} from '../domain/text/numbers';
 import {formatCountdown, MINUTE_MS, SECOND_MS} from '../domain/time/duration';
-import {fontFamilies} from '../theme/typography';
+import {fontFamilies, getMaxFontScale} from '../theme/typography';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {layoutStyles} from './layoutStyles';
 import {Row} from './Row';
 import {SheetContent} from './Sheet';
 import {TextField} from './TextField';
+
+const INPUT_FONT_SIZE = 40;
 
 /** The value is the sum of each input's number times its multiplier. */
 const INPUTS = {
@@ -87,6 +89,7 @@ export function NumberEntryForm({
             onSubmitEditing={submitValue}
             style={layoutStyles.fill}
             inputStyle={styles.input}
+            maxFontSizeMultiplier={getMaxFontScale(INPUT_FONT_SIZE)}
           />
         ))}
       </Row>
@@ -98,5 +101,5 @@ export function NumberEntryForm({
 }
 
 const styles = StyleSheet.create({
-  input: {minHeight: 54, fontFamily: fontFamilies.condensedBold, fontSize: 40},
+  input: {minHeight: 54, fontFamily: fontFamilies.condensedBold, fontSize: INPUT_FONT_SIZE},
 });

@@ -1,17 +1,21 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {ColorName, ToneColor} from '../theme/createColors';
 import {spacing} from '../theme/layout';
 import {useAppTheme} from '../theme/useAppTheme';
 import {Backdrop} from './Backdrop';
+import {FormScrollView} from './FormScrollView';
 import {layoutStyles} from './layoutStyles';
+import {ScreenBar} from './ScreenBar';
 
 interface Props {
   header?: ReactNode;
   /** Stays at the bottom, under the thumb. It holds the primary action. */
   footer?: ReactNode;
+  /** The space above the footer. */
+  footerGap?: number;
   /** Pass false when the content is a list, or lays itself out to fill the screen. */
   isScrollable?: boolean;
   /** Removes the maximum content width, for landscape clocks and boards. */
@@ -25,6 +29,7 @@ interface Props {
 export function Screen({
   header,
   footer,
+  footerGap = spacing.gap,
   isScrollable = true,
   isFullWidth,
   backdropColor,
@@ -45,20 +50,15 @@ export function Screen({
   return (
     <View style={[styles.frame, frameStyle]}>
       {backdropColor && <Backdrop color={backdropColor} />}
-      <View style={columnStyle}>{header}</View>
+      <ScreenBar style={columnStyle}>{header}</ScreenBar>
       {isScrollable ? (
-        <ScrollView
-          // Otherwise iOS drags content that fits, which cancels a tap that slips.
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[columnStyle, styles.scrollContent]}
-        >
+        <FormScrollView contentContainerStyle={[columnStyle, styles.scrollContent]}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[columnStyle, layoutStyles.fill]}>{children}</View>
       )}
-      {footer ? <View style={[columnStyle, styles.footer]}>{footer}</View> : null}
+      <ScreenBar style={[columnStyle, {paddingTop: footerGap}]}>{footer}</ScreenBar>
     </View>
   );
 }
@@ -67,5 +67,4 @@ const styles = StyleSheet.create({
   frame: {flex: 1, overflow: 'hidden'},
   column: {paddingHorizontal: spacing.margin, gap: spacing.gap},
   scrollContent: {flexGrow: 1},
-  footer: {paddingTop: spacing.gap},
 });

@@ -22,7 +22,7 @@ export function ScreenHeader({title, subtitle, onBack, actions, color}: Props): 
   return (
     <Row gap={0} style={styles.header}>
       <IconButton icon="arrow-left" accessibilityLabel="Back" color={color} onPress={onBack} />
-      <View style={layoutStyles.fill}>
+      <View style={[layoutStyles.fill, !actions && styles.lastItem]}>
         <AppText role="heading" variant="title" color={color} numberOfLines={1}>
           {title}
         </AppText>
@@ -40,4 +40,5 @@ export function ScreenHeader({title, subtitle, onBack, actions, color}: Props): 
 const styles = StyleSheet.create({
   // The negative margin aligns the icons, not their touch areas, with the screen margins.
   header: {minHeight: 60, paddingBottom: spacing.tiny, marginHorizontal: -spacing.gap},
+  lastItem: {paddingRight: spacing.gap},
 });

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {ToneColor} from '../theme/createColors';
 import {radius, spacing} from '../theme/layout';
 import {useAppTheme} from '../theme/useAppTheme';
-import {AppText} from './AppText';
+import {FittedLabel} from './FittedLabel';
 import {Touchable} from './Touchable';
 
 export interface SegmentOption<Value> {
@@ -52,9 +52,13 @@ export function SegmentedControl<Value>({
                 {backgroundColor: colors[isSelected ? (option.fill ?? 'text') : 'control']},
               ]}
             >
-              <AppText variant="bodyStrong" color={isSelected ? 'onFill' : 'secondaryText'} isCentered>
+              <FittedLabel
+                maxLineCount={1}
+                variant="bodyStrong"
+                color={isSelected ? 'onFill' : 'secondaryText'}
+              >
                 {option.label}
-              </AppText>
+              </FittedLabel>
             </View>
           </Touchable>
         );

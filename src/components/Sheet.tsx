@@ -1,14 +1,18 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {MAX_CONTENT_WIDTH, radius, spacing} from '../theme/layout';
 import {useAppTheme} from '../theme/useAppTheme';
 import {AppModal} from './AppModal';
 import {AppText} from './AppText';
+import {FormScrollView} from './FormScrollView';
 import {IconButton} from './IconButton';
+import {useKeyboardStatus} from './KeyboardFrame';
 import {layoutStyles} from './layoutStyles';
 import {Row} from './Row';
+import {ScreenBar} from './ScreenBar';
+import {useScreenLayout} from './useScreenLayout';
 
 interface SheetProps {
   /** Called on a backdrop tap and on Android back. */
@@ -47,22 +51,30 @@ interface SheetContentProps {
 }
 
 export function SheetContent({title, onClose, footer, children}: SheetContentProps): ReactElement {
+  const {isLandscape} = useScreenLayout();
+  // The footer stays, because a number pad has no return key.
+  const isFooterBeside = useKeyboardStatus() === 'crowding' && isLandscape;
   return (
     <>
-      <Row style={styles.header}>
-        <AppText role="heading" variant="title" numberOfLines={3} style={layoutStyles.fill}>
-          {title}
-        </AppText>
-        {onClose && <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />}
-      </Row>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.body}
-        contentContainerStyle={styles.section}
-      >
-        {children}
-      </ScrollView>
-      {footer ? <View style={[styles.section, styles.footer]}>{footer}</View> : null}
+      <ScreenBar>
+        <Row style={styles.header}>
+          <AppText role="heading" variant="title" numberOfLines={3} style={layoutStyles.fill}>
+            {title}
+          </AppText>
+          {onClose && <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />}
+        </Row>
+      </ScreenBar>
+      <View style={[layoutStyles.shrink, isFooterBeside && styles.columns]}>
+        <FormScrollView
+          style={isFooterBeside ? layoutStyles.halfColumn : styles.body}
+          contentContainerStyle={styles.section}
+        >
+          {children}
+        </FormScrollView>
+        {footer ? (
+          <View style={[styles.section, isFooterBeside ? styles.sideFooter : styles.footer]}>{footer}</View>
+        ) : null}
+      </View>
     </>
   );
 }
@@ -71,18 +83,21 @@ const styles = StyleSheet.create({
   wrapper: {justifyContent: 'flex-end', marginBottom: 0, paddingTop: spacing.gap},
   panel: {
     flexShrink: 1,
+    paddingTop: spacing.small,
     borderWidth: 1,
     borderBottomWidth: 0,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
   header: {
-    minHeight: 64,
-    paddingVertical: spacing.small,
+    minHeight: 56,
+    paddingBottom: spacing.small,
     paddingLeft: spacing.margin,
     paddingRight: spacing.tiny,
   },
   body: {flexGrow: 0},
+  columns: {flexDirection: 'row'},
   section: {gap: spacing.gap, paddingHorizontal: spacing.margin},
   footer: {paddingTop: spacing.margin},
+  sideFooter: {width: '42%', paddingLeft: 0},
 });

@@ -1,16 +1,18 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {ToneColor} from '../theme/createColors';
 import {spacing} from '../theme/layout';
+import {FormScrollView} from './FormScrollView';
 import {Screen} from './Screen';
+import {ScreenBar} from './ScreenBar';
 import {useScreenLayout} from './useScreenLayout';
 
 interface Props {
   header: ReactNode;
   footer: ReactNode;
   /** Shown only in the side panel. Where `useHasSidePanel` is false, `children` must include it. */
-  panelContent: ReactNode;
+  panelContent?: ReactNode;
   backdropColor?: ToneColor;
   children: ReactNode;
 }
@@ -40,11 +42,9 @@ export function SidePanelScreen({
       <View style={styles.columns}>
         {hasSidePanel && (
           <View style={styles.panel}>
-            {header}
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.panelContent}>
-              {panelContent}
-            </ScrollView>
-            {footer}
+            <ScreenBar>{header}</ScreenBar>
+            <FormScrollView contentContainerStyle={styles.panelContent}>{panelContent}</FormScrollView>
+            <ScreenBar style={styles.footer}>{footer}</ScreenBar>
           </View>
         )}
         <View style={[styles.content, hasSidePanel && styles.contentBesidePanel]}>{children}</View>
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
   // The padding keeps the header's buttons, which overhang the margins, within the panel's bounds.
   panel: {width: 312, maxWidth: '50%', marginHorizontal: -spacing.gap, paddingHorizontal: spacing.gap},
   panelContent: {gap: spacing.gap, paddingBottom: spacing.gap},
+  footer: {gap: spacing.gap},
   content: {flex: 1, gap: spacing.gap},
   contentBesidePanel: {paddingTop: spacing.gap},
 });

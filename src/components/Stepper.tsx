@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {ToneColor} from '../theme/createColors';
 import {spacing} from '../theme/layout';
@@ -8,6 +8,7 @@ import {FieldError} from './FieldError';
 import {IconButton} from './IconButton';
 import {Row} from './Row';
 import {Touchable} from './Touchable';
+import {useScreenLayout} from './useScreenLayout';
 
 /** Fits the longest word of any label. With less room, the buttons wrap below the label. */
 const MIN_LABEL_WIDTH = 86;
@@ -33,7 +34,7 @@ export function Stepper({
   onIncrease,
   onValuePress,
 }: Props): ReactElement {
-  const {fontScale} = useWindowDimensions();
+  const {fontScale} = useScreenLayout();
   const valueLabel = `${label}, ${valueText}`;
   const value = (
     <AppText variant="number" color={error ? 'error' : 'text'}>

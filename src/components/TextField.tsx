@@ -1,4 +1,4 @@
-import {type ReactElement, useRef, useState} from 'react';
+import {type ReactElement, useContext, useEffect, useRef, useState} from 'react';
 import {
   Pressable,
   type StyleProp,
@@ -11,10 +11,11 @@ import {
 
 import type {ToneColor} from '../theme/createColors';
 import {radius, spacing} from '../theme/layout';
-import {fontFamilies} from '../theme/typography';
+import {fontFamilies, MAX_FONT_SCALE} from '../theme/typography';
 import {useAppTheme} from '../theme/useAppTheme';
-import {AppText, MAX_FONT_SCALE} from './AppText';
+import {AppText} from './AppText';
 import {FieldError} from './FieldError';
+import {FieldFocusContext} from './FormScrollView';
 import {Row} from './Row';
 
 interface Props extends Omit<TextInputProps, 'style'> {
@@ -41,11 +42,19 @@ export function TextField({
 }: Props): ReactElement {
   const {colors, dark} = useAppTheme();
   const inputRef = useRef<TextInput>(null);
+  const fieldRef = useRef<View>(null);
+  const reportFocus = useContext(FieldFocusContext);
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.outline;
 
+  useEffect(() => {
+    if (!isFocused) return;
+    reportFocus?.(fieldRef.current);
+    return () => reportFocus?.(null);
+  }, [isFocused, reportFocus]);
+
   return (
-    <View style={style}>
+    <View ref={fieldRef} style={style}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -73,6 +82,9 @@ export function TextField({
           cursorColor={colors.accent}
           keyboardAppearance={dark ? 'dark' : 'light'}
           disableFullscreenUI
+          // The return key closes the keyboard in a multiline field too, which iOS otherwise gives no way to close.
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {CLOCK_CONTROL_SIZE, radius, spacing} from '../theme/layout';
-import {AppText} from './AppText';
+import {MIN_TOUCH_SIZE, radius, spacing} from '../theme/layout';
 import type {ButtonProps} from './Button';
+import {FittedLabel} from './FittedLabel';
 import {Icon, type IconName} from './Icon';
 import {getContentColor, Touchable} from './Touchable';
 
-export interface ToolButtonProps extends Omit<ButtonProps, 'size'> {
+export interface ToolButtonProps extends Omit<ButtonProps, 'size' | 'maxLineCount'> {
   icon: IconName;
   /** A second line under the label. */
   detail?: string;
@@ -32,16 +32,9 @@ export function ToolButton({
       style={[styles.button, style]}
     >
       <Icon name={icon} color={color} />
-      <AppText
-        variant="label"
-        color={color}
-        isCentered
-        numberOfLines={2}
-        adjustsFontSizeToFit
-        style={styles.label}
-      >
+      <FittedLabel variant="label" color={color} style={styles.label}>
         {detail === undefined ? label : `${label}\n${detail}`}
-      </AppText>
+      </FittedLabel>
     </Touchable>
   );
 }
@@ -50,7 +43,7 @@ const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: CLOCK_CONTROL_SIZE,
+    flexBasis: MIN_TOUCH_SIZE,
     minHeight: 64,
     alignItems: 'center',
     justifyContent: 'center',

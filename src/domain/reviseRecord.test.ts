@@ -9,3 +9,7 @@ it('increases updatedAt when the clock was set back', () => {
 it('keeps updatedAt when no value changes', () => {
   expect(reviseRecord(RECORD, {name: 'Northside'}, 900).updatedAt).toBe(500);
 });
+
+it('keeps updatedAt when an array is replaced by an equal one', () => {
+  expect(reviseRecord({...RECORD, tags: ['Home']}, {tags: ['Home']}, 900).updatedAt).toBe(500);
+});

@@ -11,6 +11,8 @@ export function reviseRecord<Entity extends StoredRecord>(
   changes: Partial<Entity>,
   nowMs: number,
 ): Entity {
-  const isChanged = Object.entries(changes).some(([key, value]) => value !== record[key as keyof Entity]);
-  return isChanged ? {...record, ...changes, updatedAt: getRevisionTime(record, nowMs)} : record;
+  const revision = {...record, ...changes};
+  // Records are JSON data, and the spread keeps the order of their keys.
+  const isChanged = JSON.stringify(revision) !== JSON.stringify(record);
+  return isChanged ? {...revision, updatedAt: getRevisionTime(record, nowMs)} : record;
 }

@@ -45,6 +45,11 @@ export class NoticeStore {
     if (notice.revertChange) await this.saveStore.attemptSave(notice, notice.revertChange);
   }
 
+  /** Removes the notices without "Undo", which would otherwise hide the controls that the user has moved on to. */
+  dismissPassiveNotices(): void {
+    this.notices.filter(notice => !notice.revertChange).forEach(notice => this.removeNotice(notice));
+  }
+
   clearNotices(): void {
     this.notices = [];
   }

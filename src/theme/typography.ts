@@ -1,5 +1,7 @@
 import type {TextStyle} from 'react-native';
 
+import {clampToRange} from '../domain/range';
+
 /** PostScript names, which are also the file names in assets/fonts. Never combine them with `fontWeight`. */
 export const fontFamilies = {
   regular: 'Barlow-Regular',
@@ -43,3 +45,10 @@ export const textVariants = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textVariants;
+
+export const MAX_FONT_SCALE = 2;
+
+/** Text up to 16 pt can double. Larger text grows less, as in both systems' own type scales: 20 pt to 33, 34 pt to 36.5. */
+export function getMaxFontScale(fontSize: number): number {
+  return clampToRange((28 + fontSize / 4) / fontSize, {min: 1, max: MAX_FONT_SCALE});
+}

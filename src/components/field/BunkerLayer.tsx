@@ -9,7 +9,7 @@ import {useAppTheme} from '../../theme/useAppTheme';
 import {type Tone, TONES} from './bunkerFacets';
 import {type BunkerPaths, getBunkerPaths} from './bunkerPaths';
 
-const SHADOW_WIDTH_METRES = 0.28;
+const SHADOW_WIDTH_METERS = 0.28;
 
 interface Props {
   bunkers: readonly Bunker[];
@@ -38,7 +38,7 @@ export const BunkerLayer = memo(function BunkerLayer({bunkers, projection, isFar
         d={mergePaths(paths, 'dark')}
         fill="none"
         stroke={fieldColors.bunkerShadow}
-        strokeWidth={SHADOW_WIDTH_METRES}
+        strokeWidth={SHADOW_WIDTH_METERS}
         strokeLinejoin="round"
       />
       <ShadedPaths paths={paths.filter(({half}) => half === dimmedHalf)} colors={fieldColors.farBunker} />

@@ -22,6 +22,7 @@ export interface FieldDiagramProps {
   isFarHalfDimmed?: boolean;
   /** Defaults to true. */
   showsGaps?: boolean;
+  areGapsHighlighted?: boolean;
   showsZones?: boolean;
   /** Draws zones as dotted outlines with no tint. */
   areZonesFaint?: boolean;
@@ -41,6 +42,7 @@ export function FieldDiagram({
   labels,
   isFarHalfDimmed = true,
   showsGaps = true,
+  areGapsHighlighted = false,
   showsZones = false,
   areZonesFaint = false,
   borderRadius = radius.control,
@@ -54,7 +56,9 @@ export function FieldDiagram({
       <FieldOverlay projection={projection}>
         <TurfLayer projection={projection} isTransparent={Boolean(underlay)} />
         {showsZones && <ZoneLayer zones={layout.zones} isFaint={areZonesFaint} projection={projection} />}
-        {showsGaps && <GapLayer gaps={layout.gaps} projection={projection} />}
+        {showsGaps && (
+          <GapLayer isHighlighted={areGapsHighlighted} gaps={layout.gaps} projection={projection} />
+        )}
         <BunkerLayer bunkers={layout.bunkers} projection={projection} isFarHalfDimmed={isFarHalfDimmed} />
         {marks}
       </FieldOverlay>

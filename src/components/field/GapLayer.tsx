@@ -23,18 +23,19 @@ function formatGap(projection: FieldProjection, gap: Gap): string {
 
 interface Props {
   gaps: readonly Gap[];
+  isHighlighted: boolean;
   projection: FieldProjection;
 }
 
-export const GapLayer = memo(function GapLayer({gaps, projection}: Props) {
+export const GapLayer = memo(function GapLayer({gaps, isHighlighted, projection}: Props) {
   const {fieldColors} = useAppTheme();
   if (gaps.length === 0) return null;
   return (
     <Path
       d={gaps.map(gap => formatGap(projection, gap)).join('')}
       fill="none"
-      stroke={fieldColors.line}
-      strokeWidth={getLineWidth(projection)}
+      stroke={isHighlighted ? fieldColors.highlight : fieldColors.line}
+      strokeWidth={getLineWidth(projection) * (isHighlighted ? 2 : 1)}
       strokeLinecap="round"
     />
   );

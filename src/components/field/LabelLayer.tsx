@@ -10,7 +10,7 @@ import {fontFamilies} from '../../theme/typography';
 import {useAppTheme} from '../../theme/useAppTheme';
 import {layoutStyles} from '../layoutStyles';
 
-const FONT_SIZE_METRES = 1.08;
+const FONT_SIZE_METERS = 1.08;
 const FONT_SIZE_RANGE_PT = {min: 9, max: 13};
 
 interface LabelProps extends Rect {
@@ -40,7 +40,7 @@ interface Props extends LabelOptions {
 /** Labels are React Native text, because SVG text loses its font in a captured image. */
 export const LabelLayer = memo(function LabelLayer({layout, projection, ...options}: Props) {
   const fontSize =
-    options.fontSize ?? clampToRange(projection.pointsPerMetre * FONT_SIZE_METRES, FONT_SIZE_RANGE_PT);
+    options.fontSize ?? clampToRange(projection.pointsPerMeter * FONT_SIZE_METERS, FONT_SIZE_RANGE_PT);
   return (
     <View aria-hidden style={layoutStyles.overlay}>
       {computeFieldLabels(layout, projection, {...options, fontSize}).map(({id, text, bounds}) => (

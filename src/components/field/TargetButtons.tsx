@@ -8,7 +8,7 @@ import {getItemCenter} from '../../domain/field/itemGeometry';
 import {formatItemName} from '../../domain/field/mirroring';
 import {type FieldProjection, toFieldTouch, toViewPoint} from '../../domain/field/projection';
 
-const BUTTON_RADIUS_METRES = 0.7;
+const BUTTON_RADIUS_METERS = 0.7;
 const ACCESSIBILITY_ACTIONS = [{name: 'activate'}];
 
 interface CommonProps {
@@ -23,7 +23,7 @@ const TargetButton = memo(function TargetButton({
 }: CommonProps & {item: Bunker | Gap}) {
   const center = toViewPoint(projection, getItemCenter(item));
   if (!isPointInRect(center, {x: 0, y: 0, ...projection.viewSize})) return null;
-  const {x, y, width, height} = getCircleBounds(center, BUTTON_RADIUS_METRES * projection.pointsPerMetre);
+  const {x, y, width, height} = getCircleBounds(center, BUTTON_RADIUS_METERS * projection.pointsPerMeter);
   const handleActivate = (): void => onTap(toFieldTouch(projection, center));
   return (
     <View

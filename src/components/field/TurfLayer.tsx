@@ -2,17 +2,17 @@ import {memo} from 'react';
 import {Path} from 'react-native-svg';
 
 import type {FieldPosition, FieldSize} from '../../domain/field/fieldLayout';
-import {METRES_PER_FOOT} from '../../domain/field/fieldSize';
+import {METERS_PER_FOOT} from '../../domain/field/fieldSize';
 import {CENTER_LINE_X, reflectPosition} from '../../domain/field/mirroring';
 import type {FieldProjection} from '../../domain/field/projection';
 import {useAppTheme} from '../../theme/useAppTheme';
 import {formatOutline, getLineWidth} from './svgPaths';
 
-const GRID_STEP_METRES = 10 * METRES_PER_FOOT;
+const GRID_STEP_METERS = 10 * METERS_PER_FOOT;
 /** Bounds the work for an imported layout of any size. */
 const MAX_GRID_STEPS = 100;
-const STATION_DEPTH_METRES = 3 * METRES_PER_FOOT;
-const STATION_WIDTH_METRES = 10 * METRES_PER_FOOT;
+const STATION_DEPTH_METERS = 3 * METERS_PER_FOOT;
+const STATION_WIDTH_METERS = 10 * METERS_PER_FOOT;
 
 type Outline = FieldPosition[];
 
@@ -35,9 +35,9 @@ function createCrossLine(x: number): Outline {
   return [0, 1].map(y => ({x, y}));
 }
 
-/** Returns the coordinates of the grid lines along an axis of `extentMetres`, from 0 up to `limit`. */
-function listGridCoordinates(extentMetres: number, limit: number): number[] {
-  const step = Math.max(GRID_STEP_METRES / extentMetres, 1 / MAX_GRID_STEPS);
+/** Returns the coordinates of the grid lines along an axis of `extentMeters`, from 0 up to `limit`. */
+function listGridCoordinates(extentMeters: number, limit: number): number[] {
+  const step = Math.max(GRID_STEP_METERS / extentMeters, 1 / MAX_GRID_STEPS);
   return Array.from({length: Math.ceil(limit / step)}, (_, index) => index * step);
 }
 
@@ -50,11 +50,11 @@ function createMarkings({length, width}: FieldSize): Record<'stripes' | 'grid' |
   const xValues = listGridCoordinates(length, CENTER_LINE_X);
   const bands = xValues.map((x, index) => createBox(x, xValues[index + 1] ?? CENTER_LINE_X));
   const lengthwiseLines = listGridCoordinates(width, 1).map(y => [0, 1].map(x => ({x, y})));
-  const stationMinY = (1 - STATION_WIDTH_METRES / width) / 2;
+  const stationMinY = (1 - STATION_WIDTH_METERS / width) / 2;
   return {
     stripes: appendReflections(bands.filter((_, index) => index % 2 === 0)),
     grid: [...appendReflections(xValues.slice(1).map(createCrossLine)), ...lengthwiseLines.slice(1)],
-    stations: appendReflections([createBox(0, STATION_DEPTH_METRES / length, stationMinY, 1 - stationMinY)]),
+    stations: appendReflections([createBox(0, STATION_DEPTH_METERS / length, stationMinY, 1 - stationMinY)]),
   };
 }
 

@@ -1,11 +1,11 @@
 import type {Bunker, FieldSize} from '../../domain/field/fieldLayout';
-import {toMetres} from '../../domain/field/fieldSize';
+import {toMeters} from '../../domain/field/fieldSize';
 import {transformToBunker} from '../../domain/field/itemGeometry';
 import {type FieldHalf, getItemHalf} from '../../domain/field/mirroring';
 import {createFacets, type Tone} from './bunkerFacets';
 import {formatPolygon} from './svgPaths';
 
-/** One bunker's SVG path per tone, in metres on a field of `size`. */
+/** One bunker's SVG path per tone, in meters on a field of `size`. */
 export interface BunkerPaths extends Record<Tone, string> {
   size: FieldSize;
   half: FieldHalf;
@@ -17,7 +17,7 @@ const pathCache = new WeakMap<Bunker, BunkerPaths>();
 function createBunkerPaths(size: FieldSize, bunker: Bunker): BunkerPaths {
   const facets = createFacets(bunker.shape);
   const formatFacet = (tone: Tone): string =>
-    formatPolygon(transformToBunker(size, bunker, facets[tone]).map(vertex => toMetres(size, vertex)));
+    formatPolygon(transformToBunker(size, bunker, facets[tone]).map(vertex => toMeters(size, vertex)));
   return {
     size,
     half: getItemHalf(size, bunker),

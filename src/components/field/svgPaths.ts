@@ -3,7 +3,7 @@ import type {Point} from '../../domain/field/geometry';
 import {type FieldProjection, toViewPoint} from '../../domain/field/projection';
 import {clampToRange} from '../../domain/range';
 
-const LINE_WIDTH_METRES = 0.12;
+const LINE_WIDTH_METERS = 0.12;
 const LINE_WIDTH_RANGE_PT = {min: 0.6, max: 2};
 
 function formatPoint({x, y}: Point): string {
@@ -26,5 +26,5 @@ export function formatOutline(projection: FieldProjection, outline: readonly Fie
 
 /** Returns the width in points of the field's lines: thinner on a thumbnail, thicker when zoomed in. */
 export function getLineWidth(projection: FieldProjection): number {
-  return clampToRange(projection.pointsPerMetre * LINE_WIDTH_METRES, LINE_WIDTH_RANGE_PT);
+  return clampToRange(projection.pointsPerMeter * LINE_WIDTH_METERS, LINE_WIDTH_RANGE_PT);
 }

@@ -66,6 +66,18 @@ export function LaneLine({
   );
 }
 
+export function EliminationGapLine({start, end, strokeWidth}: LineProps): ReactElement {
+  const {fieldColors} = useAppTheme();
+  return (
+    <Path
+      d={formatPolyline([start, end])}
+      stroke={fieldColors.danger}
+      strokeWidth={1.4 * strokeWidth}
+      strokeLinecap="round"
+    />
+  );
+}
+
 export function SecondaryArrow({start, end, strokeWidth}: LineProps): ReactElement {
   const {fieldColors} = useAppTheme();
   const headScale = (3 * strokeWidth) / Math.max(getDistance(start, end), 1);

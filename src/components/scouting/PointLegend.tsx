@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import {spacing} from '../../theme/layout';
 import {AppText} from '../AppText';
 import {Row} from '../Row';
-import {BreakPath, LaneLine, SecondaryArrow} from './MarkShapes';
+import {BreakPath, EliminationGapLine, LaneLine, SecondaryArrow} from './MarkShapes';
 import {EliminationBadge} from './PlayerMarker';
 
 const LINE = {start: {x: 1, y: 9}, end: {x: 27, y: 9}, strokeWidth: 2};
@@ -42,6 +42,11 @@ const SYMBOLS_BY_LABEL = {
   ),
   'Out on the break': <EliminationBadge size={BADGE_SIZE} isOnBreak />,
   'Out later': <EliminationBadge size={BADGE_SIZE} isOnBreak={false} />,
+  'Shot here': (
+    <LineSample>
+      <EliminationGapLine {...LINE} />
+    </LineSample>
+  ),
 };
 
 /** Explains the symbols of PointDiagram. Pass `allowFontScaling={false}` in an exported image. */

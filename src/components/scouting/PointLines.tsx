@@ -1,15 +1,11 @@
 import {Fragment, type ReactElement} from 'react';
-import {Path} from 'react-native-svg';
 
-import {type FieldLayout, findItem} from '../../domain/field/fieldLayout';
+import type {FieldLayout} from '../../domain/field/fieldLayout';
 import {getStartPosition} from '../../domain/field/fieldSize';
-import {listVertices} from '../../domain/field/itemGeometry';
 import {type FieldProjection, toViewPoint} from '../../domain/field/projection';
 import {findItemPoint, getPlayerPosition, type Marker} from '../../domain/scouting/markers';
 import type {Lane} from '../../domain/scouting/scoutPoint';
-import {useAppTheme} from '../../theme/useAppTheme';
-import {formatOutline} from '../field/svgPaths';
-import {BreakPath, LaneLine, SecondaryArrow} from './MarkShapes';
+import {BreakPath, EliminationGapLine, LaneLine, SecondaryArrow} from './MarkShapes';
 
 /** The share of a player's sideways distance that the break path covers along the end line. */
 const BREAK_PATH_CURVATURE = 0.8;
@@ -25,14 +21,13 @@ interface Props {
 
 /** The SVG part of a point: break paths, lanes, secondaries and the gaps that caused eliminations. */
 export function PointLines({layout, projection, markers, lanes}: Props): ReactElement[] {
-  const {fieldColors} = useAppTheme();
   const station = getStartPosition(projection.nearEnd);
 
   return markers.map(({player, center, radius}) => {
     const strokeWidth = radius * STROKE_WIDTH_PER_MARKER_RADIUS;
     const controlY = station.y + (getPlayerPosition(layout, player).y - station.y) * BREAK_PATH_CURVATURE;
     const secondaryEnd = findItemPoint(layout, projection, player.secondaryBunkerId);
-    const eliminationGap = findItem(layout, player.elimGapId);
+    const eliminationGap = layout.gaps.find(gap => gap.id === player.elimGapId);
     return (
       <Fragment key={player.slot}>
         <BreakPath
@@ -43,11 +38,10 @@ export function PointLines({layout, projection, markers, lanes}: Props): ReactEl
           isRunAndGun={player.runAndGun}
         />
         {eliminationGap && (
-          <Path
-            d={formatOutline(projection, listVertices(eliminationGap))}
-            stroke={fieldColors.danger}
-            strokeWidth={1.4 * strokeWidth}
-            strokeLinecap="round"
+          <EliminationGapLine
+            start={toViewPoint(projection, {x: eliminationGap.x1, y: eliminationGap.y1})}
+            end={toViewPoint(projection, {x: eliminationGap.x2, y: eliminationGap.y2})}
+            strokeWidth={strokeWidth}
           />
         )}
         {lanes.map(({slot, targetId, outcome}, index) => {

@@ -1,5 +1,6 @@
 import {formatCount} from '../text/numbers';
 import type {Analytics} from './computeAnalytics';
+import {findCommonLaneOrigin} from './itemStatistics';
 import {getRate} from './statistic';
 import {formatPointShare} from './statisticFormats';
 
@@ -30,7 +31,10 @@ function findBunkerHabit({occupancy, breakLosses}: Analytics): Finding | null {
       (first, second) => second.shotCount - first.shotCount || second.subject.depth - first.subject.depth,
     );
   if (!bunker) return null;
-  const outcome = bunker.shotCount === 0 ? 'always gets there' : `is shot on the way in ${bunker.shotCount}`;
+  const outcome =
+    bunker.shotCount === 0
+      ? 'always gets there'
+      : `loses ${formatCount(bunker.shotCount, 'player')} on the way`;
   const suffix = ` off the break in ${formatPointShare(bunker)}, and ${outcome}`;
   return {kind: 'bunker', prefix: 'Takes ', subject: bunker.label, suffix};
 }
@@ -39,7 +43,9 @@ function findBunkerHabit({occupancy, breakLosses}: Analytics): Finding | null {
 function findLaneHabit({laneEffectiveness}: Analytics): Finding | null {
   const [lane] = [...laneEffectiveness].sort((first, second) => second.count - first.count);
   if (!lane || lane.count === 0) return null;
-  const suffix = ` for ${formatCount(lane.count, 'kill')} from ${formatCount(lane.total, 'lane')}`;
+  const origin = findCommonLaneOrigin(lane);
+  const source = origin ? `, mostly from ${origin.label}` : '';
+  const suffix = `${source}: ${formatCount(lane.count, 'kill')} in ${formatCount(lane.total, 'lane')}`;
   return {kind: 'lane', prefix: 'Shoots ', subject: lane.label, suffix};
 }
 
@@ -72,7 +78,7 @@ function findSecondaryHabit({secondaryPaths: [path], points}: Analytics): Findin
 
 function findRunAndGunHabit({runAndGunRate, runAndGunByZone: [zone]}: Analytics): Finding | null {
   if (getRate(runAndGunRate) < MIN_HABIT_RATE) return null;
-  const direction = zone && zone.count > 0 ? `, into ${zone.label} in ${zone.count}` : '';
+  const direction = zone && zone.count > 0 ? `, ${zone.count} of them into ${zone.label}` : '';
   const suffix = ` in ${formatPointShare(runAndGunRate)}${direction}`;
   return {kind: 'runAndGun', prefix: '', subject: 'Runs and guns', suffix};
 }

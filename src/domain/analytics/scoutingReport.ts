@@ -1,6 +1,7 @@
 import type {EventData} from '../scouting/eventData';
 import {formatResults} from '../scouting/pointResults';
 import type {ScoutingEvent, Team} from '../scouting/scoutingEvent';
+import type {ScoutPoint} from '../scouting/scoutPoint';
 import {joinLabels} from '../text/joinLabels';
 import {formatCount} from '../text/numbers';
 import {computeAnalytics} from './computeAnalytics';
@@ -16,6 +17,7 @@ export const NO_FINDINGS_MESSAGE = 'No clear habits yet. Scout more points to fi
 export interface ScoutingReport {
   event: ScoutingEvent;
   team: Team;
+  points: ScoutPoint[];
   /** Such as "24 points · 14 won · 10 lost". */
   summary: string;
   /** Null from five points on. */
@@ -39,6 +41,7 @@ export function buildScoutingReport(data: EventData, teamId: string): ScoutingRe
   return {
     event: data.event,
     team,
+    points,
     summary: joinLabels([pointCount, formatResults(points)]),
     sampleWarning:
       points.length < MIN_RELIABLE_POINT_COUNT ? `Small sample: only ${pointCount} scouted` : null,

@@ -1,5 +1,5 @@
 import type {FieldLayout, LayoutItem} from '../field/fieldLayout';
-import {METRES_PER_FOOT, toMetres} from '../field/fieldSize';
+import {METERS_PER_FOOT, toMeters} from '../field/fieldSize';
 import {getDistance} from '../field/geometry';
 import {getItemCenter} from '../field/itemGeometry';
 import {createMirrorIdMap} from '../field/mirroring';
@@ -8,7 +8,7 @@ import type {MarkedPoint} from '../scouting/scoutPoint';
 import {normalizeName} from '../text/names';
 import {type IdMap, indexById, listIds, matchIds} from './recordIds';
 
-const MAX_MATCH_DISTANCE_M = 10 * METRES_PER_FOOT;
+const MAX_MATCH_DISTANCE_M = 10 * METERS_PER_FOOT;
 
 /** Maps "<mark id>/<property>" to the id of the layout item that the property names. */
 function mapItemReferences({players, lanes}: MarkedPoint): Map<string, string | null> {
@@ -39,9 +39,9 @@ export function inferItemMatches(stored: readonly MarkedPoint[], incoming: reado
 export function matchLayoutItems(stored: FieldLayout, incoming: FieldLayout, earlierMatches: IdMap): IdMap {
   const storedCounterparts = createMirrorIdMap(stored);
   const incomingCounterparts = createMirrorIdMap(incoming);
-  const getCenterInMetres = (item: LayoutItem) => toMetres(stored, getItemCenter(item));
+  const getCenterInMeters = (item: LayoutItem) => toMeters(stored, getItemCenter(item));
   const isNear = (first: LayoutItem, second: LayoutItem) =>
-    getDistance(getCenterInMetres(first), getCenterInMetres(second)) <= MAX_MATCH_DISTANCE_M;
+    getDistance(getCenterInMeters(first), getCenterInMeters(second)) <= MAX_MATCH_DISTANCE_M;
 
   function matchItems(storedItems: readonly LayoutItem[], incomingItems: readonly LayoutItem[]): IdMap {
     const storedByName = groupBy(storedItems, item => normalizeName(item.name));

@@ -1,6 +1,6 @@
 import {createBuiltInFieldTemplates} from './builtInFieldTemplates';
 import {fieldTemplateSchema} from './fieldLayout';
-import {toMetres} from './fieldSize';
+import {toMeters} from './fieldSize';
 import {getDistanceToPolygon} from './geometry';
 import {getItemOutline} from './itemGeometry';
 import {listDuplicateItems} from './itemNames';
@@ -35,7 +35,7 @@ describe.each(TEMPLATES)('$name', template => {
 
   it('has at least 0.3 m between any two bunkers', () => {
     const outlines = layout.bunkers.map(bunker =>
-      getItemOutline(layout, bunker).map(vertex => toMetres(layout, vertex)),
+      getItemOutline(layout, bunker).map(vertex => toMeters(layout, vertex)),
     );
 
     const distances = outlines.map(outline => {

@@ -1,11 +1,11 @@
-import {type FieldLayout, isBunker, isZone, type LayoutItem, listItems} from './fieldLayout';
+import {type FieldLayout, isBunker, isGap, isZone, type LayoutItem, listItems} from './fieldLayout';
 import {getBounds, getCircleBounds, isPointInRect, type Rect} from './geometry';
 import {getItemCenter, getItemOutline} from './itemGeometry';
 import {computeLabelPositions, type PlacedLabel} from './labelPlacement';
 import {isInFarHalf} from './mirroring';
 import {type FieldProjection, toViewPoint} from './projection';
 
-/** From this ratio of points per metre to font size there is room to name gaps and the far half too. */
+/** From this ratio of points per meter to font size there is room to name gaps and the far half too. */
 const MIN_DETAIL_RATIO = 1.15;
 const POINT_ANCHOR_RADIUS_PT = 3;
 
@@ -14,6 +14,8 @@ export interface LabelOptions {
   priorityIds?: readonly string[];
   /** Omits every label that is not in `priorityIds`. */
   isPriorityOnly?: boolean;
+  /** Names every gap, directly after `priorityIds`. */
+  namesGaps?: boolean;
   /** Boxes in view points that no label covers. An item under an obstacle is labeled beside that obstacle. */
   obstacles?: readonly Rect[];
   /** Defaults to a size that follows the projection's scale. */
@@ -34,17 +36,24 @@ function mergeRects(rects: readonly Rect[]): Rect {
 export function computeFieldLabels(
   layout: FieldLayout,
   projection: FieldProjection,
-  {priorityIds = [], isPriorityOnly = false, obstacles = [], fontSize}: LabelOptions & {fontSize: number},
+  {
+    priorityIds = [],
+    isPriorityOnly = false,
+    namesGaps = false,
+    obstacles = [],
+    fontSize,
+  }: LabelOptions & {fontSize: number},
 ): PlacedLabel[] {
-  const {viewSize, nearEnd, pointsPerMetre} = projection;
-  const isDetailed = pointsPerMetre / fontSize >= MIN_DETAIL_RATIO;
+  const {viewSize, nearEnd, pointsPerMeter} = projection;
+  const isDetailed = pointsPerMeter / fontSize >= MIN_DETAIL_RATIO;
 
   /** Lower ranks are placed first. Infinity omits the label. */
   const getRank = (item: LayoutItem): number => {
     if (priorityIds.includes(item.id)) return priorityIds.indexOf(item.id);
+    if (namesGaps && isGap(item)) return priorityIds.length;
     if (isPriorityOnly || isZone(item)) return Infinity;
-    if (isBunker(item) && !isInFarHalf(layout, item, nearEnd)) return priorityIds.length;
-    return isDetailed ? priorityIds.length + 1 : Infinity;
+    if (isBunker(item) && !isInFarHalf(layout, item, nearEnd)) return priorityIds.length + 1;
+    return isDetailed ? priorityIds.length + 2 : Infinity;
   };
 
   const entries = listItems(layout).map(item => ({

@@ -1,5 +1,5 @@
 import type {Bunker, FieldLayout, FieldPosition, FieldSize, Gap, LayoutItem, Zone} from './fieldLayout';
-import {toMetres} from './fieldSize';
+import {toMeters} from './fieldSize';
 import {getDistance, getDistanceToPolygon, getPolygonArea} from './geometry';
 import {getBoundingRadius, getItemCenter, getItemOutline, listVertices} from './itemGeometry';
 
@@ -26,15 +26,15 @@ function findNearestItem<Item extends LayoutItem>(
   items: readonly Item[],
   touch: FieldTouch,
 ): Item | null {
-  const point = toMetres(size, touch.position);
+  const point = toMeters(size, touch.position);
   const hits = items
     .map(item => ({
       item,
       distance: getDistanceToPolygon(
         point,
-        getItemOutline(size, item).map(vertex => toMetres(size, vertex)),
+        getItemOutline(size, item).map(vertex => toMeters(size, vertex)),
       ),
-      centerDistance: getDistance(point, toMetres(size, getItemCenter(item))),
+      centerDistance: getDistance(point, toMeters(size, getItemCenter(item))),
     }))
     .filter(hit => hit.distance <= touch.hitRadius)
     .sort(
@@ -45,9 +45,9 @@ function findNearestItem<Item extends LayoutItem>(
 
 /** A broad phase that spares a drag the outlines of distant bunkers. */
 function listNearbyBunkers(layout: FieldLayout, touch: FieldTouch): Bunker[] {
-  const point = toMetres(layout, touch.position);
+  const point = toMeters(layout, touch.position);
   return layout.bunkers.filter(
-    bunker => getDistance(point, toMetres(layout, bunker)) <= touch.hitRadius + getBoundingRadius(bunker),
+    bunker => getDistance(point, toMeters(layout, bunker)) <= touch.hitRadius + getBoundingRadius(bunker),
   );
 }
 

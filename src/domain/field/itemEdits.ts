@@ -12,20 +12,20 @@ import {
   type LayoutItem,
   type Zone,
 } from './fieldLayout';
-import {clampToField, METRES_PER_FOOT, toMetres} from './fieldSize';
+import {clampToField, METERS_PER_FOOT, toMeters} from './fieldSize';
 import {getBounds, getDistance, getPolygonArea, type Point} from './geometry';
 import {type FieldTouch, findNearestBunker} from './hitTesting';
 import {listVertices, setVertices} from './itemGeometry';
 import {createBunkerName, createGapName, createNumberedName} from './itemNames';
 import {CENTER_LINE_X} from './mirroring';
 
-const CENTER_SNAP_METRES = 2.5 * METRES_PER_FOOT;
-const MIN_GAP_LENGTH_METRES = 0.3;
-const MIN_ZONE_AREA_SQUARE_METRES = 0.5;
+const CENTER_SNAP_METERS = 2.5 * METERS_PER_FOOT;
+const MIN_GAP_LENGTH_METERS = 0.3;
+const MIN_ZONE_AREA_SQUARE_METERS = 0.5;
 
 /** Moves a position that is close to the center line onto it. */
 export function snapToCenterLine(size: FieldSize, {x, y}: FieldPosition): FieldPosition {
-  return {x: Math.abs(x - CENTER_LINE_X) * size.length <= CENTER_SNAP_METRES ? CENTER_LINE_X : x, y};
+  return {x: Math.abs(x - CENTER_LINE_X) * size.length <= CENTER_SNAP_METERS ? CENTER_LINE_X : x, y};
 }
 
 /** A bunker points at the opposing end. On the center line, a pointed one turns infield so that the layout stays symmetric. */
@@ -90,10 +90,10 @@ export function setRotation(bunker: Bunker, rotationDeg: number): Bunker {
 
 /** Returns whether `item` is a gap with almost no length or a zone with almost no area. */
 export function isDegenerate(size: FieldSize, item: LayoutItem): boolean {
-  const vertices = listVertices(item).map(vertex => toMetres(size, vertex));
+  const vertices = listVertices(item).map(vertex => toMeters(size, vertex));
   const [first, second] = vertices;
   if (!first || !second) return false;
   return isGap(item)
-    ? getDistance(first, second) < MIN_GAP_LENGTH_METRES
-    : getPolygonArea(vertices) < MIN_ZONE_AREA_SQUARE_METRES;
+    ? getDistance(first, second) < MIN_GAP_LENGTH_METERS
+    : getPolygonArea(vertices) < MIN_ZONE_AREA_SQUARE_METERS;
 }

@@ -7,7 +7,7 @@ import {
   isGap,
   type LayoutItem,
 } from './fieldLayout';
-import {METRES_PER_FOOT} from './fieldSize';
+import {METERS_PER_FOOT} from './fieldSize';
 import {getBounds, getRectCenter, type Point, rotatePoint} from './geometry';
 
 /** Returns the positions that define `item`: a bunker's center, a gap's two ends or a zone's corners. */
@@ -35,8 +35,8 @@ export function transformToBunker(
   return polygon.map(vertex => {
     const {x, y} = rotatePoint(vertex, bunker.rotationDeg);
     return {
-      x: bunker.x + (x * METRES_PER_FOOT) / size.length,
-      y: bunker.y + (y * METRES_PER_FOOT) / size.width,
+      x: bunker.x + (x * METERS_PER_FOOT) / size.length,
+      y: bunker.y + (y * METERS_PER_FOOT) / size.width,
     };
   });
 }
@@ -55,8 +55,8 @@ export function setVertices<Item extends LayoutItem>(item: Item, vertices: reado
   return {...item, points: vertices.map(({x, y}) => [x, y])};
 }
 
-/** Returns the radius in metres of a circle that contains `bunker` at any rotation. */
+/** Returns the radius in meters of a circle that contains `bunker` at any rotation. */
 export function getBoundingRadius(bunker: Bunker): number {
   const {lengthFt, widthFt} = SHAPE_SPECS[bunker.shape];
-  return (Math.hypot(lengthFt, widthFt) / 2) * METRES_PER_FOOT;
+  return (Math.hypot(lengthFt, widthFt) / 2) * METERS_PER_FOOT;
 }

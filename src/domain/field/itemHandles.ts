@@ -7,7 +7,7 @@ import {
   isZone,
   type LayoutItem,
 } from './fieldLayout';
-import {clampToField, METRES_PER_FOOT, toMetres} from './fieldSize';
+import {clampToField, METERS_PER_FOOT, toMeters} from './fieldSize';
 import {getDistance, subtractPoints} from './geometry';
 import type {FieldTouch} from './hitTesting';
 import {moveVertex, setRotation, snapToCenterLine, translateItem} from './itemEdits';
@@ -37,13 +37,13 @@ export function createMoveHandle(size: FieldSize, item: LayoutItem): ItemHandle 
 
 function createRotationHandle(size: FieldSize, bunker: Bunker, hitRadius: number): ItemHandle {
   const distanceFt =
-    SHAPE_SPECS[bunker.shape].lengthFt / 2 + (ROTATION_HANDLE_OFFSET * hitRadius) / METRES_PER_FOOT;
+    SHAPE_SPECS[bunker.shape].lengthFt / 2 + (ROTATION_HANDLE_OFFSET * hitRadius) / METERS_PER_FOOT;
   const [position = bunker] = transformToBunker(size, bunker, [{x: distanceFt, y: 0}]);
   return {
     kind: 'rotate',
     position: clampToField(position),
     applyDrag: (_start, end) => {
-      const {x, y} = toMetres(size, subtractPoints(end, bunker));
+      const {x, y} = toMeters(size, subtractPoints(end, bunker));
       const angleDeg = (Math.atan2(y, x) * 180) / Math.PI;
       return setRotation(bunker, Math.round(angleDeg / ROTATION_SNAP_DEG) * ROTATION_SNAP_DEG);
     },
@@ -63,7 +63,7 @@ export function listHandles(size: FieldSize, item: LayoutItem, hitRadius: number
 
 export function findNearestHandle(size: FieldSize, item: LayoutItem, touch: FieldTouch): ItemHandle | null {
   const measureDistance = (handle: ItemHandle): number =>
-    getDistance(toMetres(size, handle.position), toMetres(size, touch.position));
+    getDistance(toMeters(size, handle.position), toMeters(size, touch.position));
   const handles = listHandles(size, item, touch.hitRadius)
     .filter(handle => measureDistance(handle) <= touch.hitRadius * HANDLE_HIT_RATIO)
     .sort((first, second) => measureDistance(first) - measureDistance(second));

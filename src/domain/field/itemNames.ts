@@ -10,11 +10,11 @@ import {
   type LayoutItem,
   listItems,
 } from './fieldLayout';
-import {METRES_PER_FOOT} from './fieldSize';
+import {METERS_PER_FOOT} from './fieldSize';
 import {CENTER_LINE_X} from './mirroring';
 
-const HOME_MAX_DEPTH_METRES = 25 * METRES_PER_FOOT;
-const HOME_MAX_OFFSET_METRES = 8 * METRES_PER_FOOT;
+const HOME_MAX_DEPTH_METERS = 25 * METERS_PER_FOOT;
+const HOME_MAX_OFFSET_METERS = 8 * METERS_PER_FOOT;
 
 const BASE_NAMES: Record<BunkerShape, string> = {
   snakeBeam: 'Snake',
@@ -72,8 +72,8 @@ export function createGapName(layout: FieldLayout, startBunker: Bunker | null): 
 /** Names a bunker as players call it: "Home" before a start station, "Snake 50" on the center line, else "Snake 1". */
 export function createBunkerName(layout: FieldLayout, shape: BunkerShape, {x, y}: FieldPosition): string {
   const isAtStartStation =
-    Math.min(x, 1 - x) * layout.length <= HOME_MAX_DEPTH_METRES &&
-    Math.abs(y - 0.5) * layout.width <= HOME_MAX_OFFSET_METRES;
+    Math.min(x, 1 - x) * layout.length <= HOME_MAX_DEPTH_METERS &&
+    Math.abs(y - 0.5) * layout.width <= HOME_MAX_OFFSET_METERS;
   const centerLineName = `${BASE_NAMES[shape]} 50`;
   if (isAtStartStation && isNameFree('Home', layout.bunkers)) return 'Home';
   if (x === CENTER_LINE_X && isNameFree(centerLineName, layout.bunkers)) return centerLineName;

@@ -20,9 +20,9 @@ export function fitPicture(
     quarterTurns % 2 === 0
       ? [pictureSize.width, pictureSize.height]
       : [pictureSize.height, pictureSize.width];
-  const metresPerPixel = Math.min(size.length / extentX, size.width / extentY);
-  const width = (extentX * metresPerPixel) / size.length;
-  const height = (extentY * metresPerPixel) / size.width;
+  const metersPerPixel = Math.min(size.length / extentX, size.width / extentY);
+  const width = (extentX * metersPerPixel) / size.length;
+  const height = (extentY * metersPerPixel) / size.width;
   return {x: (1 - width) / 2, y: (1 - height) / 2, width, height, quarterTurns};
 }
 

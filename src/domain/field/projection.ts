@@ -1,5 +1,5 @@
 import type {FieldEnd, FieldPosition, FieldSize} from './fieldLayout';
-import {clampToField, toMetres} from './fieldSize';
+import {clampToField, toMeters} from './fieldSize';
 import type {Point, Size} from './geometry';
 import type {FieldTouch} from './hitTesting';
 
@@ -14,8 +14,8 @@ export interface FieldProjection {
   fieldSize: FieldSize;
   viewSize: Size;
   nearEnd: FieldEnd;
-  pointsPerMetre: number;
-  /** From metres on the field to view points. */
+  pointsPerMeter: number;
+  /** From meters on the field to view points. */
   matrix: Matrix;
 }
 
@@ -62,7 +62,7 @@ export function createProjection(
     fieldSize: {length, width},
     viewSize: {width: extentX * scale, height: extentY * scale},
     nearEnd,
-    pointsPerMetre: scale,
+    pointsPerMeter: scale,
     matrix: matrices[nearEnd],
   };
 }
@@ -77,14 +77,14 @@ export function transformProjection(
   return {
     ...projection,
     viewSize,
-    pointsPerMetre: projection.pointsPerMetre * zoom,
+    pointsPerMeter: projection.pointsPerMeter * zoom,
     matrix: [a * zoom, b * zoom, c * zoom, d * zoom, e * zoom + x, f * zoom + y],
   };
 }
 
 export function toViewPoint(projection: FieldProjection, position: FieldPosition): Point {
   const [a, b, c, d, e, f] = projection.matrix;
-  const {x, y} = toMetres(projection.fieldSize, position);
+  const {x, y} = toMeters(projection.fieldSize, position);
   return {x: a * x + c * y + e, y: b * x + d * y + f};
 }
 
@@ -98,9 +98,9 @@ function toFieldPosition(projection: FieldProjection, point: Point): FieldPositi
   });
 }
 
-/** Returns `HIT_RADIUS_PT` in metres. */
+/** Returns `HIT_RADIUS_PT` in meters. */
 export function getHitRadius(projection: FieldProjection): number {
-  return HIT_RADIUS_PT / projection.pointsPerMetre;
+  return HIT_RADIUS_PT / projection.pointsPerMeter;
 }
 
 export function toFieldTouch(projection: FieldProjection, point: Point): FieldTouch {

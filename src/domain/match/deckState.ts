@@ -16,6 +16,8 @@ export interface DeckState {
   /** Null while a point is live. */
   timeToHornMs: number | null;
   isPaused: boolean;
+  /** Whether a timeout has delayed the next horn. */
+  hasTimeout: boolean;
   lastHornMs: number;
   /** The number of clocks that have run out so far, breaks included. */
   expiryCount: number;
@@ -31,6 +33,7 @@ export function createDeckState(setup: MatchSetup): DeckState {
     lastPointIndex: 0,
     timeToHornMs: COUNTDOWN_MS,
     isPaused: false,
+    hasTimeout: false,
     lastHornMs: 0,
     expiryCount: 0,
     phaseCue: null,

@@ -10,7 +10,7 @@ export function setPhaseCue(deck: DeckState, sound: CueSound): DeckState {
 }
 
 export function startPlay(deck: DeckState): DeckState {
-  const liveDeck = {...deck, timeToHornMs: null, lastHornMs: deck.elapsedMs};
+  const liveDeck = {...deck, timeToHornMs: null, hasTimeout: false, lastHornMs: deck.elapsedMs};
   return setPhaseCue(updateMatch(liveDeck, deck.activeIndex, startPoint), 'startHorn');
 }
 

@@ -34,7 +34,6 @@ export function findFormatByName(formats: readonly LeagueFormat[], name: string)
 
 /** Returns the error message for the name of a user's format, or undefined if it is valid. */
 export function validateFormatName(name: string): string | undefined {
-  if (name.trim() === '') return 'Enter a name for this format.';
   if (findFormatByName(BUILT_IN_LEAGUE_FORMATS, name))
     return 'A built-in format has this name. Choose another.';
   return undefined;

@@ -8,7 +8,7 @@ import {isContinuousPlay, type MatchIndex, type MatchRules} from './matchSetup';
 import {
   adjustMatch,
   type Adjustment,
-  changeLastPoint,
+  changePointWinner,
   recordPoint,
   restorePointStart,
   startPoint,
@@ -21,7 +21,8 @@ export type MatchAction =
   | {type: 'pause' | 'resume' | 'resumeWithCountdown' | 'resetPoint' | 'skipBreak'}
   | {type: 'scorePoint' | 'setFlag'; team: TeamSide | null}
   | {type: 'callTimeout'; team: TeamSide}
-  | {type: 'changePoint'; matchIndex: MatchIndex; team: TeamSide | null}
+  /** `pointIndex` defaults to the last point. */
+  | {type: 'changePoint'; matchIndex: MatchIndex; team: TeamSide | null; pointIndex?: number}
   | ({type: 'adjustMatch'; matchIndex: MatchIndex} & Adjustment)
   | {type: 'endMatch'; matchIndex: MatchIndex};
 
@@ -49,7 +50,7 @@ export function isActionAllowed(rules: MatchRules, deck: DeckState, action: Matc
     case 'callTimeout':
       return isBreak && match.remainingTimeouts[action.team] > 0;
     case 'changePoint':
-      return match.points.length > 0 && match.points.at(-1)?.winner !== action.team;
+      return match.points.length > 0 && match.points.at(action.pointIndex ?? -1)?.winner !== action.team;
     case 'adjustMatch':
     case 'endMatch':
       return match.result === null;
@@ -62,7 +63,7 @@ function scorePoint(rules: MatchRules, deck: DeckState, team: TeamSide | null): 
 }
 
 function callTimeout(deck: DeckState, team: TeamSide): DeckState {
-  const delayedDeck = {...deck, timeToHornMs: (deck.timeToHornMs ?? 0) + TIMEOUT_MS};
+  const delayedDeck = {...deck, hasTimeout: true, timeToHornMs: (deck.timeToHornMs ?? 0) + TIMEOUT_MS};
   return updateMatch(delayedDeck, deck.activeIndex, match => ({
     ...match,
     remainingTimeouts: {...match.remainingTimeouts, [team]: match.remainingTimeouts[team] - 1},
@@ -104,7 +105,9 @@ export function applyAction(rules: MatchRules, deck: DeckState, action: MatchAct
     case 'callTimeout':
       return callTimeout(deck, action.team);
     case 'changePoint': {
-      const changedDeck = updateMatch(deck, action.matchIndex, match => changeLastPoint(match, action.team));
+      const changedDeck = updateMatch(deck, action.matchIndex, match =>
+        changePointWinner(match, action.team, action.pointIndex),
+      );
       return updateResult(rules, changedDeck, action.matchIndex);
     }
     case 'adjustMatch': {

@@ -3,7 +3,7 @@ import {getFlagHoldMs} from './flagHold';
 import type {MatchConfig} from './matchConfig';
 import {MODE_TRAITS} from './matchModes';
 import type {EndReason, MatchRecord, TeamSide} from './matchRecord';
-import type {MatchIndex, MatchRules, MatchSetup} from './matchSetup';
+import {isContinuousPlay, type MatchIndex, type MatchRules, type MatchSetup} from './matchSetup';
 import type {MatchState, Score} from './matchState';
 
 function findScoreEndReason({raceTo, mercyLead}: MatchConfig, score: Score): EndReason | null {
@@ -57,7 +57,8 @@ export function summarizeMatch(
     scoreB: match.score.B,
     flagHoldAMs,
     flagHoldBMs,
-    rounds: match.points.length,
+    // Continuous play logs the time after the last score as a point for nobody.
+    rounds: match.points.filter(point => point.winner !== null || !isContinuousPlay(setup)).length,
     points: [...match.points],
     winner: findLeader(match.score.A, match.score.B) ?? findLeader(flagHoldAMs, flagHoldBMs),
     endReason: match.result.reason,

@@ -8,8 +8,6 @@ import {
 import {getDefaultConfig, MODE_TRAITS} from './matchModes';
 import type {MatchRecord, TeamSide} from './matchRecord';
 
-export const MAX_TEAM_NAME_LENGTH = 40;
-
 export type TeamNames = Record<TeamSide, string>;
 
 /** 1 is the second match of a split deck. */

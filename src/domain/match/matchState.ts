@@ -95,13 +95,17 @@ export function recordPoint(match: MatchState, winner: TeamSide | null): MatchSt
   };
 }
 
-export function changeLastPoint(match: MatchState, winner: TeamSide | null): MatchState {
-  const lastPoint = match.points.at(-1);
-  if (!lastPoint) return match;
+export function changePointWinner(
+  match: MatchState,
+  winner: TeamSide | null,
+  pointIndex = match.points.length - 1,
+): MatchState {
+  const point = match.points[pointIndex];
+  if (!point) return match;
   return {
     ...match,
-    score: addToScore(addToScore(match.score, lastPoint.winner, -1), winner, 1),
-    points: [...match.points.slice(0, -1), {...lastPoint, winner}],
+    score: addToScore(addToScore(match.score, point.winner, -1), winner, 1),
+    points: match.points.map(other => (other === point ? {...point, winner} : other)),
   };
 }
 

@@ -62,8 +62,16 @@ function toggleRunAndGun(entry: PointEntry, player: Player): BoardChange {
   return changePlayer(entry, player, {runAndGun: !player.runAndGun});
 }
 
+/** A player with a secondary survived the break, and eliminations are entered in the order in which they happen. */
+function proposeEliminationPhase({players}: PointEntry, player: Player): Player['elimPhase'] {
+  return player.secondaryBunkerId !== null || players.some(({elimPhase}) => elimPhase === 'after')
+    ? 'after'
+    : 'break';
+}
+
 function eliminatePlayer(entry: PointEntry, player: Player, elimGapId = player.elimGapId): BoardChange {
-  return changePlayer(entry, player, {eliminated: true, elimPhase: player.elimPhase ?? 'break', elimGapId});
+  const elimPhase = player.elimPhase ?? proposeEliminationPhase(entry, player);
+  return changePlayer(entry, player, {eliminated: true, elimPhase, elimGapId});
 }
 
 export const MODE_RULES: Record<BoardMode, ModeRules> = {

@@ -2,8 +2,6 @@ import {createNumberedName} from '../field/itemNames';
 import {normalizeName} from '../text/names';
 import type {Game, Team} from './scoutingEvent';
 
-export const MAX_NAME_LENGTH = 40;
-
 export function findTeamByName(teams: readonly Team[], name: string): Team | null {
   return teams.find(team => normalizeName(team.name) === normalizeName(name)) ?? null;
 }

@@ -6,7 +6,7 @@ import {groupBy} from '../groupBy';
 import {clampToRange} from '../range';
 import type {Player} from './scoutPoint';
 
-const MARKER_RADIUS_METRES = 1.2;
+const MARKER_RADIUS_METERS = 1.2;
 const MARKER_RADIUS_RANGE_PT = {min: 7, max: 16};
 
 /** A player's circle, in view points. */
@@ -17,7 +17,7 @@ export interface Marker {
 }
 
 export function getMarkerRadius(projection: FieldProjection): number {
-  return clampToRange(projection.pointsPerMetre * MARKER_RADIUS_METRES, MARKER_RADIUS_RANGE_PT);
+  return clampToRange(projection.pointsPerMeter * MARKER_RADIUS_METERS, MARKER_RADIUS_RANGE_PT);
 }
 
 /** A player in a bunker follows that bunker when the layout is corrected. */
@@ -46,9 +46,9 @@ export function computeMarkers(
 
   return [...groups.values()].flatMap(group => {
     const ringRadius = group.length === 1 ? 0 : radius / Math.sin(Math.PI / group.length);
-    const marginMetres = (ringRadius + radius) / projection.pointsPerMetre;
-    const clampCoordinate = (value: number, extentMetres: number): number =>
-      clampToRange(value, {min: marginMetres / extentMetres, max: 1 - marginMetres / extentMetres});
+    const marginMeters = (ringRadius + radius) / projection.pointsPerMeter;
+    const clampCoordinate = (value: number, extentMeters: number): number =>
+      clampToRange(value, {min: marginMeters / extentMeters, max: 1 - marginMeters / extentMeters});
 
     return group.map((player, index) => {
       const position = getPlayerPosition(layout, player);

@@ -31,7 +31,7 @@ export function AnalyticsActions({overview: {event, teams}, filter}: Props): Rea
     const {gameId} = filter;
     if (gameId === undefined)
       requestTeam(teamId => navigation.navigate('Export', {kind: 'report', eventId, teamId}));
-    else navigation.navigate('Export', {kind: 'game', eventId, gameId});
+    else navigation.navigate('Export', {kind: 'game', gameId});
   }
 
   return (

@@ -1,8 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
 import {type ReactElement, useMemo} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {AppText, MAX_FONT_SCALE} from '../../components/AppText';
+import {AppText} from '../../components/AppText';
 import {TouchableCard} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {layoutStyles} from '../../components/layoutStyles';
@@ -10,6 +10,7 @@ import {PointDiagram} from '../../components/scouting/PointDiagram';
 import {RESULT_COLORS} from '../../components/scouting/resultColors';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {useScreenLayout} from '../../components/useScreenLayout';
 import type {EventData} from '../../domain/scouting/eventData';
 import {RESULT_LABELS, SIDE_LABELS} from '../../domain/scouting/pointResults';
 import type {MarkedPoint} from '../../domain/scouting/scoutPoint';
@@ -56,7 +57,7 @@ export function AnalyticsPointsScreen({navigation, route}: ScreenProps<'Analytic
 
 function PointRow({data: {event, teams, games}, point}: {data: EventData; point: MarkedPoint}): ReactElement {
   const navigation = useAppNavigation();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const {fontScale, isNarrow} = useScreenLayout();
   const game = games.find(({id}) => id === point.gameId);
   const team = teams.find(({id}) => id === game?.teamId);
   const title = `Point ${point.number}`;
@@ -83,7 +84,7 @@ function PointRow({data: {event, teams, games}, point}: {data: EventData; point:
           {SIDE_LABELS[point.side]}
         </AppText>
       </View>
-      <Icon name="chevron-right" color="secondaryText" />
+      {!isNarrow && <Icon name="chevron-right" color="secondaryText" />}
     </TouchableCard>
   );
 }

@@ -1,16 +1,17 @@
 import {type ReactElement, useMemo, useState} from 'react';
-import {View} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {useScreenLayout} from '../../components/useScreenLayout';
 import {type AnalyticsFilter, filterPoints, normalizeFilter} from '../../domain/analytics/analyticsFilter';
 import {computeAnalytics} from '../../domain/analytics/computeAnalytics';
 import {resolveEvent} from '../../domain/analytics/resolveEvent';
 import type {EventData} from '../../domain/scouting/eventData';
 import {QueryView} from '../common/QueryView';
-import {type ScreenProps, useAppNavigation} from '../routes';
+import type {ScreenProps} from '../routes';
 import {AnalyticsActions} from './AnalyticsActions';
+import {AnalyticsHeader} from './AnalyticsHeader';
 import {AnalyticsCards} from './cards/AnalyticsCards';
 import {FilterBar} from './filters/FilterBar';
 import {FirstPointButton} from './FirstPointButton';
@@ -44,26 +45,24 @@ interface Props {
 }
 
 function EventAnalytics({data, initialFilter, onChangeEvent}: Props): ReactElement {
-  const navigation = useAppNavigation();
+  const {hasColumns} = useScreenLayout();
   const [selectedFilter, setSelectedFilter] = useState(initialFilter);
   const filter = useMemo(() => normalizeFilter(data, selectedFilter), [data, selectedFilter]);
   const resolvedEvent = useMemo(() => resolveEvent(data), [data]);
   const analytics = useMemo(() => computeAnalytics(resolvedEvent, filter), [resolvedEvent, filter]);
 
   const header = (
-    <View>
-      <ScreenHeader
-        title="Analytics"
-        onBack={navigation.goBack}
-        actions={analytics.points.length > 0 && <AnalyticsActions overview={data} filter={filter} />}
-      />
-      <FilterBar
-        overview={data}
-        filter={filter}
-        onChangeEvent={onChangeEvent}
-        onChangeFilter={setSelectedFilter}
-      />
-    </View>
+    <AnalyticsHeader
+      filterBar={
+        <FilterBar
+          overview={data}
+          filter={filter}
+          onChangeEvent={onChangeEvent}
+          onChangeFilter={setSelectedFilter}
+        />
+      }
+      actions={analytics.points.length > 0 && <AnalyticsActions overview={data} filter={filter} />}
+    />
   );
 
   if (analytics.points.length === 0) {
@@ -81,6 +80,7 @@ function EventAnalytics({data, initialFilter, onChangeEvent}: Props): ReactEleme
       <Screen
         isScrollable={false}
         header={header}
+        isFullWidth={hasColumns}
         footer={isHiddenBySide ? bothEndsButton : <FirstPointButton overview={data} filter={filter} />}
       >
         <NoPointsState title={isHiddenBySide ? 'None from this end' : 'No points yet'} />
@@ -88,7 +88,7 @@ function EventAnalytics({data, initialFilter, onChangeEvent}: Props): ReactEleme
     );
   }
   return (
-    <Screen header={header}>
+    <Screen header={header} isFullWidth={hasColumns}>
       <AnalyticsCards event={data.event} analytics={analytics} />
     </Screen>
   );

@@ -1,9 +1,9 @@
 import {type ReactElement, useState} from 'react';
 
 import {Button} from '../../components/Button';
+import {ColumnsScreen} from '../../components/ColumnsScreen';
 import {FormCard} from '../../components/FormCard';
 import {MenuRow} from '../../components/MenuRow';
-import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import type {ExportScope} from '../../domain/backup/backupFile';
 import type {ScreenProps} from '../routes';
@@ -24,22 +24,8 @@ export function BackupScreen({navigation}: ScreenProps<'Backup'>): ReactElement 
     exportFile(scope);
   }
 
-  return (
-    <Screen
-      backdropColor="accent"
-      header={<ScreenHeader title="Backups and data" onBack={navigation.goBack} />}
-      footer={
-        <Button
-          label={isExporting ? 'Sharing…' : 'Back up everything'}
-          icon="tray-arrow-up"
-          fill="accent"
-          size="large"
-          disabled={isExporting}
-          onPress={() => startExport({kind: 'all'})}
-        />
-      }
-    >
-      <StoredDataCard />
+  const menus = (
+    <>
       <FormCard>
         <MenuRow
           icon="tray-arrow-down"
@@ -66,6 +52,26 @@ export function BackupScreen({navigation}: ScreenProps<'Backup'>): ReactElement 
 
       {openSheet === 'event' && <EventPickerSheet onSelect={startExport} onClose={closeSheet} />}
       {openSheet === 'field' && <FieldPickerSheet onSelect={startExport} onClose={closeSheet} />}
-    </Screen>
+    </>
+  );
+
+  return (
+    <ColumnsScreen
+      backdropColor="accent"
+      header={<ScreenHeader title="Backups and data" onBack={navigation.goBack} />}
+      first={<StoredDataCard />}
+      second={menus}
+      footer={
+        <Button
+          label={isExporting ? 'Sharing…' : 'Back up everything'}
+          icon="tray-arrow-up"
+          fill="accent"
+          size="large"
+          disabled={isExporting}
+          onPress={() => startExport({kind: 'all'})}
+        />
+      }
+      footerColumn="second"
+    />
   );
 }

@@ -1,15 +1,11 @@
 import {type ReactElement, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {layoutStyles} from '../../components/layoutStyles';
 import {Sheet, SheetContent} from '../../components/Sheet';
 import {TextField} from '../../components/TextField';
-import {useScreenLayout} from '../../components/useScreenLayout';
 import {normalizeName} from '../../domain/text/names';
 import {useServices} from '../../services/ServicesContext';
-import {spacing} from '../../theme/layout';
 import {useSave} from '../common/useSave';
 import {useFileExport} from './useFileExport';
 
@@ -30,7 +26,7 @@ export function DeleteAllSheet(props: Props): ReactElement {
 
 function DeleteAllForm({onDeleted, onClose}: Props): ReactElement {
   const {dataEraser, noticeStore} = useServices();
-  const {isLandscape} = useScreenLayout();
+
   const {isExporting, exportFile} = useFileExport();
   const [confirmationText, setConfirmationText] = useState('');
   const [isDeleting, setIsDeleting] = useState(false);
@@ -46,7 +42,7 @@ function DeleteAllForm({onDeleted, onClose}: Props): ReactElement {
 
   // The field is in the footer, so that it stays in view beside its button while the keyboard is open.
   const confirmation = (
-    <View style={[styles.confirmation, isLandscape && styles.landscapeConfirmation]}>
+    <>
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}
         value={confirmationText}
@@ -54,8 +50,6 @@ function DeleteAllForm({onDeleted, onClose}: Props): ReactElement {
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"
-        returnKeyType="done"
-        style={isLandscape && layoutStyles.fill}
       />
       <Button
         label={isDeleting ? 'Deleting…' : 'Delete everything'}
@@ -64,7 +58,7 @@ function DeleteAllForm({onDeleted, onClose}: Props): ReactElement {
         disabled={!isConfirmed || isBusy}
         onPress={deleteAllData}
       />
-    </View>
+    </>
   );
   return (
     <SheetContent title="Delete all data?" onClose={onClose} footer={confirmation}>
@@ -82,8 +76,3 @@ function DeleteAllForm({onDeleted, onClose}: Props): ReactElement {
     </SheetContent>
   );
 }
-
-const styles = StyleSheet.create({
-  confirmation: {gap: spacing.gap},
-  landscapeConfirmation: {flexDirection: 'row'},
-});

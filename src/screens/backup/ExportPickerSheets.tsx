@@ -7,6 +7,7 @@ import {Button} from '../../components/Button';
 import {TouchableCard} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {FieldThumbnail} from '../../components/field/FieldThumbnail';
+import {FittedLabel} from '../../components/FittedLabel';
 import {Icon} from '../../components/Icon';
 import {IconPicture} from '../../components/IconPicture';
 import {layoutStyles} from '../../components/layoutStyles';
@@ -124,9 +125,9 @@ function OptionCard({option, onPress}: {option: Option; onPress: () => void}): R
         isHorizontal
       />
       <View style={layoutStyles.fill}>
-        <AppText variant="bodyStrong" numberOfLines={3}>
+        <FittedLabel isCentered={false} variant="bodyStrong" maxLineCount={3}>
           {option.name}
-        </AppText>
+        </FittedLabel>
         <AppText variant="caption" color="secondaryText">
           {option.details.join('\n')}
         </AppText>

@@ -6,12 +6,14 @@ import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {layoutStyles} from '../../components/layoutStyles';
 import {Row} from '../../components/Row';
+import {useScreenLayout} from '../../components/useScreenLayout';
 import {useServices} from '../../services/ServicesContext';
 import {radius, spacing} from '../../theme/layout';
 import {useAppTheme} from '../../theme/useAppTheme';
 import {useQuery} from '../common/useQuery';
 import {COLLECTION_LABELS, type CollectionLabel} from './collectionLabels';
 
+const MIN_TILE_WIDTH = 120;
 const COUNTED_COLLECTIONS = ['matches', 'points', 'practicePoints', 'drillSessions'] as const;
 
 export function StoredDataCard(): ReactElement {
@@ -41,12 +43,13 @@ export function StoredDataCard(): ReactElement {
 
 function CountTile({label, icon, count}: CollectionLabel & {count: number | undefined}): ReactElement {
   const {colors} = useAppTheme();
+  const {fontScale} = useScreenLayout();
   const value = String(count ?? '—');
   return (
     <View
       accessible
       aria-label={`${label}, ${value}`}
-      style={[styles.tile, {backgroundColor: colors.control}]}
+      style={[styles.tile, {flexBasis: MIN_TILE_WIDTH * fontScale, backgroundColor: colors.control}]}
     >
       <Row justify="space-between">
         <AppText variant="number">{value}</AppText>
@@ -64,7 +67,7 @@ const styles = StyleSheet.create({
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small},
   tile: {
     flexGrow: 1,
-    flexBasis: 120,
+
     paddingHorizontal: spacing.gap,
     paddingVertical: spacing.small,
     borderRadius: radius.control,

@@ -1,19 +1,24 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {Row} from '../../components/Row';
 import {Sheet, SheetContent} from '../../components/Sheet';
 import {TextField} from '../../components/TextField';
+import {MAX_NAME_LENGTH} from '../../domain/text/names';
 import {useSave} from './useSave';
 import {useSheetDiscardGuard} from './useSheetDiscardGuard';
-
-const MAX_NAME_LENGTH = 40;
 
 interface Props {
   title: string;
   initialName: string;
+  /** Defaults to "Name". */
+  label?: string;
+  hint?: string;
+  /** Defaults to "Done". */
+  getSubmitLabel?: (name: string) => string;
   /** Names that one tap submits. */
   suggestions?: readonly string[];
   /** Returns the message for a name that cannot be used. */
@@ -41,6 +46,9 @@ interface FormProps extends Props {
 function NameForm({
   title,
   initialName,
+  label = 'Name',
+  hint,
+  getSubmitLabel = () => 'Done',
   suggestions = [],
   validateName,
   onSubmit,
@@ -69,10 +77,10 @@ function NameForm({
     <SheetContent
       title={title}
       onClose={onRequestClose}
-      footer={<Button label="Done" fill="accent" onPress={submitName} />}
+      footer={<Button label={getSubmitLabel(name)} fill="accent" onPress={submitName} />}
     >
       <TextField
-        label="Name"
+        label={label}
         value={name}
         onChangeText={changeName}
         onSubmitEditing={() => submitName()}
@@ -80,10 +88,14 @@ function NameForm({
         maxLength={Math.max(MAX_NAME_LENGTH, initialName.length)}
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="done"
         selectTextOnFocus
         autoFocus
       />
+      {hint !== undefined && (
+        <AppText variant="caption" color="secondaryText">
+          {hint}
+        </AppText>
+      )}
       {suggestions.length > 0 && (
         <Row style={styles.suggestions}>
           {suggestions.map(suggestion => (

@@ -2,6 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 
 import {useServices} from '../../services/ServicesContext';
+import {createDiscardRequest} from './createDiscardRequest';
 
 interface Options {
   hasUnsavedChanges: boolean;
@@ -20,13 +21,7 @@ export function useDiscardGuard({hasUnsavedChanges, message, onDiscard}: Options
 
   usePreventRemove(hasUnsavedChanges, async ({data}) => {
     if (!isDisabledRef.current) {
-      const isConfirmed = await confirmationStore.requestConfirmation({
-        title: 'Discard changes?',
-        message,
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      });
+      const isConfirmed = await confirmationStore.requestConfirmation(createDiscardRequest(message));
       if (!isConfirmed) return;
       onDiscard?.();
     }

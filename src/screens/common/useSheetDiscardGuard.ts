@@ -1,6 +1,7 @@
 import {useRef} from 'react';
 
 import {useServices} from '../../services/ServicesContext';
+import {createDiscardRequest} from './createDiscardRequest';
 
 interface SheetDiscardGuard {
   /** The form inside the sheet reports whether it holds typed text. */
@@ -19,13 +20,7 @@ export function useSheetDiscardGuard(onClose: () => void): SheetDiscardGuard {
     async requestClose() {
       const canClose =
         !isEditedRef.current ||
-        (await confirmationStore.requestConfirmation({
-          title: 'Discard changes?',
-          message: 'What you typed will be lost.',
-          confirmLabel: 'Discard',
-          cancelLabel: 'Keep editing',
-          isDestructive: true,
-        }));
+        (await confirmationStore.requestConfirmation(createDiscardRequest('What you typed will be lost.')));
       if (canClose) onClose();
     },
   };

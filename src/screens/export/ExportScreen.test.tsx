@@ -113,3 +113,12 @@ it.each([GAME_SUBJECT, REPORT_SUBJECT])(
     expect(new Set(texts.map(text => text.props.allowFontScaling))).toEqual(new Set([false]));
   },
 );
+
+it('shares only the point that is picked under the preview of a game', async () => {
+  const app = await renderGameExport(3);
+
+  await pressControl('Point 2', 'radio');
+  await screen.findByText('One point');
+
+  expect(await shareImages(app)).toEqual(['northside-prelim-point-2.png']);
+});

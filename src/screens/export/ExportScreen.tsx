@@ -1,16 +1,13 @@
 import {type ReactElement, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {layoutStyles} from '../../components/layoutStyles';
-import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {useScreenLayout} from '../../components/useScreenLayout';
+import {SidePanelScreen, useHasSidePanel} from '../../components/SidePanelScreen';
 import {joinLabels} from '../../domain/text/joinLabels';
 import {useServices} from '../../services/ServicesContext';
-import {spacing} from '../../theme/layout';
 import {NoPointsState} from '../analytics/NoPointsState';
 import {QueryView} from '../common/QueryView';
 import {useQuery} from '../common/useQuery';
@@ -18,26 +15,25 @@ import type {ScreenProps} from '../routes';
 import {ImageCaptureView} from './ImageCaptureView';
 import {ImagePreviewList} from './ImagePreviewList';
 import {observeImages} from './observeImages';
+import {PointPicker} from './PointPicker';
 import type {ExportSubject} from './routes';
 import {ShareFooter} from './ShareFooter';
 import {useImageSharing} from './useImageSharing';
 
-const SUBJECT_LABELS: Record<ExportSubject['kind'], string> = {
-  point: 'One point',
-  game: 'Whole game',
-  report: 'Scouting report',
-  match: 'Match summary',
-};
+function getSubjectLabel(subject: ExportSubject): string {
+  if (subject.kind === 'game') return subject.pointId === undefined ? 'Whole game' : 'One point';
+  return subject.kind === 'report' ? 'Scouting report' : 'Match summary';
+}
 
 export function ExportScreen({navigation, route: {params: subject}}: ScreenProps<'Export'>): ReactElement {
   const services = useServices();
   const query = useQuery(() => observeImages(services, subject), [services, subject]);
-  const {isLandscape} = useScreenLayout();
+  const hasSidePanel = useHasSidePanel();
   const [isZoomed, setIsZoomed] = useState(false);
   const sharing = useImageSharing();
   const {state} = sharing;
   const images = query.value ?? [];
-  const subtitle = joinLabels([SUBJECT_LABELS[subject.kind], images.length > 1 && `${images.length} images`]);
+  const subtitle = joinLabels([getSubjectLabel(subject), images.length > 1 && `${images.length} images`]);
 
   const zoomButton = (
     <IconButton
@@ -50,13 +46,21 @@ export function ExportScreen({navigation, route: {params: subject}}: ScreenProps
   const actions =
     query.value && (images.length > 0 ? <ShareFooter images={images} sharing={sharing} /> : backButton);
 
+  const pointPicker = subject.kind === 'game' && (
+    <PointPicker
+      gameId={subject.gameId}
+      pointId={subject.pointId}
+      onSelect={pointId => navigation.setParams({pointId})}
+    />
+  );
+
   return (
     <View style={layoutStyles.fill}>
       {state.status === 'rendering' && (
         <ImageCaptureView key={state.imageIndex} image={state.image} onReady={state.onReady} />
       )}
-      <Screen
-        isScrollable={false}
+      <SidePanelScreen
+        panelContent={pointPicker}
         header={
           <ScreenHeader
             title="Export"
@@ -66,28 +70,19 @@ export function ExportScreen({navigation, route: {params: subject}}: ScreenProps
           />
         }
         backdropColor="accent"
-        isFullWidth={isLandscape}
-        footer={!isLandscape && actions}
+        footer={actions}
       >
-        <Row gap={spacing.margin} align="stretch" style={layoutStyles.fill}>
-          <View style={layoutStyles.fill}>
-            <QueryView query={query}>
-              {() =>
-                images.length > 0 ? (
-                  <ImagePreviewList images={images} isZoomed={isZoomed} />
-                ) : (
-                  <NoPointsState title="Nothing to export" />
-                )
-              }
-            </QueryView>
-          </View>
-          {isLandscape && <View style={styles.sideColumn}>{actions}</View>}
-        </Row>
-      </Screen>
+        <QueryView query={query}>
+          {() =>
+            images.length > 0 ? (
+              <ImagePreviewList images={images} isZoomed={isZoomed} />
+            ) : (
+              <NoPointsState title="Nothing to export" />
+            )
+          }
+        </QueryView>
+        {!hasSidePanel && pointPicker}
+      </SidePanelScreen>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  sideColumn: {width: '40%', justifyContent: 'flex-end', gap: spacing.gap},
-});

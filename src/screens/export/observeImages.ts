@@ -1,4 +1,4 @@
-import {map, type Observable, of, switchMap} from 'rxjs';
+import {map, type Observable} from 'rxjs';
 
 import {buildScoutingReport} from '../../domain/analytics/scoutingReport';
 import type {Services} from '../../services/createServices';
@@ -14,19 +14,14 @@ export function observeImages(
   subject: ExportSubject,
 ): Observable<ExportImage[]> {
   switch (subject.kind) {
-    case 'point':
-      return eventRepository.observeEventOverview(subject.eventId).pipe(
-        map(overview => overview?.points.find(({id}) => id === subject.pointId)),
-        switchMap(point => (point ? pointRepository.observeGameData(point.gameId) : of(null))),
+    case 'game':
+      return pointRepository.observeGameData(subject.gameId).pipe(
         map(data => {
-          const point = data?.points.find(({id}) => id === subject.pointId);
-          return data && point ? [buildPointImage(data, point)] : [];
+          if (!data) return [];
+          const point = data.points.find(({id}) => id === subject.pointId);
+          return point ? [buildPointImage(data, point)] : buildGameImages(data);
         }),
       );
-    case 'game':
-      return pointRepository
-        .observeGameData(subject.gameId)
-        .pipe(map(data => (data ? buildGameImages(data) : [])));
     case 'report':
       return eventRepository.observeEventData(subject.eventId).pipe(
         map(data => data && buildScoutingReport(data, subject.teamId)),

@@ -1,8 +1,8 @@
 import {ExportScreen} from './ExportScreen';
 
 export type ExportSubject =
-  | {kind: 'point'; eventId: string; pointId: string}
-  | {kind: 'game'; eventId: string; gameId: string}
+  /** With `pointId`, the image holds that point only. */
+  | {kind: 'game'; gameId: string; pointId?: string}
   | {kind: 'report'; eventId: string; teamId: string}
   | {kind: 'match'; matchId: string};
 

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {FieldThumbnail} from '../../components/field/FieldThumbnail';
+import {FittedLabel} from '../../components/FittedLabel';
 import {IconButton} from '../../components/IconButton';
 import {layoutStyles} from '../../components/layoutStyles';
 import {Touchable} from '../../components/Touchable';
@@ -16,8 +17,6 @@ import {useServices} from '../../services/ServicesContext';
 import {spacing} from '../../theme/layout';
 
 const MAX_SHORT_NAME_LENGTH = 12;
-/** Above this scale a one-word name breaks beside the thumbnail. */
-const MAX_NAME_FONT_SCALE = 1.5;
 
 interface Props {
   field: NamedLayout;
@@ -48,13 +47,13 @@ export const FieldCard = observer(function FieldCard({field: {name, layout}, onP
               {draftLabel}
             </AppText>
           )}
-          <AppText
+          <FittedLabel
+            isCentered={false}
             variant={name.length > MAX_SHORT_NAME_LENGTH ? 'titleSmall' : 'title'}
-            numberOfLines={3}
-            maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+            maxLineCount={3}
           >
             {name}
-          </AppText>
+          </FittedLabel>
           <AppText variant="numberSmall" color="accent" style={styles.count}>
             {bunkerCount}
           </AppText>

@@ -5,16 +5,16 @@ import {createNumberedName} from '../../domain/field/itemNames';
 import {EMPTY_LAYOUT} from '../../domain/field/layoutEdits';
 import {reviseRecord} from '../../domain/reviseRecord';
 import {useServices} from '../../services/ServicesContext';
+import {PendingScreen} from '../common/PendingScreen';
 import {useQuery} from '../common/useQuery';
 import type {ScreenProps} from '../routes';
 import {FieldEditor} from './editor/FieldEditor';
-import {PendingEditor} from './editor/PendingEditor';
 
 export function FieldEditorScreen({route}: ScreenProps<'FieldEditor'>): ReactElement {
   const {templateId} = route.params;
   const {fieldRepository, clock} = useServices();
   const query = useQuery(() => fieldRepository.observeTemplates(), [fieldRepository]);
-  if (query.status !== 'ready') return <PendingEditor query={query} />;
+  if (query.status !== 'ready') return <PendingScreen title="Field Editor" query={query} />;
 
   const template = query.value.find(({id}) => id === templateId) ?? {
     id: templateId,

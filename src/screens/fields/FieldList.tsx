@@ -11,8 +11,8 @@ import type {FieldTemplate} from '../../domain/field/fieldLayout';
 import {useServices} from '../../services/ServicesContext';
 import {spacing} from '../../theme/layout';
 import {QueryView} from '../common/QueryView';
+import {useFocusedQuery} from '../common/useFocusedQuery';
 import {useAppNavigation} from '../routes';
-import {useFocusedQuery} from '../scouting/useFocusedQuery';
 import {FieldCard} from './FieldCard';
 import {FieldMenu} from './FieldMenu';
 

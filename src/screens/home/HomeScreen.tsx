@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {AdaptiveColumns} from '../../components/AdaptiveColumns';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
 import {layoutStyles} from '../../components/layoutStyles';
@@ -17,29 +16,25 @@ import {ScoutingTile} from '../scouting/ScoutingTile';
 import {UnsavedPoints} from '../scouting/UnsavedPoints';
 
 export function HomeScreen(): ReactElement {
-  const {hasColumns} = useScreenLayout();
+  const {hasColumns, isNarrow} = useScreenLayout();
+  const gap = isNarrow ? spacing.small : spacing.gap;
+  const groupStyle = [styles.grow, {gap}, hasColumns && layoutStyles.halfColumn];
   return (
     <Screen backdropColor="accent" isFullWidth={hasColumns}>
-      <AdaptiveColumns
-        fillsHeight
-        style={styles.body}
-        first={
-          <>
-            <HomeHeader />
-            <UnsavedPoints />
-            <MatchTile />
-          </>
-        }
-        second={
-          <>
-            <Row gap={spacing.gap} align="stretch" style={styles.trainingTiles}>
-              <PracticeTile />
-              <DrillsTile />
-            </Row>
-            <ScoutingTile />
-          </>
-        }
-      />
+      <View style={[styles.body, {gap}, hasColumns && styles.columns]}>
+        <View style={groupStyle}>
+          <HomeHeader />
+          <UnsavedPoints />
+          <MatchTile />
+        </View>
+        <View style={groupStyle}>
+          <Row gap={gap} align="stretch" style={styles.grow}>
+            <PracticeTile />
+            <DrillsTile />
+          </Row>
+          <ScoutingTile />
+        </View>
+      </View>
     </Screen>
   );
 }
@@ -67,6 +62,7 @@ function HomeHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  body: {paddingTop: spacing.gap},
-  trainingTiles: {flexGrow: 1},
+  body: {flexGrow: 1, paddingTop: spacing.gap},
+  columns: {flexDirection: 'row'},
+  grow: {flexGrow: 1},
 });

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {TouchableCard} from '../../components/Card';
 import {PLOT_INSET} from '../../components/charts/PlotArea';
+import {FittedLabel} from '../../components/FittedLabel';
 import {Icon, type IconName} from '../../components/Icon';
 import {Row} from '../../components/Row';
 import {useScreenLayout} from '../../components/useScreenLayout';
@@ -22,13 +23,13 @@ interface Props {
 
 /** A half-width tile of the Home screen. */
 export function HomeTile({title, icon, chart, figure, caption, onPress}: Props): ReactElement {
-  const {isShort, isTall} = useScreenLayout();
+  const {isShort, isTall, isNarrow} = useScreenLayout();
   return (
     <TouchableCard
       accessibilityLabel={title}
       accessibilityHint={[figure, caption].join(' ').trim()}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, isNarrow && styles.narrowTile]}
     >
       {!chart && !isShort && (
         <View style={styles.watermark}>
@@ -40,9 +41,9 @@ export function HomeTile({title, icon, chart, figure, caption, onPress}: Props):
         <View style={styles.chart}>{chart}</View>
       </Row>
       <View>
-        <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        <FittedLabel variant="title" isCentered={false}>
           {title}
-        </AppText>
+        </FittedLabel>
         <AppText variant="caption" color="secondaryText">
           {figure !== undefined && <AppText variant="label" style={styles.figure}>{`${figure} `}</AppText>}
           {caption}
@@ -54,6 +55,7 @@ export function HomeTile({title, icon, chart, figure, caption, onPress}: Props):
 
 const styles = StyleSheet.create({
   tile: {flex: 1, gap: spacing.gap, overflow: 'hidden'},
+  narrowTile: {gap: spacing.tiny, padding: spacing.gap},
   watermark: {position: 'absolute', top: spacing.tiny, right: 0},
   chart: {flex: 1, marginVertical: -PLOT_INSET / 2},
   chartRow: {flexGrow: 1, minHeight: 34},

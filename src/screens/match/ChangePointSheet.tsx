@@ -16,17 +16,21 @@ import {useMatchValue} from './useMatchValue';
 
 interface Props {
   matchIndex: MatchIndex;
+  /** Defaults to the last point. */
+  pointIndex?: number;
   onClose: () => void;
 }
 
-export const ChangePointSheet = observer(function ChangePointSheet({matchIndex, onClose}: Props) {
+export const ChangePointSheet = observer(function ChangePointSheet({matchIndex, pointIndex, onClose}: Props) {
   const {matchStore, tapGuard} = useServices();
   const {isNarrow} = useScreenLayout();
-  const currentWinner = useMatchValue(({deck}) => getMatch(deck, matchIndex).points.at(-1)?.winner);
+  const currentWinner = useMatchValue(
+    ({deck}) => getMatch(deck, matchIndex).points.at(pointIndex ?? -1)?.winner,
+  );
   const teamNames = matchStore.setup.teamNames[matchIndex];
   const closeSheet = tapGuard.guardHandler(onClose);
   const changePoint = tapGuard.guardHandler((team: TeamSide | null) => {
-    matchStore.sendAction({type: 'changePoint', matchIndex, team});
+    matchStore.sendAction({type: 'changePoint', matchIndex, pointIndex, team});
     onClose();
   });
 
@@ -37,6 +41,7 @@ export const ChangePointSheet = observer(function ChangePointSheet({matchIndex, 
         icon={team === currentWinner ? 'check-bold' : undefined}
         aria-selected={team === currentWinner}
         fill={team === null ? 'control' : getTeamColor(team)}
+        maxLineCount={4}
         size={isNarrow ? 'small' : 'medium'}
         onPress={() => changePoint(team)}
         style={team === null ? styles.nobodyOption : styles.teamOption}

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
+import {FittedLabel} from '../../components/FittedLabel';
 import {Row} from '../../components/Row';
 import {useScreenLayout} from '../../components/useScreenLayout';
 import {type FlagSegment, getFlagHoldMs} from '../../domain/match/flagHold';
@@ -38,9 +39,9 @@ export function FlagHoldBar({segments, isCompact}: Props): ReactElement {
     <Row gap={spacing.gap}>
       {renderHoldTime('A')}
       <View style={styles.center}>
-        <AppText variant="overline" color="secondaryText" isCentered numberOfLines={1} adjustsFontSizeToFit>
+        <FittedLabel variant="overline" color="secondaryText" maxLineCount={1}>
           Flag held
-        </AppText>
+        </FittedLabel>
         <View style={[styles.bar, {backgroundColor: colors.outline}]}>
           {segments.map(({holder, durationMs}, index) => (
             <View

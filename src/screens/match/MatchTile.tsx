@@ -1,13 +1,22 @@
+import {compareStructural} from 'mobx';
 import {observer} from 'mobx-react-lite';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {Row} from '../../components/Row';
+import {Touchable} from '../../components/Touchable';
 import {useScreenLayout} from '../../components/useScreenLayout';
-import {formatMatchTitle, formatPointLabel, formatTiming} from '../../domain/match/matchLabels';
+import {
+  formatMatchTitle,
+  formatMatchup,
+  formatPointLabel,
+  formatTiming,
+} from '../../domain/match/matchLabels';
+import {DEFAULT_TEAM_NAMES, type TeamNames} from '../../domain/match/matchSetup';
 import {joinLabels} from '../../domain/text/joinLabels';
 import {formatCountdown} from '../../domain/time/duration';
 import {useServices} from '../../services/ServicesContext';
@@ -27,12 +36,11 @@ export const MatchTile = observer(function MatchTile() {
   const {colors} = useAppTheme();
   const navigation = useAppNavigation();
   const startMatch = useMatchStart();
-  const {isNarrow, isTall} = useScreenLayout();
+  const {isNarrow, isTall, fontScale} = useScreenLayout();
   const query = useQuery(() => matchSetupRepository.observeSetups(), [matchSetupRepository]);
   const lastSetup = query.value?.lastSetup;
   // Without a basis, Yoga measures a row with a growing child at full width and always wraps it.
-  const secondaryActionsWidth =
-    CLOCK_CONTROL_SIZE + spacing.small + SET_UP_BUTTON_WIDTH * useWindowDimensions().fontScale;
+  const secondaryActionsWidth = CLOCK_CONTROL_SIZE + spacing.small + SET_UP_BUTTON_WIDTH * fontScale;
   const isIdle = matchStore.status === 'idle';
   const setupText = lastSetup ? joinLabels([formatMatchTitle(lastSetup), formatTiming(lastSetup)]) : ' ';
   const openClock = tapGuard.guardHandler(() => navigation.navigate('MatchClock'));
@@ -55,43 +63,58 @@ export const MatchTile = observer(function MatchTile() {
       >
         10
       </AppText>
-      {!isNarrow && <Icon name="timer-outline" size={30} color="onFill" />}
-      <View>
-        <AppText
-          role="heading"
-          variant="display"
-          color="onFill"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={isTall && styles.largeTitle}
-        >
+      <Touchable
+        accessibilityLabel="Match"
+        accessibilityHint={setupText}
+        // During a match, a screen reader reads the score inside instead.
+        accessible={isIdle}
+        onPress={isIdle ? openSetup : openClock}
+        style={styles.body}
+      >
+        {!isNarrow && (
+          <View style={styles.icon}>
+            <Icon name="timer-outline" size={30} color="onFill" />
+          </View>
+        )}
+        <AppText variant="display" color="onFill" style={isTall && styles.largeTitle}>
           Match
         </AppText>
         {isIdle ? <AppText color="onFill">{setupText}</AppText> : <CurrentScore />}
-        <Row align="stretch" style={styles.actions}>
-          <Button
-            label={PRIMARY_LABELS[matchStore.status]}
-            icon={isIdle && !isNarrow ? 'play' : undefined}
-            fill="onFill"
-            color="accent"
-            onPress={isIdle ? startLastSetup : openClock}
-            style={styles.primaryAction}
+        {isIdle && lastSetup && <Matchup teamNames={lastSetup.teamNames[0]} />}
+      </Touchable>
+      <Row align="stretch" style={styles.actions}>
+        <Button
+          label={PRIMARY_LABELS[matchStore.status]}
+          icon={isIdle && !isNarrow ? 'play' : undefined}
+          fill="onFill"
+          color="accent"
+          onPress={isIdle ? startLastSetup : openClock}
+          style={styles.primaryAction}
+        />
+        <Row align="stretch" style={[styles.secondaryAction, {flexBasis: secondaryActionsWidth}]}>
+          <Button label="Set up" fill="accentControl" onPress={openSetup} style={styles.secondaryAction} />
+          <IconButton
+            icon="history"
+            fill="accentControl"
+            accessibilityLabel="Match history"
+            onPress={() => navigation.navigate('MatchHistory')}
+            style={styles.historyAction}
           />
-          <Row align="stretch" style={[styles.secondaryAction, {flexBasis: secondaryActionsWidth}]}>
-            <Button label="Set up" fill="accentControl" onPress={openSetup} style={styles.secondaryAction} />
-            <IconButton
-              icon="history"
-              fill="accentControl"
-              accessibilityLabel="Match history"
-              onPress={() => navigation.navigate('MatchHistory')}
-              style={styles.historyAction}
-            />
-          </Row>
         </Row>
-      </View>
+      </Row>
     </View>
   );
 });
+
+/** Renders nothing for the default names. */
+function Matchup({teamNames}: {teamNames: TeamNames}): ReactElement | null {
+  if (compareStructural(teamNames, DEFAULT_TEAM_NAMES[0])) return null;
+  return (
+    <AppText variant="bodyStrong" color="onFill" numberOfLines={1}>
+      {formatMatchup(teamNames)}
+    </AppText>
+  );
+}
 
 const CurrentScore = observer(function CurrentScore() {
   const {status, ...scoreProps} = useMatchValue(({setup, deck, match, teamNames}) => ({
@@ -100,7 +123,9 @@ const CurrentScore = observer(function CurrentScore() {
       : joinLabels([
           formatPointLabel(setup, match),
           formatCountdown(match.gameRemainingMs),
-          deck.isPaused && 'Paused',
+          deck.isPaused
+            ? 'Paused'
+            : deck.timeToHornMs !== null && `Horn in ${formatCountdown(deck.timeToHornMs)}`,
         ]),
     teamNames,
     score: match.score,
@@ -118,11 +143,13 @@ const CurrentScore = observer(function CurrentScore() {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    justifyContent: 'space-between',
+
     padding: spacing.margin,
     borderRadius: radius.card,
     overflow: 'hidden',
   },
+  body: {flexGrow: 1, justifyContent: 'flex-end'},
+  icon: {flexGrow: 1},
   watermark: {
     position: 'absolute',
     top: -40,

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../components/AppText';
+import {FittedLabel} from '../../components/FittedLabel';
 import {layoutStyles} from '../../components/layoutStyles';
 import {Row} from '../../components/Row';
 import type {TeamNames} from '../../domain/match/matchSetup';
@@ -19,15 +20,15 @@ interface Props {
 export function ScoreLine({teamNames, score, color}: Props): ReactElement {
   return (
     <Row accessible aria-label={`${teamNames.A} ${score.A}, ${teamNames.B} ${score.B}`} gap={spacing.gap}>
-      <AppText variant="titleSmall" color={color ?? 'teamA'} numberOfLines={1} style={styles.leftName}>
+      <FittedLabel variant="titleSmall" color={color ?? 'teamA'} style={styles.leftName}>
         {teamNames.A}
-      </AppText>
+      </FittedLabel>
       <AppText variant="numberLarge" color={color}>
         {score.A} – {score.B}
       </AppText>
-      <AppText variant="titleSmall" color={color ?? 'teamB'} numberOfLines={1} style={layoutStyles.fill}>
+      <FittedLabel variant="titleSmall" color={color ?? 'teamB'} isCentered={false} style={layoutStyles.fill}>
         {teamNames.B}
-      </AppText>
+      </FittedLabel>
     </Row>
   );
 }

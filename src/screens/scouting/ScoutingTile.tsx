@@ -4,29 +4,30 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {TouchableCard} from '../../components/Card';
 import {FieldThumbnail} from '../../components/field/FieldThumbnail';
+import {FittedLabel} from '../../components/FittedLabel';
 import {Icon} from '../../components/Icon';
 import {ExampleDiagram} from '../../components/scouting/ExampleDiagram';
 import {PointDiagram} from '../../components/scouting/PointDiagram';
+import {useScreenLayout} from '../../components/useScreenLayout';
 import type {Size} from '../../domain/field/geometry';
 import {formatEventCounts, type LatestEvent} from '../../domain/scouting/eventData';
 import {useServices} from '../../services/ServicesContext';
 import {spacing} from '../../theme/layout';
+import {useFocusedQuery} from '../common/useFocusedQuery';
 import {useAppNavigation} from '../routes';
-import {useFocusedQuery} from './useFocusedQuery';
 
-/** The picture's size as fractions of the window's longer side. */
-const PICTURE_WIDTH_FRACTION = 0.17;
+/** Of the window's longer side. */
 const PICTURE_HEIGHT_FRACTION = 0.213;
+const NARROW_PICTURE_HEIGHT = 100;
+const PICTURE_ASPECT_RATIO = 0.8;
 
 export function ScoutingTile(): ReactElement {
   const {eventRepository} = useServices();
   const navigation = useAppNavigation();
   const {width, height} = useWindowDimensions();
-  const longerSide = Math.max(width, height);
-  const pictureSize = {
-    width: longerSide * PICTURE_WIDTH_FRACTION,
-    height: longerSide * PICTURE_HEIGHT_FRACTION,
-  };
+  const {isNarrow} = useScreenLayout();
+  const pictureHeight = isNarrow ? NARROW_PICTURE_HEIGHT : Math.max(width, height) * PICTURE_HEIGHT_FRACTION;
+  const pictureSize = {width: pictureHeight * PICTURE_ASPECT_RATIO, height: pictureHeight};
   const query = useFocusedQuery(useCallback(() => eventRepository.observeLatestEvent(), [eventRepository]));
   const latest = query.value ?? null;
   const caption = latest ? formatEventCounts(latest) : 'Log every breakout, point by point';
@@ -36,14 +37,14 @@ export function ScoutingTile(): ReactElement {
       accessibilityLabel="Scouting"
       accessibilityHint={caption}
       onPress={() => navigation.navigate('Scouting')}
-      style={styles.tile}
+      style={[styles.tile, isNarrow && styles.narrowTile]}
     >
       <View style={styles.textColumn}>
         <Icon name="binoculars" size={28} color="accent" />
         <View>
-          <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          <FittedLabel variant="title" isCentered={false}>
             Scouting
-          </AppText>
+          </FittedLabel>
           {latest && (
             <AppText variant="bodyStrong" numberOfLines={2}>
               {latest.event.name}
@@ -70,6 +71,7 @@ function TilePicture({latest, width, height}: Size & {latest: LatestEvent | null
 
 const styles = StyleSheet.create({
   tile: {flexDirection: 'row', gap: spacing.gap},
-  textColumn: {flex: 1, justifyContent: 'space-between', gap: spacing.gap},
+  narrowTile: {padding: spacing.gap},
+  textColumn: {flex: 1, justifyContent: 'space-between'},
   picture: {alignSelf: 'center', alignItems: 'flex-end', justifyContent: 'center'},
 });

@@ -4,9 +4,9 @@ import type {StyleProp, ViewStyle} from 'react-native';
 import type {Game} from '../../domain/scouting/scoutingEvent';
 import {joinLabels} from '../../domain/text/joinLabels';
 import {useServices} from '../../services/ServicesContext';
+import {useFocusedQuery} from '../common/useFocusedQuery';
 import {useAppNavigation} from '../routes';
 import {ResumeButton} from './ResumeButton';
-import {useFocusedQuery} from './useFocusedQuery';
 
 interface Props {
   /** Defaults to all games. */

@@ -1,9 +1,10 @@
 import {observer} from 'mobx-react-lite';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Row} from '../../components/Row';
 import {SegmentedControl, type SegmentOption} from '../../components/SegmentedControl';
+import {useScreenLayout} from '../../components/useScreenLayout';
 import type {LengthUnit} from '../../domain/settings/settings';
 import {useServices} from '../../services/ServicesContext';
 
@@ -16,7 +17,7 @@ const UNIT_OPTIONS: SegmentOption<LengthUnit>[] = [
 
 export const LengthUnitRow = observer(function LengthUnitRow() {
   const {settingsStore} = useServices();
-  const {fontScale} = useWindowDimensions();
+  const {fontScale} = useScreenLayout();
   return (
     <Row justify="space-between" style={styles.row}>
       <AppText>Field units</AppText>

@@ -1,14 +1,12 @@
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 
+import {ColumnsScreen} from '../../components/ColumnsScreen';
 import {FormCard} from '../../components/FormCard';
 import {IconButton} from '../../components/IconButton';
-import {layoutStyles} from '../../components/layoutStyles';
-import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useScreenLayout} from '../../components/useScreenLayout';
-import {MAX_CONTENT_WIDTH, spacing} from '../../theme/layout';
+import {MAX_CONTENT_WIDTH} from '../../theme/layout';
 import {DeleteAllRow} from '../backup/DeleteAllRow';
 import {useAppNavigation} from '../routes';
 import {PreferencesCard} from './PreferencesCard';
@@ -16,37 +14,21 @@ import {ThemeGallery} from './ThemeGallery';
 
 export function SettingsScreen(): ReactElement {
   const {width} = useWindowDimensions();
-  const {isLandscape} = useScreenLayout();
-  const deleteCard = (
-    <FormCard>
-      <DeleteAllRow />
-    </FormCard>
-  );
+  const {hasColumns} = useScreenLayout();
   return (
-    <Screen
+    <ColumnsScreen
       backdropColor="accent"
       header={<SettingsHeader />}
-      isScrollable={!isLandscape}
-      isFullWidth={isLandscape}
-    >
-      {isLandscape ? (
-        <Row gap={spacing.margin} align="stretch" style={layoutStyles.fill}>
-          <ScrollView style={styles.column} contentContainerStyle={styles.cards}>
-            <PreferencesCard />
-            {deleteCard}
-          </ScrollView>
-          <ScrollView style={styles.column}>
-            <ThemeGallery maxWidth={width / 2} />
-          </ScrollView>
-        </Row>
-      ) : (
+      first={<PreferencesCard />}
+      second={
         <>
-          <PreferencesCard />
-          <ThemeGallery maxWidth={Math.min(width, MAX_CONTENT_WIDTH)} />
-          {deleteCard}
+          <ThemeGallery maxWidth={hasColumns ? width / 2 : Math.min(width, MAX_CONTENT_WIDTH)} />
+          <FormCard>
+            <DeleteAllRow />
+          </FormCard>
         </>
-      )}
-    </Screen>
+      }
+    />
   );
 }
 
@@ -66,8 +48,3 @@ function SettingsHeader(): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  column: {flexGrow: 1, flexBasis: 0},
-  cards: {gap: spacing.gap},
-});

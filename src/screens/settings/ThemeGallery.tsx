@@ -1,8 +1,9 @@
 import {observer} from 'mobx-react-lite';
 import {useCallback, useDeferredValue} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {SectionHeader} from '../../components/SectionHeader';
+import {useScreenLayout} from '../../components/useScreenLayout';
 import {useServices} from '../../services/ServicesContext';
 import {spacing} from '../../theme/layout';
 import {PALETTES} from '../../theme/palettes';
@@ -15,7 +16,7 @@ const COLUMN_COUNTS = [5, 3];
 const MIN_COLUMN_COUNT = 2;
 
 function useColumnCount(maxWidth: number): number {
-  const {fontScale} = useWindowDimensions();
+  const {fontScale} = useScreenLayout();
   const maxColumnCount = maxWidth / (MIN_COLUMN_WIDTH * fontScale);
   return COLUMN_COUNTS.find(count => count <= maxColumnCount) ?? MIN_COLUMN_COUNT;
 }

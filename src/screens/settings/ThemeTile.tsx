@@ -4,8 +4,10 @@ import {ThemeProvider} from 'react-native-paper';
 
 import {AppText} from '../../components/AppText';
 import {Backdrop} from '../../components/Backdrop';
+import {FittedLabel} from '../../components/FittedLabel';
 import {Icon} from '../../components/Icon';
 import {layoutStyles} from '../../components/layoutStyles';
+import {Row} from '../../components/Row';
 import {Touchable} from '../../components/Touchable';
 import {createTheme} from '../../theme/createTheme';
 import {radius, spacing} from '../../theme/layout';
@@ -48,10 +50,14 @@ export const ThemeTile = memo(function ThemeTile({palette, isDark, isSelected, o
         >
           10:00
         </AppText>
-        <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit style={styles.name}>
-          <AppText variant="label" color="secondaryText">{`${palette.id} `}</AppText>
-          {palette.name}
-        </AppText>
+        <Row gap={3} style={styles.name}>
+          <AppText variant="label" color="secondaryText">
+            {palette.id}
+          </AppText>
+          <FittedLabel variant="label" maxLineCount={1} style={layoutStyles.shrink}>
+            {palette.name}
+          </FittedLabel>
+        </Row>
         <View
           style={[layoutStyles.overlay, styles.border, isSelected && styles.selectedBorder, {borderColor}]}
         />

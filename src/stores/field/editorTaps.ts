@@ -1,6 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 
-import {toMetres} from '../../domain/field/fieldSize';
+import {toMeters} from '../../domain/field/fieldSize';
 import {getDistance} from '../../domain/field/geometry';
 import {
   type FieldTouch,
@@ -34,7 +34,7 @@ function extendZone(editor: FieldEditorStore, {position, hitRadius}: FieldTouch)
     zoneCorners: [firstCorner],
   } = editor;
   const isOnFirstCorner =
-    firstCorner && getDistance(toMetres(layout, firstCorner), toMetres(layout, position)) <= hitRadius;
+    firstCorner && getDistance(toMeters(layout, firstCorner), toMeters(layout, position)) <= hitRadius;
   if (isOnFirstCorner && editor.canFinishZone) editor.finishZone();
   else editor.addZoneCorner(position);
 }

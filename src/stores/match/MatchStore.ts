@@ -122,15 +122,20 @@ export class MatchStore {
   }
 
   startMatch(enteredSetup: MatchSetup): void {
-    const {clock, saveStore, matchSetupRepository} = this.dependencies;
     const setup = fillDefaultTeamNames(enteredSetup);
     this.timer.startRun({
       matchIds: [createUuid(), createUuid()],
-      startedAt: clock.getWallTimeMs(),
+      startedAt: this.dependencies.clock.getWallTimeMs(),
       setup,
       commands: [],
     });
-    saveStore.attemptSave(this, () => matchSetupRepository.saveLastSetup(setup));
+    this.saveLastSetup(setup);
+  }
+
+  /** Stores the setup that Home offers. */
+  saveLastSetup(setup: MatchSetup): void {
+    const {saveStore, matchSetupRepository} = this.dependencies;
+    saveStore.attemptSave(this, () => matchSetupRepository.saveLastSetup(fillDefaultTeamNames(setup)));
   }
 
   /** Ignores an action that the current phase does not allow. */
@@ -144,6 +149,12 @@ export class MatchStore {
 
   undoCommand(): void {
     this.timer.updateRun(run => ({...run, commands: undoCommand(this.timeline, this.deck)}));
+  }
+
+  /** Discards the match without a record. Has no effect after the first horn. */
+  cancelMatch(): void {
+    this.timer.updateElapsedTime();
+    if (this.deck.lastHornMs === 0) this.timer.discardRun();
   }
 
   /** Makes the result final. Has no effect while a match is running. */

@@ -2,6 +2,7 @@ import {buildEntry, getItemId, LAYOUT, listBunkerNames} from '../../../test/scou
 import {createBuiltInFieldTemplates} from '../../domain/field/builtInFieldTemplates';
 import {getItemCenter} from '../../domain/field/itemGeometry';
 import {createProjection, toFieldTouch, toViewPoint} from '../../domain/field/projection';
+import {updatePlayer} from '../../domain/scouting/entryEdits';
 import {getItemByName} from '../../domain/scouting/examplePoint';
 import {PointEditor} from './PointEditor';
 
@@ -215,6 +216,25 @@ describe('elimination mode', () => {
     tapTargets(editor, 'Snake 1');
 
     expect(editor.entry.players).toMatchObject([{eliminated: true, elimPhase: 'break', elimGapId: null}]);
+  });
+
+  it('marks a player with a secondary as out after the break', () => {
+    const editor = createEditor(['Snake 1'], 'secondary');
+    dragPlayer(editor, 'Snake 1', 'God');
+    editor.setMode('elimination');
+
+    tapTargets(editor, 'Snake 1');
+
+    expect(editor.entry.players).toMatchObject([{elimPhase: 'after'}]);
+  });
+
+  it('marks a player as out after the break once another one is', () => {
+    const editor = createEditor(['Snake 1', 'Home'], 'elimination');
+    editor.setEntry(updatePlayer(editor.entry, 1, {eliminated: true, elimPhase: 'after'}));
+
+    tapTargets(editor, 'Home');
+
+    expect(editor.entry.players[1].elimPhase).toBe('after');
   });
 
   it('records the gap that is tapped next', () => {

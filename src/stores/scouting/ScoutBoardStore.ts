@@ -39,6 +39,7 @@ export class ScoutBoardStore {
       lastSavedNumber: observableRef,
       activeSheet: observableRef,
       hasUnsavedChanges: computed,
+      isJustSaved: computed,
       setActiveSheet: action,
       setLayout: action,
       showPoint: action,
@@ -50,6 +51,11 @@ export class ScoutBoardStore {
     const {savedEntry} = this.data;
     const {entry} = this.editor;
     return savedEntry ? !compareStructural(entry, savedEntry) : !isEntryEmpty(entry);
+  }
+
+  /** True from "Save and next point" until the first edit of the next point. */
+  get isJustSaved(): boolean {
+    return this.lastSavedNumber !== null && !this.editor.history.canUndo && isEntryEmpty(this.editor.entry);
   }
 
   setActiveSheet(sheet: BoardSheet | null): void {

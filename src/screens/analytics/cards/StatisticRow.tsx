@@ -2,11 +2,11 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
+import {ShareBar} from '../../../components/charts/ShareBar';
 import {Touchable} from '../../../components/Touchable';
 import type {FormattedRatio} from '../../../domain/analytics/statisticFormats';
 import type {ToneColor} from '../../../theme/createColors';
-import {radius, spacing} from '../../../theme/layout';
-import {useAppTheme} from '../../../theme/useAppTheme';
+import {spacing} from '../../../theme/layout';
 
 interface Props extends FormattedRatio {
   label: string;
@@ -18,16 +18,18 @@ interface Props extends FormattedRatio {
   onPress?: () => void;
 }
 
+/** Keeps "Snake 1 ·" on one line. */
+function preventWrapsInNames(label: string): string {
+  return label.replace(/ (?=[\d·×])/g, '\u00a0');
+}
+
 export function StatisticRow({label, value, counts, note, fraction, color, onPress}: Props): ReactElement {
-  const {colors} = useAppTheme();
   const accessibilityLabel = [label, value, counts, note].filter(Boolean).join(', ');
   const content = (
     <>
       <View style={styles.description}>
-        <AppText>{label}</AppText>
-        <View style={[styles.track, {backgroundColor: colors.control}]}>
-          <View style={[styles.track, {width: `${100 * fraction}%`, backgroundColor: colors[color]}]} />
-        </View>
+        <AppText>{preventWrapsInNames(label)}</AppText>
+        <ShareBar share={fraction} color={color} />
         {note !== undefined && (
           <AppText variant="label" color="secondaryText">
             {note}
@@ -62,6 +64,6 @@ export function StatisticRow({label, value, counts, note, fraction, color, onPre
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.tiny, paddingVertical: spacing.small},
   description: {flex: 1, gap: 3, paddingRight: spacing.tiny},
-  track: {height: 7, borderRadius: radius.pill},
+
   figure: {minWidth: 48, textAlign: 'right'},
 });

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
+import {useScreenLayout} from '../../../components/useScreenLayout';
 import type {AnalyticsFilter} from '../../../domain/analytics/analyticsFilter';
 import type {EventOverview} from '../../../domain/scouting/eventData';
 import {SIDE_LABELS} from '../../../domain/scouting/pointResults';
@@ -12,10 +13,13 @@ import {useQuery} from '../../common/useQuery';
 import {FilterButton} from './FilterButton';
 import type {Option} from './OptionSheet';
 
+/** At font scale 1, the four buttons fit the narrowest phone. With a larger font, they scroll. */
+const MIN_BAR_WIDTH = 288;
+
 const SIDE_OPTIONS: Option<FieldSide | undefined>[] = [
-  {value: undefined, label: 'Both ends'},
-  {value: 'left', label: SIDE_LABELS.left},
-  {value: 'right', label: SIDE_LABELS.right},
+  {value: undefined, label: 'Both ends', shortLabel: 'Both'},
+  {value: 'left', label: SIDE_LABELS.left, shortLabel: 'Left'},
+  {value: 'right', label: SIDE_LABELS.right, shortLabel: 'Right'},
 ];
 
 interface Props {
@@ -32,6 +36,7 @@ export function FilterBar({
   onChangeFilter,
 }: Props): ReactElement {
   const {eventRepository} = useServices();
+  const {fontScale} = useScreenLayout();
   const events = useQuery(() => eventRepository.observeEvents(), [eventRepository]).value ?? [event];
   const gameOptions = teams
     .filter(team => filter.teamId === undefined || team.id === filter.teamId)
@@ -46,7 +51,8 @@ export function FilterBar({
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
-      contentContainerStyle={styles.buttons}
+      alwaysBounceHorizontal={false}
+      contentContainerStyle={[styles.buttons, {width: MIN_BAR_WIDTH * fontScale}]}
     >
       <FilterButton
         title="Event"
@@ -56,13 +62,13 @@ export function FilterBar({
           description: formatLocalDate(date),
         }))}
         value={event.id}
-        isHighlighted={false}
+        isRequired
         onSelect={onChangeEvent}
       />
       <FilterButton
         title="Team"
         options={[
-          {value: undefined, label: 'All teams'},
+          {value: undefined, label: 'All teams', shortLabel: 'All'},
           ...teams.map(({id, name}) => ({value: id, label: name})),
         ]}
         value={filter.teamId}
@@ -70,7 +76,7 @@ export function FilterBar({
       />
       <FilterButton
         title="Game"
-        options={[{value: undefined, label: 'All games'}, ...gameOptions]}
+        options={[{value: undefined, label: 'All games', shortLabel: 'All'}, ...gameOptions]}
         value={filter.gameId}
         onSelect={gameId => onChangeFilter({...filter, gameId})}
       />
@@ -86,7 +92,6 @@ export function FilterBar({
 }
 
 const styles = StyleSheet.create({
-  // Buttons that do not fit scroll under the screen margins.
-  bar: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.margin},
-  buttons: {flexGrow: 1, gap: 6, paddingHorizontal: spacing.margin, paddingBottom: spacing.gap},
+  bar: {flexGrow: 0},
+  buttons: {flexGrow: 1, gap: spacing.tiny},
 });

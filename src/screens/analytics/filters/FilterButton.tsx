@@ -3,24 +3,30 @@ import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
+import {layoutStyles} from '../../../components/layoutStyles';
 import {Row} from '../../../components/Row';
 import {Touchable} from '../../../components/Touchable';
+import {useScreenLayout} from '../../../components/useScreenLayout';
 import {radius, spacing} from '../../../theme/layout';
 import {fontFamilies} from '../../../theme/typography';
 import {type OptionListProps, OptionSheet} from './OptionSheet';
 
+const MIN_REQUIRED_FILTER_WIDTH = 84;
+
 interface Props<Value> extends OptionListProps<Value> {
   /** A shorter form of `title`. */
   caption?: string;
-  /** Defaults to whether `value` is set. */
-  isHighlighted?: boolean;
+  /** A filter that is always set. It is never highlighted, and takes the width that the others leave. */
+  isRequired?: boolean;
 }
 
 /** Shows a filter's name above its value, compactly enough for four in one row, and opens its options. */
 export function FilterButton<Value extends string | undefined>(props: Props<Value>): ReactElement {
-  const {title, options, value, onSelect, caption = title, isHighlighted = value !== undefined} = props;
+  const {title, options, value, onSelect, caption = title, isRequired} = props;
+  const {fontScale} = useScreenLayout();
+  const isHighlighted = !isRequired && value !== undefined;
   const [isOpen, setIsOpen] = useState(false);
-  const label = options.find(option => option.value === value)?.label ?? title;
+  const {label = title, shortLabel} = options.find(option => option.value === value) ?? {};
   const captionColor = isHighlighted ? 'onFill' : 'secondaryText';
   return (
     <>
@@ -28,7 +34,11 @@ export function FilterButton<Value extends string | undefined>(props: Props<Valu
         accessibilityLabel={`${title}, ${label}`}
         fill={isHighlighted ? 'text' : 'control'}
         onPress={() => setIsOpen(true)}
-        style={styles.button}
+        style={[
+          styles.button,
+          isHighlighted && layoutStyles.shrink,
+          isRequired && {flexBasis: MIN_REQUIRED_FILTER_WIDTH * fontScale},
+        ]}
       >
         <Row gap={0} justify="space-between">
           <AppText variant="label" color={captionColor}>
@@ -37,7 +47,7 @@ export function FilterButton<Value extends string | undefined>(props: Props<Valu
           <Icon name="menu-down" size={17} color={captionColor} />
         </Row>
         <AppText color={isHighlighted ? 'onFill' : 'text'} numberOfLines={1} style={styles.value}>
-          {label}
+          {shortLabel ?? label}
         </AppText>
       </Touchable>
       {isOpen && (
@@ -56,9 +66,10 @@ export function FilterButton<Value extends string | undefined>(props: Props<Valu
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    maxWidth: 180,
+
     justifyContent: 'center',
-    paddingHorizontal: 10,
+    paddingLeft: spacing.small,
+    paddingRight: spacing.tiny,
     paddingVertical: spacing.tiny,
     borderRadius: radius.control,
   },

@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
 
-import {Icon} from '../../../components/Icon';
-import {MenuRow} from '../../../components/MenuRow';
 import {MenuSheet} from '../../../components/MenuSheet';
+import {RadioRow} from '../../../components/RadioRow';
 
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** Replaces `label` under the name of its filter. */
+  shortLabel?: string;
   description?: string;
 }
 
@@ -28,13 +29,12 @@ export function OptionSheet<Value extends string | undefined>({
   return (
     <MenuSheet title={title} onClose={onClose}>
       {options.map(option => (
-        <MenuRow
+        <RadioRow
           key={option.value ?? ''}
-          role="radio"
-          aria-checked={option.value === value}
+          isSelected={option.value === value}
           label={option.label}
           description={option.description}
-          trailing={option.value === value ? <Icon name="check" color="accent" /> : null}
+
           onPress={() => {
             onClose();
             onSelect(option.value);

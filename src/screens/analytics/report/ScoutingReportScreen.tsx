@@ -14,7 +14,7 @@ import {ReportBody} from './ReportBody';
 
 export function ScoutingReportScreen({navigation, route}: ScreenProps<'ScoutingReport'>): ReactElement {
   const {eventId, teamId} = route.params;
-  const {isShort} = useScreenLayout();
+  const {isShort, hasColumns} = useScreenLayout();
   const query = useEventData(eventId);
   const data = query.value;
   const report = useMemo(() => data && buildScoutingReport(data, teamId), [data, teamId]);
@@ -31,7 +31,12 @@ export function ScoutingReportScreen({navigation, route}: ScreenProps<'ScoutingR
 
   if (report) {
     return (
-      <Screen backdropColor="accent" header={header} footer={!isShort && <ReportActions {...route.params} />}>
+      <Screen
+        backdropColor="accent"
+        isFullWidth={hasColumns}
+        header={header}
+        footer={!isShort && <ReportActions {...route.params} />}
+      >
         <ReportBody report={report} />
       </Screen>
     );

@@ -2,12 +2,13 @@ import {usePreventRemove} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {type ReactNode, type Ref, useEffect, useRef} from 'react';
 
-import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
+import {SidePanelScreen} from '../../../components/SidePanelScreen';
 import {useServices} from '../../../services/ServicesContext';
 import type {ImportState} from '../../../stores/backup/ImportStore';
 import {useDiscardGuard} from '../../common/useDiscardGuard';
 import type {ScreenProps} from '../../routes';
+import {FileCard} from './FileCard';
 import {ImportFooter} from './ImportFooter';
 import {ImportProgress} from './ImportProgress';
 import {ImportRefusal} from './ImportRefusal';
@@ -27,14 +28,14 @@ export const ImportScreen = observer(function ImportScreen({navigation}: ScreenP
   usePreventRemove(state.status === 'saving', () => undefined);
 
   return (
-    <Screen
-      isScrollable={false}
+    <SidePanelScreen
+      panelContent={'preview' in state && <FileCard backup={state.preview.backup} />}
       backdropColor={state.status === 'refused' ? 'break' : 'accent'}
       header={<ScreenHeader title="Import" onBack={navigation.goBack} />}
       footer={<ImportFooter onShowConflict={() => listRef.current?.scrollToUnansweredConflict()} />}
     >
       <ImportContent state={state} listRef={listRef} />
-    </Screen>
+    </SidePanelScreen>
   );
 });
 

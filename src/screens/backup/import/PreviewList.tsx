@@ -3,6 +3,7 @@ import {observer} from 'mobx-react-lite';
 import {type ReactElement, type Ref, useImperativeHandle, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useHasSidePanel} from '../../../components/SidePanelScreen';
 import type {GameConflicts} from '../../../domain/backup/mergeBackup';
 import type {PointConflict} from '../../../domain/backup/mergePoints';
 import type {ImportPreview} from '../../../stores/backup/ImportPreview';
@@ -37,6 +38,7 @@ interface Props {
 
 export const PreviewList = observer(function PreviewList({preview, handleRef}: Props) {
   const listRef = useRef<FlashListRef<ListItem>>(null);
+  const hasSidePanel = useHasSidePanel();
   const items = listItems(preview);
 
   useImperativeHandle(handleRef, () => ({
@@ -68,7 +70,7 @@ export const PreviewList = observer(function PreviewList({preview, handleRef}: P
       maintainVisibleContentPosition={{disabled: true}}
       ListHeaderComponent={
         <View style={styles.item}>
-          <FileCard backup={preview.backup} />
+          {!hasSidePanel && <FileCard backup={preview.backup} />}
           {preview.report.conflictingGames.length > 0 && <ConflictsCard preview={preview} />}
         </View>
       }

@@ -2,12 +2,17 @@ import {compareStructural} from 'mobx';
 import {type ReactElement, useState} from 'react';
 import {v4 as createUuid} from 'uuid';
 
-import {AdaptiveColumns} from '../../../components/AdaptiveColumns';
 import {Button} from '../../../components/Button';
-import {Screen} from '../../../components/Screen';
+import {ColumnsScreen} from '../../../components/ColumnsScreen';
+import {ScreenHeader} from '../../../components/ScreenHeader';
 import {TextField} from '../../../components/TextField';
-import {useScreenLayout} from '../../../components/useScreenLayout';
-import {type DrillConfig, type DrillPreset, validateDrillConfig} from '../../../domain/drill/drillPreset';
+import {
+  DEFAULT_DRILL_CONFIG,
+  type DrillConfig,
+  type DrillPreset,
+  validateDrillConfig,
+} from '../../../domain/drill/drillPreset';
+import {reviseRecord} from '../../../domain/reviseRecord';
 import {useServices} from '../../../services/ServicesContext';
 import {useDiscardGuard} from '../../common/useDiscardGuard';
 import {useSave} from '../../common/useSave';
@@ -16,20 +21,22 @@ import {IntervalFields} from './IntervalFields';
 import {SoundFields} from './SoundFields';
 import {TotalTimeCard} from './TotalTimeCard';
 
-const MAX_NAME_LENGTH = 48;
+const MAX_DRILL_NAME_LENGTH = 48;
 
 interface Props {
-  header: ReactElement;
+  title: string;
   initialConfig: DrillConfig;
   /** The preset that a save replaces. Without it, a save creates one. */
   editedPreset?: DrillPreset;
 }
 
-export function DrillForm({header, initialConfig, editedPreset}: Props): ReactElement {
+export function DrillForm({title, initialConfig, editedPreset}: Props): ReactElement {
   const {drillPresetRepository, noticeStore, clock} = useServices();
   const navigation = useAppNavigation();
-  const {hasColumns} = useScreenLayout();
-  const [identity] = useState(() => editedPreset ?? {id: createUuid(), builtIn: false});
+
+  const [basePreset] = useState(
+    () => editedPreset ?? {...DEFAULT_DRILL_CONFIG, id: createUuid(), builtIn: false, updatedAt: 0},
+  );
   const [config, setConfig] = useState(initialConfig);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const errors = validateDrillConfig(config);
@@ -52,40 +59,36 @@ export function DrillForm({header, initialConfig, editedPreset}: Props): ReactEl
       noticeStore.showNotice(firstError);
       return;
     }
-    const preset = {...identity, ...config, name: config.name.trim(), updatedAt: clock.getWallTimeMs()};
+    const preset = reviseRecord(basePreset, {...config, name: config.name.trim()}, clock.getWallTimeMs());
     await drillPresetRepository.savePresets([preset]);
     disableDiscardGuard();
     navigation.popTo('DrillPresets');
   });
 
   return (
-    <Screen
-      header={header}
-      isFullWidth={hasColumns}
+    <ColumnsScreen
+      header={<ScreenHeader title={title} onBack={navigation.goBack} />}
       footer={<Button label="Save drill" icon="check" fill="accent" size="large" onPress={savePreset} />}
-    >
-      <AdaptiveColumns
-        first={
-          <>
-            <TextField
-              label="Name"
-              value={config.name}
-              onChangeText={name => setConfig({...config, name})}
-              error={hasSubmitted ? errors.name : undefined}
-              placeholder="What are you training?"
-              maxLength={MAX_NAME_LENGTH}
-              returnKeyType="done"
-            />
-            <TotalTimeCard config={config} errors={errors} />
-          </>
-        }
-        second={
-          <>
-            <IntervalFields {...fieldProps} />
-            <SoundFields {...fieldProps} />
-          </>
-        }
-      />
-    </Screen>
+
+      first={
+        <>
+          <TextField
+            label="Name"
+            value={config.name}
+            onChangeText={name => setConfig({...config, name})}
+            error={hasSubmitted ? errors.name : undefined}
+            placeholder="What are you training?"
+            maxLength={MAX_DRILL_NAME_LENGTH}
+          />
+          <TotalTimeCard config={config} errors={errors} />
+        </>
+      }
+      second={
+        <>
+          <IntervalFields {...fieldProps} />
+          <SoundFields {...fieldProps} />
+        </>
+      }
+    />
   );
 }

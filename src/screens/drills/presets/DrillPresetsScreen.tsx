@@ -5,9 +5,9 @@ import {StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../../components/EmptyState';
 import {HistoryLink} from '../../../components/HistoryLink';
 import {IconPicture} from '../../../components/IconPicture';
-import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {SectionHeader} from '../../../components/SectionHeader';
+import {SidePanelScreen} from '../../../components/SidePanelScreen';
 import type {DrillPreset} from '../../../domain/drill/drillPreset';
 import {useServices} from '../../../services/ServicesContext';
 import {spacing} from '../../../theme/layout';
@@ -24,15 +24,14 @@ export function DrillPresetsScreen({navigation}: ScreenProps<'DrillPresets'>): R
   const query = useQuery(() => drillPresetRepository.observePresets(), [drillPresetRepository]);
   const historyLink = <HistoryLink onPress={() => navigation.navigate('DrillHistory')} />;
   return (
-    <Screen
-      isScrollable={false}
+    <SidePanelScreen
       header={<ScreenHeader title="Drills" onBack={navigation.goBack} actions={historyLink} />}
-      footer={<PresetsFooter isListEmpty={query.value?.length === 0} />}
+      footer={query.value && <PresetsFooter isListEmpty={query.value.length === 0} />}
     >
       <QueryView query={query}>
         {presets => (presets.length === 0 ? <NoPresets /> : <PresetList presets={presets} />)}
       </QueryView>
-    </Screen>
+    </SidePanelScreen>
   );
 }
 

@@ -11,7 +11,7 @@ import {useAppTheme} from '../../../theme/useAppTheme';
 const RING_MARGIN_PT = 2;
 
 function getRingRadius(projection: FieldProjection, bunker: Bunker): number {
-  return getBoundingRadius(bunker) * projection.pointsPerMetre + RING_MARGIN_PT;
+  return getBoundingRadius(bunker) * projection.pointsPerMeter + RING_MARGIN_PT;
 }
 
 export function getRingBounds(projection: FieldProjection, bunker: Bunker): Rect {

@@ -4,9 +4,9 @@ import {from} from 'rxjs';
 import {useServices} from '../../../services/ServicesContext';
 import type {FieldWriter} from '../../../stores/field/FieldDocument';
 import type {FieldEditorOptions} from '../../../stores/field/openFieldEditor';
+import {PendingScreen} from '../../common/PendingScreen';
 import {useQuery} from '../../common/useQuery';
 import {EditorLayout} from './EditorLayout';
-import {PendingEditor} from './PendingEditor';
 
 interface Props extends FieldEditorOptions {
   isNameEditable: boolean;
@@ -18,6 +18,6 @@ export function FieldEditor({isNameEditable, onSave, ...options}: Props): ReactE
   const {openFieldEditor} = useServices();
   const [initialOptions] = useState(options);
   const query = useQuery(() => from(openFieldEditor(initialOptions)), [openFieldEditor, initialOptions]);
-  if (query.status !== 'ready') return <PendingEditor query={query} />;
+  if (query.status !== 'ready') return <PendingScreen title="Field Editor" query={query} />;
   return <EditorLayout editor={query.value} isNameEditable={isNameEditable} onSave={onSave} />;
 }

@@ -59,17 +59,17 @@ interface DimensionProps extends EditorProps {
 
 const DimensionStepper = observer(function DimensionStepper({editor, label, dimension}: DimensionProps) {
   const {lengthUnit} = useServices().settingsStore.settings;
-  const metres = editor.layout[dimension];
+  const meters = editor.layout[dimension];
 
   function createStepHandler(direction: 1 | -1): (() => void) | undefined {
-    const nextMetres = stepLength(metres, lengthUnit, direction);
-    return nextMetres === null ? undefined : () => editor.resizeField({[dimension]: nextMetres});
+    const nextMeters = stepLength(meters, lengthUnit, direction);
+    return nextMeters === null ? undefined : () => editor.resizeField({[dimension]: nextMeters});
   }
 
   return (
     <Stepper
       label={label}
-      valueText={formatLength(metres, lengthUnit)}
+      valueText={formatLength(meters, lengthUnit)}
       onDecrease={createStepHandler(-1)}
       onIncrease={createStepHandler(1)}
     />

@@ -13,8 +13,8 @@ interface Props {
 export const PictureUnderlay = observer(function PictureUnderlay({picture, projection}: Props) {
   const {placement, image} = picture;
   const center = toViewPoint(projection, getRectCenter(placement));
-  const lengthPt = placement.width * projection.fieldSize.length * projection.pointsPerMetre;
-  const widthPt = placement.height * projection.fieldSize.width * projection.pointsPerMetre;
+  const lengthPt = placement.width * projection.fieldSize.length * projection.pointsPerMeter;
+  const widthPt = placement.height * projection.fieldSize.width * projection.pointsPerMeter;
   const [width, height] = placement.quarterTurns % 2 === 0 ? [lengthPt, widthPt] : [widthPt, lengthPt];
   const rotationDeg = getViewRotationDeg(projection) + 90 * placement.quarterTurns;
   return (

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {memo} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {AppText, MAX_FONT_SCALE} from '../../../components/AppText';
+import {AppText} from '../../../components/AppText';
 import {ShapeIcon} from '../../../components/field/ShapeIcon';
 import {Row} from '../../../components/Row';
 import {Touchable} from '../../../components/Touchable';
@@ -10,7 +10,6 @@ import {useMeasuredSize} from '../../../components/useMeasuredSize';
 import {useScreenLayout} from '../../../components/useScreenLayout';
 import {SHAPE_SPECS} from '../../../domain/field/bunkerShapes';
 import {BUNKER_SHAPES, type BunkerShape} from '../../../domain/field/fieldLayout';
-import {clampToRange} from '../../../domain/range';
 import {MIN_TOUCH_SIZE, radius} from '../../../theme/layout';
 import {fontFamilies} from '../../../theme/typography';
 import {useAppTheme} from '../../../theme/useAppTheme';
@@ -33,12 +32,11 @@ function getButtonWidth(paletteWidth: number, columnCount: number, minWidth: num
 /** Shows all shapes at once where they fit, and otherwise scrolls sideways. */
 export const ShapePalette = observer(function ShapePalette({editor}: EditorProps) {
   const {colors} = useAppTheme();
-  const {isLandscape, isShort} = useScreenLayout();
+  const {isLandscape, isShort, fontScale} = useScreenLayout();
   const portraitKind = isShort ? 'shortPortrait' : 'portrait';
   const columnCount = COLUMN_COUNTS[isLandscape ? 'landscape' : portraitKind];
   const [size, handleLayout] = useMeasuredSize();
-  const minButtonWidth =
-    MIN_TOUCH_SIZE * clampToRange(useWindowDimensions().fontScale, {min: 1, max: MAX_FONT_SCALE});
+  const minButtonWidth = MIN_TOUCH_SIZE * fontScale;
   const buttonWidth = size ? getButtonWidth(size.width, columnCount, minButtonWidth) : minButtonWidth;
   const selectedShape = editor.tool === 'bunker' ? editor.shape : null;
   return (

@@ -6,6 +6,7 @@ import {AppText} from '../../../components/AppText';
 import type {FieldViewport} from '../../../components/field/useFieldViewport';
 import {ZoomButtons} from '../../../components/field/ZoomButtons';
 import {FieldError} from '../../../components/FieldError';
+import {FittedLabel} from '../../../components/FittedLabel';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {layoutStyles} from '../../../components/layoutStyles';
@@ -68,13 +69,9 @@ function SelectionControls({
         onPress={onRename}
         style={styles.name}
       >
-        <AppText
-          variant={isNarrow || isLandscape ? 'label' : 'bodyStrong'}
-          numberOfLines={2}
-          style={layoutStyles.shrink}
-        >
+        <FittedLabel variant={isNarrow || isLandscape ? 'label' : 'bodyStrong'} style={layoutStyles.shrink}>
           {item.name}
-        </AppText>
+        </FittedLabel>
         <Icon name="pencil-outline" size={16} color="accent" />
       </Touchable>
       {isBunker(item) && (

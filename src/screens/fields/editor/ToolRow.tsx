@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Row} from '../../../components/Row';
 import {ToolButton} from '../../../components/ToolButton';
-import {CLOCK_CONTROL_SIZE, MIN_TOUCH_SIZE, spacing} from '../../../theme/layout';
+import {CLOCK_CONTROL_SIZE, spacing} from '../../../theme/layout';
 import type {EditorProps} from './EditorProps';
 
 const TOOLS = [
@@ -47,6 +47,6 @@ export const ToolRow = observer(function ToolRow({editor, onSave}: EditorProps &
 
 const styles = StyleSheet.create({
   row: {flexWrap: 'wrap'},
-  tool: {flexBasis: MIN_TOUCH_SIZE, minHeight: CLOCK_CONTROL_SIZE},
+  tool: {minHeight: CLOCK_CONTROL_SIZE},
   save: {flexGrow: 4},
 });

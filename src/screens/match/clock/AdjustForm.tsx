@@ -1,8 +1,6 @@
 import {observer} from 'mobx-react-lite';
-import {type ReactElement, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useState} from 'react';
 
-import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {FormCard} from '../../../components/FormCard';
 import {layoutStyles} from '../../../components/layoutStyles';
@@ -12,16 +10,14 @@ import {getMatch} from '../../../domain/match/deckState';
 import {TEAM_SIDES, type TeamSide} from '../../../domain/match/matchRecord';
 import type {MatchIndex} from '../../../domain/match/matchSetup';
 import {adjustMatch, type Adjustment} from '../../../domain/match/matchState';
-import {formatCount} from '../../../domain/text/numbers';
 import {formatCountdown, SECOND_MS} from '../../../domain/time/duration';
 import {useServices} from '../../../services/ServicesContext';
-import {spacing} from '../../../theme/layout';
 import {MatchSelector} from '../MatchSelector';
 import {getTeamColor} from '../teamColors';
 import {useMatchValue} from '../useMatchValue';
+import {ClockStepper} from './ClockStepper';
 
 const NO_ADJUSTMENT: Adjustment = {scoreDelta: {A: 0, B: 0}, clockDeltaMs: 0};
-const CLOCK_STEPS_S = [-10, -1, 1, 10];
 
 /** Collects the steps into one command, so that a score passed on the way cannot end the match. */
 export const AdjustForm = observer(function AdjustForm({onClose}: {onClose: () => void}) {
@@ -88,38 +84,4 @@ export const AdjustForm = observer(function AdjustForm({onClose}: {onClose: () =
       </Row>
     </>
   );
-});
-
-function ClockStepper({
-  gameTime,
-  onStep,
-}: {
-  gameTime: string;
-  onStep: (seconds: number) => void;
-}): ReactElement {
-  return (
-    <View style={styles.clockStepper}>
-      <Row justify="space-between">
-        <AppText>Set clock to</AppText>
-        <AppText variant="number">{gameTime}</AppText>
-      </Row>
-      <Row gap={6}>
-        {CLOCK_STEPS_S.map(seconds => (
-          <Button
-            key={seconds}
-            label={`${seconds < 0 ? '−' : '+'}${formatCountdown(Math.abs(seconds) * SECOND_MS)}`}
-            accessibilityLabel={`${seconds < 0 ? 'Remove' : 'Add'} ${formatCount(Math.abs(seconds), 'second')}`}
-            size="small"
-            onPress={() => onStep(seconds)}
-            style={styles.clockStep}
-          />
-        ))}
-      </Row>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  clockStepper: {gap: spacing.tiny, paddingTop: spacing.tiny, paddingBottom: spacing.small},
-  clockStep: {flex: 1, paddingHorizontal: 0},
 });

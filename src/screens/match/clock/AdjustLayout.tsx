@@ -28,13 +28,13 @@ export function AdjustLayout({onClose}: {onClose: () => void}): ReactElement {
       }
     >
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
-        <View style={styles.clock}>
+        <View style={[styles.clock, isLandscape && layoutStyles.halfColumn]}>
           <MatchPhasePill />
           <MainClock />
           <PauseButton />
         </View>
         <ScrollView
-          style={isLandscape ? layoutStyles.fill : styles.portraitForm}
+          style={isLandscape ? layoutStyles.halfColumn : styles.portraitForm}
           contentContainerStyle={styles.formContent}
         >
           <AdjustForm onClose={onClose} />
@@ -47,7 +47,7 @@ export function AdjustLayout({onClose}: {onClose: () => void}): ReactElement {
 const styles = StyleSheet.create({
   body: {flex: 1, gap: spacing.gap, paddingTop: spacing.gap},
   landscapeBody: {flexDirection: 'row'},
-  clock: {flex: 1, minHeight: 160, gap: spacing.small},
+  clock: {flexGrow: 1, gap: spacing.small},
   portraitForm: {flexGrow: 0},
   formContent: {flexGrow: 1, justifyContent: 'flex-end', gap: spacing.small},
 });

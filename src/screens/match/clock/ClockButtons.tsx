@@ -1,19 +1,27 @@
 import {observer} from 'mobx-react-lite';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Button, type ButtonProps} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
-import {ToolButton} from '../../../components/ToolButton';
+import {Row} from '../../../components/Row';
+import {ToolButton, type ToolButtonProps} from '../../../components/ToolButton';
 import {formatMatchup} from '../../../domain/match/matchLabels';
 import {MODE_TRAITS} from '../../../domain/match/matchModes';
 import {useServices} from '../../../services/ServicesContext';
 import type {ColorName} from '../../../theme/createColors';
 import {MuteButton} from '../../common/MuteButton';
+import {UndoButton} from '../UndoButton';
 import {useMatchValue} from '../useMatchValue';
 import {useMatchAction} from './useMatchAction';
 
-export function HeaderButtons({onLock, color}: {onLock: () => void; color?: ColorName}): ReactElement {
+export const HeaderButtons = memo(function HeaderButtons({
+  onLock,
+  color,
+}: {
+  onLock: () => void;
+  color?: ColorName;
+}) {
   return (
     <>
       <MuteButton color={color} />
@@ -25,7 +33,7 @@ export function HeaderButtons({onLock, color}: {onLock: () => void; color?: Colo
       />
     </>
   );
-}
+});
 
 function usePauseAction() {
   const isPaused = useMatchValue(({deck}) => deck.isPaused);
@@ -41,7 +49,7 @@ export const PauseButton = observer(function PauseButton(buttonProps: Partial<Bu
 });
 
 export const PauseTool = observer(function PauseTool() {
-  return <ToolButton {...usePauseAction()} />;
+  return <ToolButton {...usePauseAction()} style={styles.pauseTool} />;
 });
 
 export const NoPointTool = observer(function NoPointTool() {
@@ -87,9 +95,9 @@ export const ResetPointTool = observer(function ResetPointTool() {
   return <ToolButton label="Reset Point" icon="restart" onPress={resetPoint} />;
 });
 
-export function AdjustTool({onPress}: {onPress: () => void}): ReactElement {
-  return <ToolButton label="Adjust" icon="tune-variant" onPress={onPress} />;
-}
+export const AdjustTool = memo(function AdjustTool(props: Pick<ToolButtonProps, 'onPress' | 'style'>) {
+  return <ToolButton {...props} label="Adjust" icon="tune-variant" />;
+});
 
 export const EndTool = observer(function EndTool() {
   const {matchStore, confirmationStore, tapGuard} = useServices();
@@ -110,6 +118,26 @@ export const EndTool = observer(function EndTool() {
   return <ToolButton label="End" icon="stop" onPress={endMatch} />;
 });
 
+/** The bottom row of every portrait phase, so that "Pause" never moves under the finger. */
+export const PauseRow = memo(function PauseRow({
+  isOnBoard,
+  lastTool = <EndTool />,
+}: {
+  isOnBoard?: boolean;
+  lastTool?: ReactElement;
+}) {
+  const boardColors = isOnBoard && ({fill: 'onFill', color: 'board'} as const);
+  return (
+    <Row align="stretch">
+      <UndoButton fill={isOnBoard ? 'accentControl' : 'control'} />
+      <PauseButton {...boardColors} size="large" style={styles.pauseButton} />
+      {lastTool}
+    </Row>
+  );
+});
+
 const styles = StyleSheet.create({
   wideTool: {flexBasis: 84},
+  pauseTool: {flexGrow: 0, flexBasis: 60},
+  pauseButton: {flexGrow: 3, flexShrink: 1, flexBasis: 80},
 });

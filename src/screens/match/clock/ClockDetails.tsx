@@ -14,7 +14,7 @@ import {formatCountdown, formatDuration} from '../../../domain/time/duration';
 import {radius, spacing} from '../../../theme/layout';
 import {useAppTheme} from '../../../theme/useAppTheme';
 import {type MatchContext, useMatchValue} from '../useMatchValue';
-import {isLastMinute} from './MainClock';
+import {isLastMinute} from './clockStatus';
 
 /** Returns the percentage left of each half, or of the one period. */
 function listRemainingPercentages({setup, match}: MatchContext): number[] {

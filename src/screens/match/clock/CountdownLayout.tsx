@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {StyleSheet} from 'react-native';
+import type {ReactElement} from 'react';
 
 import {AppText} from '../../../components/AppText';
 import {BoardCountdown} from '../../../components/BoardCountdown';
@@ -9,11 +9,11 @@ import {ToolButton} from '../../../components/ToolButton';
 import {getMatch} from '../../../domain/match/deckState';
 import {formatPointLabel, MODE_LABELS} from '../../../domain/match/matchLabels';
 import {formatCountdown, getCountdownSeconds} from '../../../domain/time/duration';
+import {useServices} from '../../../services/ServicesContext';
 import {useAppNavigation} from '../../routes';
 import {ScoreLine} from '../ScoreLine';
-import {UndoButton} from '../UndoButton';
 import {useMatchValue} from '../useMatchValue';
-import {HeaderButtons, PauseButton} from './ClockButtons';
+import {HeaderButtons, PauseRow} from './ClockButtons';
 import type {ClockLayoutProps} from './ClockLayoutProps';
 import {WaitingMatchStrip} from './WaitingMatchStrip';
 
@@ -24,6 +24,7 @@ export const CountdownLayout = observer(function CountdownLayout({onLock, onChan
     pointLabel: formatPointLabel(setup, match),
     clockLabel: `${MODE_LABELS[setup.mode].clockNoun} clock`,
     gameTime: formatCountdown(match.gameRemainingMs),
+    isFirstHorn: deck.lastHornMs === 0,
     hasLastPoint: getMatch(deck, deck.lastPointIndex).points.length > 0,
     score: match.score,
     teamNames,
@@ -37,6 +38,16 @@ export const CountdownLayout = observer(function CountdownLayout({onLock, onChan
       actions={<HeaderButtons color="onFill" onLock={onLock} />}
     />
   );
+  const changeTool = (
+    <ToolButton
+      label="Change"
+      icon="swap-horizontal"
+      fill="accentControl"
+      disabled={!board.hasLastPoint}
+      onPress={onChangePoint}
+    />
+  );
+
   return (
     <BoardCountdown remainingSeconds={board.remainingSeconds} header={header}>
       <Row accessible aria-label={`${board.clockLabel}, ${board.gameTime}`} justify="center">
@@ -49,21 +60,19 @@ export const CountdownLayout = observer(function CountdownLayout({onLock, onChan
       </Row>
       <ScoreLine teamNames={board.teamNames} score={board.score} color="onFill" />
       <WaitingMatchStrip />
-      <Row align="stretch">
-        <UndoButton fill="accentControl" />
-        <PauseButton size="large" fill="onFill" color="board" style={styles.pauseButton} />
-        <ToolButton
-          label="Change"
-          icon="swap-horizontal"
-          fill="accentControl"
-          disabled={!board.hasLastPoint}
-          onPress={onChangePoint}
-        />
-      </Row>
+      <PauseRow isOnBoard lastTool={board.isFirstHorn ? <CancelTool /> : changeTool} />
     </BoardCountdown>
   );
 });
 
-const styles = StyleSheet.create({
-  pauseButton: {flexGrow: 3, flexShrink: 1},
-});
+function CancelTool(): ReactElement {
+  const {matchStore, tapGuard} = useServices();
+  return (
+    <ToolButton
+      label="Cancel"
+      icon="close"
+      fill="accentControl"
+      onPress={tapGuard.guardHandler(() => matchStore.cancelMatch())}
+    />
+  );
+}

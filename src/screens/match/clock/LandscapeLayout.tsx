@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react-lite';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
@@ -6,12 +7,11 @@ import {IconButton} from '../../../components/IconButton';
 import {layoutStyles} from '../../../components/layoutStyles';
 import {Row} from '../../../components/Row';
 import {Screen} from '../../../components/Screen';
-import {formatMatchup, formatProgress} from '../../../domain/match/matchLabels';
 import {MODE_TRAITS} from '../../../domain/match/matchModes';
 import type {TeamSide} from '../../../domain/match/matchRecord';
 import {spacing} from '../../../theme/layout';
 import {useAppNavigation} from '../../routes';
-import {LastPointRow} from '../LastPointRow';
+import {ChangePointRow} from '../ChangePointRow';
 import {UndoButton} from '../UndoButton';
 import {useMatchValue} from '../useMatchValue';
 import {
@@ -26,9 +26,11 @@ import {
 } from './ClockButtons';
 import {BreakDetails, LiveDetails} from './ClockDetails';
 import type {ClockLayoutProps} from './ClockLayoutProps';
+import {formatClockStatus, getPhaseStyle} from './clockStatus';
 import {FlagPanel} from './FlagPanel';
-import {getPhaseStyle, MainClock, MatchPhasePill} from './MainClock';
-import {PointPanel, ScoreCard, TimeoutButton} from './TeamPanels';
+import {MainClock, MatchPhasePill} from './MainClock';
+import {TimeoutButton} from './TeamButtons';
+import {PointPanel, ScoreCard} from './TeamPanels';
 import {WaitingMatchStrip} from './WaitingMatchStrip';
 
 export const LandscapeLayout = observer(function LandscapeLayout({
@@ -52,17 +54,8 @@ export const LandscapeLayout = observer(function LandscapeLayout({
           <MainClock />
           {isLive && (tracksFlag ? <FlagPanel isCompact /> : <LiveDetails />)}
           {!isLive && <BreakDetails />}
-          {!isLive && <LastPointRow onPress={onChangePoint} />}
-          <Row gap={spacing.tiny} align="stretch" style={styles.tools}>
-            <UndoButton />
-            {isLive && <ResetPointTool />}
-            <PauseTool />
-            <SkipBreakTool />
-            <RestartTool />
-            <NoPointTool />
-            <AdjustTool onPress={onAdjust} />
-            <EndTool />
-          </Row>
+          {!isLive && <ChangePointRow onPress={onChangePoint} />}
+          <Tools isLive={isLive} onAdjust={onAdjust} />
         </View>
         <TeamColumn team="B" />
       </Row>
@@ -70,13 +63,29 @@ export const LandscapeLayout = observer(function LandscapeLayout({
   );
 });
 
+/** Two groups of equal width keep "Pause" at the center in every phase. */
+function Tools({isLive, onAdjust}: {isLive: boolean; onAdjust: () => void}): ReactElement {
+  return (
+    <Row gap={spacing.tiny} align="stretch">
+      <Row gap={spacing.tiny} align="stretch" style={styles.toolGroup}>
+        <UndoButton />
+        {isLive && <ResetPointTool />}
+        <SkipBreakTool />
+        <RestartTool />
+      </Row>
+      <PauseTool />
+      <Row gap={spacing.tiny} align="stretch" style={styles.toolGroup}>
+        <NoPointTool />
+        <AdjustTool onPress={onAdjust} />
+        <EndTool />
+      </Row>
+    </Row>
+  );
+}
+
 const StatusRow = observer(function StatusRow({onLock}: {onLock: () => void}) {
   const navigation = useAppNavigation();
-  const statusText = useMatchValue(({setup, phase, match, teamNames}) =>
-    setup.isSplitDeck && phase !== 'live'
-      ? `Next: ${formatMatchup(teamNames)}`
-      : formatProgress(setup, match),
-  );
+  const statusText = useMatchValue(formatClockStatus);
   return (
     <Row gap={0} style={styles.statusRow}>
       <IconButton icon="arrow-left" accessibilityLabel="Back" onPress={navigation.goBack} />
@@ -113,5 +122,5 @@ const styles = StyleSheet.create({
   teamColumn: {width: '17%', gap: 6},
   centerColumn: {flex: 1, gap: 6},
   statusRow: {marginHorizontal: -spacing.small, marginVertical: -spacing.tiny},
-  tools: {flexWrap: 'wrap'},
+  toolGroup: {flex: 1, alignContent: 'stretch', flexWrap: 'wrap'},
 });

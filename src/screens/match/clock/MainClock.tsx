@@ -1,37 +1,12 @@
 import {observer} from 'mobx-react-lite';
+import {StyleSheet} from 'react-native';
 
 import {ClockDigits} from '../../../components/ClockDigits';
 import {PhasePill} from '../../../components/PhasePill';
-import {MODE_LABELS, PERIOD_LABELS} from '../../../domain/match/matchLabels';
-import {formatCountdown, MINUTE_MS} from '../../../domain/time/duration';
-import type {ToneColor} from '../../../theme/createColors';
-import {type MatchContext, useMatchValue} from '../useMatchValue';
-
-interface PhaseStyle {
-  label: string;
-  color: ToneColor;
-}
-
-export function isLastMinute({setup, match}: MatchContext): boolean {
-  return (
-    match.period === 'regulation' && match.gameRemainingMs <= MINUTE_MS && setup.config.gameMs > MINUTE_MS
-  );
-}
-
-export function getPhaseStyle(context: MatchContext): PhaseStyle {
-  const {setup, deck, phase, match} = context;
-  const periodLabel = PERIOD_LABELS[match.period];
-  if (deck.isPaused) return {label: 'Paused', color: 'secondaryText'};
-  if (phase === 'countdown') return {label: 'Get ready', color: 'accent'};
-  if (phase === 'halftime') return {label: 'Halftime', color: 'halftime'};
-  if (phase === 'pointBreak')
-    return {
-      label: periodLabel ? `${periodLabel} next` : `${MODE_LABELS[setup.mode].pointNoun} break`,
-      color: 'break',
-    };
-  if (isLastMinute(context)) return {label: 'Last minute', color: 'error'};
-  return {label: periodLabel ?? 'Live', color: 'live'};
-}
+import {MODE_LABELS} from '../../../domain/match/matchLabels';
+import {formatCountdown} from '../../../domain/time/duration';
+import {useMatchValue} from '../useMatchValue';
+import {getPhaseStyle} from './clockStatus';
 
 export const MatchPhasePill = observer(function MatchPhasePill() {
   return <PhasePill {...useMatchValue(getPhaseStyle)} />;
@@ -46,5 +21,11 @@ export const MainClock = observer(function MainClock() {
       deck.timeToHornMs === null ? `${MODE_LABELS[setup.mode].clockNoun} clock` : 'Next horn',
   }));
   const phaseColor = useMatchValue(context => getPhaseStyle(context).color);
-  return <ClockDigits {...digitProps} color={phaseColor === 'live' ? 'text' : phaseColor} />;
+  return (
+    <ClockDigits {...digitProps} style={styles.digits} color={phaseColor === 'live' ? 'text' : phaseColor} />
+  );
+});
+
+const styles = StyleSheet.create({
+  digits: {flexGrow: 1, height: 80},
 });

@@ -40,7 +40,7 @@ it('counts two taps 150 ms apart as one point', async () => {
   await app.advanceTime(150);
   await pressControl('Point A');
 
-  expect(screen.getByLabelText('Team A 1, Team B 0')).toBeOnTheScreen();
+  expect(screen.getByHintText('Team A has 1')).toBeOnTheScreen();
 });
 
 it.each(['Timeout A', 'Go to 10 seconds', 'Undo Point A', 'Change'])(
@@ -154,4 +154,84 @@ it('asks before a second match interrupts the running one', async () => {
   await pressControl('Start match');
 
   expect(await screen.findByText('A match is running')).toBeOnTheScreen();
+});
+
+it('keeps no record of a match that is canceled before its first horn', async () => {
+  await startMatch(3000);
+
+  await pressControl('Cancel');
+  await pressControl('Match history');
+
+  expect(await screen.findByText('No matches yet')).toBeOnTheScreen();
+});
+
+it('offers no "Cancel" in a later countdown', async () => {
+  const app = await startMatch(55_000);
+
+  await pressControl('Point A');
+  await app.advanceTime(52_000);
+
+  expect(screen.getByRole('timer', {name: 'Countdown, 8'})).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Cancel'})).toBeNull();
+});
+
+it('shows the phase "Timeout" for the rest of that break only', async () => {
+  const app = await startMatch(55_000);
+  await pressControl('Point A');
+  await app.advanceTime(1000);
+
+  await pressControl('Timeout B');
+  expect(screen.getByText('Timeout')).toBeOnTheScreen();
+
+  await app.advanceTime(130_000);
+  await pressControl('Point A');
+  expect(screen.getByText('Point break')).toBeOnTheScreen();
+});
+
+it('adjusts the game clock by a minute in one step', async () => {
+  const app = await startMatch(55_000);
+  await pressControl('Pause');
+  await app.advanceTime(1000);
+
+  await pressControl('Adjust');
+  await pressControl('Remove 60 seconds');
+  await app.advanceTime(1000);
+  await pressControl('Apply');
+
+  expect(screen.getByRole('timer', {name: 'Game clock, 18:15'})).toBeOnTheScreen();
+});
+
+it('shows the time to the horn on Home during a break', async () => {
+  const app = await startMatch(55_000);
+  await pressControl('Point A');
+  await app.advanceTime(8000);
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Point 2 · 19:15 · Horn in 0:52')).toBeOnTheScreen();
+});
+
+describe('a Big Game that expires 3 s after "Point A"', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await startMatch(1_807_000, 'Big Game: Domination');
+    await pressControl('Point A');
+    await app.advanceTime(4000);
+  });
+
+  it.each([
+    ['Change', 'Team A 0, Team B 1'],
+    ['Change buzzer point', 'Team A 1, Team B 1'],
+  ])('after "%s" to Team B reads "%s"', async (controlName, expectedScore) => {
+    await pressControl(controlName);
+    await app.advanceTime(1000);
+    await pressControl('Team B');
+
+    expect(screen.getByLabelText(expectedScore)).toBeOnTheScreen();
+  });
+
+  it('counts one point played', () => {
+    expect(screen.getByLabelText('Points played, 1')).toBeOnTheScreen();
+  });
 });

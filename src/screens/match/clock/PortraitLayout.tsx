@@ -1,26 +1,23 @@
 import {observer} from 'mobx-react-lite';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Row} from '../../../components/Row';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {useScreenLayout} from '../../../components/useScreenLayout';
-import {formatMatchTitle, formatProgress} from '../../../domain/match/matchLabels';
+import {formatMatchTitle} from '../../../domain/match/matchLabels';
 import {MODE_TRAITS} from '../../../domain/match/matchModes';
-import {spacing} from '../../../theme/layout';
+import {CLOCK_CONTROL_SIZE, spacing} from '../../../theme/layout';
 import {useAppNavigation} from '../../routes';
-import {LastPointRow} from '../LastPointRow';
+import {ChangePointRow} from '../ChangePointRow';
 import {ScoreLine} from '../ScoreLine';
-import {UndoButton} from '../UndoButton';
 import {useMatchValue} from '../useMatchValue';
 import {
   AdjustTool,
-  EndTool,
   HeaderButtons,
   NoPointTool,
-  PauseButton,
-  PauseTool,
+  PauseRow,
   ResetPointTool,
   RestartTool,
   SkipBreakButton,
@@ -28,52 +25,62 @@ import {
 } from './ClockButtons';
 import {BreakDetails, LiveDetails} from './ClockDetails';
 import type {ClockLayoutProps} from './ClockLayoutProps';
+import {formatClockStatus, getPhaseStyle} from './clockStatus';
 import {FlagPanel} from './FlagPanel';
-import {getPhaseStyle, MainClock, MatchPhasePill} from './MainClock';
-import {NextMatchLabel} from './NextMatchLabel';
-import {PointButton, ScoreCard, TimeoutButton} from './TeamPanels';
+import {MainClock, MatchPhasePill} from './MainClock';
+import {PointButton, TimeoutButton} from './TeamButtons';
+import {CompactPointPanel, ScoreCard} from './TeamPanels';
 import {WaitingMatchStrip} from './WaitingMatchStrip';
 
+const SHORT_GAP = 6;
+
 export const PortraitLayout = observer(function PortraitLayout(props: ClockLayoutProps) {
-  const navigation = useAppNavigation();
   const {isShort} = useScreenLayout();
-  const {title, subtitle, isLive, hasFlagPanel} = useMatchValue(({setup, match, phase}) => ({
-    title: formatMatchTitle(setup),
-    subtitle: formatProgress(setup, match),
+  const {isLive, hasFlagPanel} = useMatchValue(({setup, phase}) => ({
     isLive: phase === 'live',
     hasFlagPanel: phase === 'live' && MODE_TRAITS[setup.mode].tracksFlag,
   }));
   const phaseColor = useMatchValue(context => getPhaseStyle(context).color);
+  // On a short screen the point buttons show the score, which leaves the height to the digits.
+  const hasScoreboard = !isLive || !isShort;
 
   return (
     <Screen
       backdropColor={phaseColor}
-      header={
-        <ScreenHeader
-          title={title}
-          subtitle={subtitle}
-          onBack={navigation.goBack}
-          actions={<HeaderButtons onLock={props.onLock} />}
-        />
-      }
+      header={<ClockHeader onLock={props.onLock} />}
+      footer={<PauseRow />}
+      footerGap={isShort ? SHORT_GAP : spacing.gap}
     >
       <View style={[styles.body, isShort && styles.shortBody]}>
         <WaitingMatchStrip />
         <View style={[styles.clock, isShort && styles.shortClock]}>
           <MatchPhasePill />
-          <NextMatchLabel />
           <MainClock />
           {!hasFlagPanel && (isLive ? <LiveDetails /> : <BreakDetails />)}
         </View>
-        {hasFlagPanel ? <FlagScoreboard /> : <ScoreCards />}
-        {isLive ? <LiveControls /> : <BreakControls {...props} />}
-        <Tools {...props} />
+        {hasScoreboard && (hasFlagPanel ? <CurrentScoreLine /> : <ScoreCards />)}
+        {hasFlagPanel && <FlagPanel isCompact={isShort} />}
+        {isLive ? <LiveControls {...props} /> : <BreakControls {...props} />}
       </View>
     </Screen>
   );
 });
 
-function ScoreCards(): ReactElement {
+const ClockHeader = observer(function ClockHeader({onLock}: Pick<ClockLayoutProps, 'onLock'>) {
+  const navigation = useAppNavigation();
+  const title = useMatchValue(({setup}) => formatMatchTitle(setup));
+  const subtitle = useMatchValue(formatClockStatus);
+  return (
+    <ScreenHeader
+      title={title}
+      subtitle={subtitle}
+      onBack={navigation.goBack}
+      actions={<HeaderButtons onLock={onLock} />}
+    />
+  );
+});
+
+const ScoreCards = memo(function ScoreCards() {
   const {isShort} = useScreenLayout();
   return (
     <Row align="stretch" style={!isShort && styles.scoreCards}>
@@ -81,36 +88,31 @@ function ScoreCards(): ReactElement {
       <ScoreCard team="B" isCompact={isShort} />
     </Row>
   );
-}
-
-const FlagScoreboard = observer(function FlagScoreboard() {
-  const {isShort} = useScreenLayout();
-  return (
-    <>
-      <ScoreLine {...useMatchValue(({teamNames, match}) => ({teamNames, score: match.score}))} />
-      <FlagPanel isCompact={isShort} />
-    </>
-  );
 });
 
-function LiveControls(): ReactElement {
-  const {isShort} = useScreenLayout();
+const CurrentScoreLine = observer(function CurrentScoreLine() {
+  return <ScoreLine {...useMatchValue(({teamNames, match}) => ({teamNames, score: match.score}))} />;
+});
+
+function LiveControls({onAdjust}: ClockLayoutProps): ReactElement {
+  const TeamButton = useScreenLayout().isShort ? CompactPointPanel : PointButton;
   return (
     <>
       <Row align="stretch">
-        <PointButton team="A" />
-        <PointButton team="B" />
+        <TeamButton team="A" />
+        <TeamButton team="B" />
       </Row>
-      <Row align="stretch" style={styles.wrappingRow}>
-        <PauseButton size={isShort ? 'medium' : 'large'} style={styles.pauseButton} />
+      <Row align="stretch">
+        <ResetPointTool />
         <RestartTool />
         <NoPointTool />
+        <AdjustTool onPress={onAdjust} />
       </Row>
     </>
   );
 }
 
-const BreakControls = observer(function BreakControls({onChangePoint}: ClockLayoutProps) {
+const BreakControls = observer(function BreakControls({onChangePoint, onAdjust}: ClockLayoutProps) {
   const {isShort} = useScreenLayout();
   const {isBreak, hasTimeouts, isSplitDeck} = useMatchValue(({setup, phase}) => ({
     isBreak: phase !== 'countdown',
@@ -118,9 +120,13 @@ const BreakControls = observer(function BreakControls({onChangePoint}: ClockLayo
     isSplitDeck: setup.isSplitDeck,
   }));
   const isOneRow = hasTimeouts && (isShort || isSplitDeck);
+
   return (
     <>
-      <LastPointRow onPress={onChangePoint} />
+      <Row align="stretch">
+        <ChangePointRow onPress={onChangePoint} style={styles.changeRow} />
+        <AdjustTool onPress={onAdjust} style={styles.adjustTool} />
+      </Row>
       {isBreak && hasTimeouts && (
         <Row align="stretch">
           <TimeoutButton team="A" />
@@ -129,30 +135,16 @@ const BreakControls = observer(function BreakControls({onChangePoint}: ClockLayo
         </Row>
       )}
       {isBreak && !isOneRow && <SkipBreakButton size="large" />}
-      {!isBreak && <PauseButton size="large" />}
     </>
-  );
-});
-
-const Tools = observer(function Tools({onAdjust}: ClockLayoutProps) {
-  const phase = useMatchValue(context => context.phase);
-  return (
-    <Row align="stretch">
-      <UndoButton />
-      {phase === 'live' && <ResetPointTool />}
-      {(phase === 'pointBreak' || phase === 'halftime') && <PauseTool />}
-      <AdjustTool onPress={onAdjust} />
-      <EndTool />
-    </Row>
   );
 });
 
 const styles = StyleSheet.create({
   body: {flexGrow: 1, gap: spacing.gap, paddingTop: spacing.small},
-  shortBody: {gap: 6, paddingTop: 0},
+  shortBody: {gap: SHORT_GAP, paddingTop: 0},
   clock: {flexGrow: 4, gap: spacing.small},
-  shortClock: {gap: 2},
+  shortClock: {gap: spacing.tiny},
   scoreCards: {flexGrow: 1, minHeight: 136, maxHeight: 230},
-  wrappingRow: {flexWrap: 'wrap'},
-  pauseButton: {flexGrow: 6},
+  changeRow: {flex: 20},
+  adjustTool: {flexBasis: CLOCK_CONTROL_SIZE, minHeight: CLOCK_CONTROL_SIZE},
 });

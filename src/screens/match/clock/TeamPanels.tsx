@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {ClockDigits} from '../../../components/ClockDigits';
+import {FittedLabel} from '../../../components/FittedLabel';
 import {layoutStyles} from '../../../components/layoutStyles';
 import {PulseView} from '../../../components/PulseView';
 import {Row} from '../../../components/Row';
@@ -14,7 +15,7 @@ import type {TeamSide} from '../../../domain/match/matchRecord';
 import {hasMatchPoint} from '../../../domain/match/matchResult';
 import {formatCount} from '../../../domain/text/numbers';
 import type {ColorName} from '../../../theme/createColors';
-import {CLOCK_CONTROL_SIZE, radius, spacing} from '../../../theme/layout';
+import {radius, spacing} from '../../../theme/layout';
 import {useAppTheme} from '../../../theme/useAppTheme';
 import {getTeamColor} from '../teamColors';
 import {useMatchValue} from '../useMatchValue';
@@ -30,10 +31,16 @@ interface TeamTextProps extends TeamProps {
 }
 
 const TeamName = observer(function TeamName({team, color = getTeamColor(team)}: TeamTextProps) {
+  const {isShort, isLandscape} = useScreenLayout();
   return (
-    <AppText variant="titleSmall" color={color} numberOfLines={1} style={styles.name}>
+    <FittedLabel
+      variant="titleSmall"
+      color={color}
+      maxLineCount={isLandscape ? 3 : 1}
+      style={[styles.name, isShort && !isLandscape && styles.compactName]}
+    >
       {useMatchValue(({teamNames}) => teamNames[team])}
-    </AppText>
+    </FittedLabel>
   );
 });
 
@@ -66,19 +73,33 @@ const TeamStatus = observer(function TeamStatus({team, color}: TeamTextProps) {
   if (isMatchPoint) {
     return (
       <View style={[styles.badge, {backgroundColor: colors[color ?? 'text']}]}>
-        <AppText variant="label" color={color ? getTeamColor(team) : 'onFill'}>
+        <FittedLabel variant="label" color={color ? getTeamColor(team) : 'onFill'} maxLineCount={1}>
           Match point
-        </AppText>
+        </FittedLabel>
       </View>
     );
   }
   if (timeoutCount === null) return null;
   return (
-    <AppText variant="caption" color={color ?? 'secondaryText'} numberOfLines={1}>
+    <FittedLabel variant="caption" color={color ?? 'secondaryText'} maxLineCount={1}>
       {timeoutCount === 0 ? 'No timeouts' : formatCount(timeoutCount, 'timeout')}
-    </AppText>
+    </FittedLabel>
   );
 });
+
+function CompactScore(props: TeamTextProps): ReactElement {
+  return (
+    <Row gap={0} align="stretch">
+      <View style={styles.compactLabels}>
+        <TeamName {...props} />
+        <TeamStatus {...props} />
+      </View>
+      <View style={styles.compactScore}>
+        <TeamScore {...props} />
+      </View>
+    </Row>
+  );
+}
 
 export function ScoreCard({team, isCompact}: TeamProps & {isCompact?: boolean}): ReactElement {
   const {colors} = useAppTheme();
@@ -86,15 +107,7 @@ export function ScoreCard({team, isCompact}: TeamProps & {isCompact?: boolean}):
     <Card style={[styles.panel, isCompact && styles.compactPanel]}>
       <View style={[styles.stripe, {backgroundColor: colors[getTeamColor(team)]}]} />
       {isCompact ? (
-        <Row gap={0} align="stretch">
-          <View style={styles.compactLabels}>
-            <TeamName team={team} />
-            <TeamStatus team={team} />
-          </View>
-          <View style={styles.compactScore}>
-            <TeamScore team={team} />
-          </View>
-        </Row>
+        <CompactScore team={team} />
       ) : (
         <>
           <TeamName team={team} />
@@ -106,81 +119,38 @@ export function ScoreCard({team, isCompact}: TeamProps & {isCompact?: boolean}):
   );
 }
 
-/** The score card and the point button in one, for landscape. */
-export const PointPanel = observer(function PointPanel({team}: TeamProps) {
+function usePointPanelProps(team: TeamSide) {
   const {label, onPress} = useMatchAction({type: 'scorePoint', team});
   const scoreText = useMatchValue(({teamNames, match}) => `${teamNames[team]} has ${match.score[team]}`);
+  return {accessibilityLabel: label, accessibilityHint: scoreText, fill: getTeamColor(team), onPress};
+}
+
+/** The score card and the point button in one, for a short screen in portrait. */
+export const CompactPointPanel = observer(function CompactPointPanel({team}: TeamProps) {
+  const touchableProps = usePointPanelProps(team);
   return (
-    <Touchable
-      accessibilityLabel={label}
-      accessibilityHint={scoreText}
-      fill={getTeamColor(team)}
-      onPress={onPress}
-      style={styles.panel}
-    >
+    <Touchable {...touchableProps} style={[styles.panel, styles.compactPanel]}>
+      <CompactScore team={team} color="onFill" />
+      <AppText variant="button" color="onFill" isCentered style={styles.compactAction}>
+        {touchableProps.accessibilityLabel}
+      </AppText>
+    </Touchable>
+  );
+});
+
+/** The score card and the point button in one, for landscape. */
+export const PointPanel = observer(function PointPanel({team}: TeamProps) {
+  const touchableProps = usePointPanelProps(team);
+  return (
+    <Touchable {...touchableProps} style={styles.panel}>
       <TeamName team={team} color="onFill" />
       <TeamScore team={team} color="onFill" />
       <View style={styles.panelFooter}>
         <TeamStatus team={team} color="onFill" />
         <AppText variant="button" color="onFill" isCentered>
-          {label}
+          {touchableProps.accessibilityLabel}
         </AppText>
       </View>
-    </Touchable>
-  );
-});
-
-export const PointButton = observer(function PointButton({team}: TeamProps) {
-  const {label, onPress} = useMatchAction({type: 'scorePoint', team});
-  const teamName = useMatchValue(({teamNames}) => teamNames[team]);
-  const {isShort, isTall} = useScreenLayout();
-  return (
-    <Touchable
-      accessibilityLabel={label}
-      accessibilityHint={teamName}
-      fill={getTeamColor(team)}
-      onPress={onPress}
-      style={[styles.button, !isShort && styles.regularButton, isTall && styles.tallButton]}
-    >
-      <AppText
-        variant="button"
-        color="onFill"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.pointLabel}
-      >
-        {label}
-      </AppText>
-      <AppText variant="label" color="onFill" numberOfLines={1}>
-        {teamName}
-      </AppText>
-    </Touchable>
-  );
-});
-
-export const TimeoutButton = observer(function TimeoutButton({team}: TeamProps) {
-  const {label, ...actionProps} = useMatchAction({type: 'callTimeout', team});
-  const remainingText = useMatchValue(({match}) => `${match.remainingTimeouts[team]} left`);
-  return (
-    <Touchable
-      {...actionProps}
-      accessibilityLabel={label}
-      accessibilityHint={remainingText}
-      fill="control"
-      style={[styles.button, styles.timeoutButton]}
-    >
-      <AppText
-        variant="button"
-        color={getTeamColor(team)}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.timeoutLabel}
-      >
-        {label}
-      </AppText>
-      <AppText variant="label" color="secondaryText">
-        {remainingText}
-      </AppText>
     </Touchable>
   );
 });
@@ -196,7 +166,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  compactPanel: {alignItems: 'stretch', paddingTop: spacing.small, paddingBottom: spacing.tiny},
+  compactName: {fontSize: 18, lineHeight: 22},
+  compactAction: {fontSize: 26, lineHeight: 32},
+  compactPanel: {gap: 0, alignItems: 'stretch', paddingTop: spacing.small, paddingBottom: spacing.tiny},
   compactLabels: {flex: 1, alignItems: 'flex-start', justifyContent: 'center'},
   compactScore: {width: 32, minHeight: 40},
   panelFooter: {alignItems: 'center', gap: spacing.tiny},
@@ -204,17 +176,4 @@ const styles = StyleSheet.create({
   name: {maxWidth: '100%'},
   score: {flex: 1, alignSelf: 'stretch', maxHeight: 120},
   badge: {paddingHorizontal: 6, paddingVertical: 1, borderRadius: radius.pill},
-  button: {
-    flex: 1,
-    minHeight: CLOCK_CONTROL_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: 6,
-    borderRadius: radius.button,
-  },
-  regularButton: {minHeight: 96},
-  tallButton: {minHeight: 200},
-  pointLabel: {fontSize: 30, lineHeight: 36},
-  timeoutButton: {flexBasis: 88},
-  timeoutLabel: {letterSpacing: 0.5, fontSize: 17, lineHeight: 21},
 });

@@ -7,7 +7,8 @@ import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {layoutStyles} from '../../../components/layoutStyles';
 import {Row} from '../../../components/Row';
-import {radius, spacing} from '../../../theme/layout';
+import {useScreenLayout} from '../../../components/useScreenLayout';
+import {MAX_CONTENT_WIDTH, radius, spacing} from '../../../theme/layout';
 import {useAppTheme} from '../../../theme/useAppTheme';
 
 const UNLOCK_PRESS_MS = 800;
@@ -21,6 +22,7 @@ interface Props {
 /** While locked, absorbs every tap and back gesture until a long press anywhere on the screen. */
 export function TouchLock({isLocked, onUnlock, children}: Props): ReactElement {
   const {colors} = useAppTheme();
+  const {isLandscape} = useScreenLayout();
   const insets = useSafeAreaInsets();
   usePreventRemove(isLocked, () => undefined);
 
@@ -42,16 +44,20 @@ export function TouchLock({isLocked, onUnlock, children}: Props): ReactElement {
             StyleSheet.absoluteFill,
             styles.overlay,
             {
-              paddingRight: insets.right,
+              paddingRight: insets.right + spacing.margin,
               paddingBottom: Math.max(insets.bottom, spacing.gap),
-              paddingLeft: insets.left,
+              paddingLeft: insets.left + spacing.margin,
             },
           ]}
         >
           {({pressed}) => (
             <Row
               justify="center"
-              style={[styles.bar, {backgroundColor: pressed ? colors.text : colors.break}]}
+              style={[
+                styles.bar,
+                !isLandscape && styles.portraitBar,
+                {backgroundColor: pressed ? colors.text : colors.break},
+              ]}
             >
               <Icon name="lock" color="onFill" />
               <AppText variant="button" color="onFill" style={layoutStyles.shrink}>
@@ -67,5 +73,6 @@ export function TouchLock({isLocked, onUnlock, children}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   overlay: {justifyContent: 'flex-end'},
-  bar: {minHeight: 66, marginHorizontal: spacing.margin, borderRadius: radius.control},
+  bar: {minHeight: 66, borderRadius: radius.control},
+  portraitBar: {width: '100%', maxWidth: MAX_CONTENT_WIDTH - 2 * spacing.margin, alignSelf: 'center'},
 });

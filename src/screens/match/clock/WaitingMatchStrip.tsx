@@ -3,15 +3,20 @@ import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {Card, TouchableCard} from '../../../components/Card';
+import {FittedLabel} from '../../../components/FittedLabel';
 import {Icon} from '../../../components/Icon';
 import {layoutStyles} from '../../../components/layoutStyles';
 import {Row} from '../../../components/Row';
+import {useScreenLayout} from '../../../components/useScreenLayout';
 import {getOtherIndex} from '../../../domain/match/deckState';
 import {formatCountdown} from '../../../domain/time/duration';
 import {useServices} from '../../../services/ServicesContext';
 import {radius, spacing} from '../../../theme/layout';
 import {useAppNavigation} from '../../routes';
 import {type MatchContext, useMatchValue} from '../useMatchValue';
+
+/** With larger text, the team names need the width of the status word. */
+const MAX_STATUS_FONT_SCALE = 1.3;
 
 function selectWaitingMatch({setup, deck}: MatchContext) {
   const matchIndex = getOtherIndex(deck.activeIndex);
@@ -30,6 +35,7 @@ function selectWaitingMatch({setup, deck}: MatchContext) {
 export const WaitingMatchStrip = observer(function WaitingMatchStrip() {
   const {matchStore} = useServices();
   const navigation = useAppNavigation();
+  const {fontScale} = useScreenLayout();
   const waitingMatch = useMatchValue(selectWaitingMatch);
   if (!waitingMatch) return null;
 
@@ -39,19 +45,21 @@ export const WaitingMatchStrip = observer(function WaitingMatchStrip() {
   const description = `${status}: ${teamNames.A} ${score.A}, ${teamNames.B} ${score.B}`;
   const content = (
     <>
-      <AppText variant="overline" color="secondaryText">
-        {status}
-      </AppText>
-      <Row gap={6} justify="center" style={layoutStyles.fill}>
-        <AppText variant="label" numberOfLines={1} style={layoutStyles.shrink}>
-          {teamNames.A}
+      {fontScale <= MAX_STATUS_FONT_SCALE && (
+        <AppText variant="overline" color="secondaryText">
+          {status}
         </AppText>
+      )}
+      <Row gap={6} justify="center" style={layoutStyles.fill}>
+        <FittedLabel variant="label" maxLineCount={1} style={layoutStyles.shrink}>
+          {teamNames.A}
+        </FittedLabel>
         <AppText variant="numberSmall" style={styles.score}>
           {score.A}–{score.B}
         </AppText>
-        <AppText variant="label" numberOfLines={1} style={layoutStyles.shrink}>
+        <FittedLabel variant="label" maxLineCount={1} style={layoutStyles.shrink}>
           {teamNames.B}
-        </AppText>
+        </FittedLabel>
       </Row>
     </>
   );

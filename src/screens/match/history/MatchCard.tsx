@@ -18,7 +18,7 @@ export function MatchCard({record, onPress}: {record: MatchRecord; onPress: () =
   const caption = joinLabels([
     formatTimeOfDay(record.startedAt),
     formatMatchTitle(record),
-    record.winner === null && 'Draw',
+    record.scoreA === record.scoreB && (record.winner === null ? 'Draw' : 'Flag time'),
   ]);
   return (
     <TouchableCard
@@ -29,7 +29,7 @@ export function MatchCard({record, onPress}: {record: MatchRecord; onPress: () =
     >
       <TeamRow record={record} team="A" />
       <TeamRow record={record} team="B" />
-      <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+      <AppText variant="caption" color="secondaryText">
         {caption}
       </AppText>
     </TouchableCard>

@@ -3,23 +3,27 @@ import type {ReactElement} from 'react';
 import {Button} from '../../../components/Button';
 import {layoutStyles} from '../../../components/layoutStyles';
 import {Row} from '../../../components/Row';
+import {getPresetId, type RuleSetPreset} from '../../../domain/match/matchConfig';
 import {formatMatchTitle} from '../../../domain/match/matchLabels';
 import {isMatchConfigValid, loadDefaults} from '../../../domain/match/matchSetup';
+import {getRevisionTime} from '../../../domain/reviseRecord';
 import {useServices} from '../../../services/ServicesContext';
 import {useSave} from '../../common/useSave';
 import type {SetupSectionProps} from './SetupSectionProps';
 
-export function DefaultsButtons({setup, onChange}: SetupSectionProps): ReactElement {
+interface Props extends SetupSectionProps {
+  presets: readonly RuleSetPreset[];
+}
+
+export function DefaultsButtons({setup, onChange, presets}: Props): ReactElement {
   const {matchSetupRepository, noticeStore, clock} = useServices();
   const {mode, ruleSet, config} = setup;
 
   const saveDefaults = useSave(async () => {
-    await matchSetupRepository.savePreset({
-      mode,
-      ruleSet,
-      defaults: config,
-      updatedAt: clock.getWallTimeMs(),
-    });
+    const storedPreset = presets.find(({id}) => id === getPresetId(setup));
+    const nowMs = clock.getWallTimeMs();
+    const updatedAt = storedPreset ? getRevisionTime(storedPreset, nowMs) : nowMs;
+    await matchSetupRepository.savePreset({mode, ruleSet, defaults: config, updatedAt});
     noticeStore.showNotice(`Saved as the default for ${formatMatchTitle(setup)}`);
   });
 

@@ -4,10 +4,9 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {FormCard} from '../../../components/FormCard';
-import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {layoutStyles} from '../../../components/layoutStyles';
-import {MenuRow} from '../../../components/MenuRow';
+import {RadioRow} from '../../../components/RadioRow';
 import {Row} from '../../../components/Row';
 import {Sheet, SheetContent} from '../../../components/Sheet';
 import {BUILT_IN_LEAGUE_FORMATS} from '../../../domain/match/leagueFormats';
@@ -72,12 +71,11 @@ export function FormatPickerSheet({setup, onChange, savedFormats, onClose}: Prop
           {[...savedFormats, ...BUILT_IN_LEAGUE_FORMATS].map(format => (
             <Row key={format.id}>
               <View style={layoutStyles.fill}>
-                <MenuRow
-                  role="radio"
-                  aria-checked={format.name === setup.formatName}
+                <RadioRow
+                  isSelected={format.name === setup.formatName}
                   label={format.name}
                   description={describeConfig(format.config)}
-                  trailing={format.name === setup.formatName && <Icon name="check-circle" color="accent" />}
+
                   onPress={() => selectFormat(format)}
                 />
               </View>

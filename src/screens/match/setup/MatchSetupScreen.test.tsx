@@ -34,12 +34,36 @@ it('keeps the team names when the rule set changes', async () => {
   expect(screen.getByLabelText('Team A')).toHaveDisplayValue('Red Tide');
 });
 
-it('asks before "Back" discards a typed team name', async () => {
+it('offers the edited rules on Home after "Back"', async () => {
+  await pressControl('Divisional', 'radio');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('X-Ball · Divisional · 15:00 · Race to 7')).toBeOnTheScreen();
+});
+
+it('shows a typed team name on Home after "Back"', async () => {
   await typeText('Team A', 'Red Tide');
 
   await pressControl('Back');
 
+  expect(await screen.findByText('Red Tide vs Team B')).toBeOnTheScreen();
+});
+
+it('asks before "Back" discards a setup with an invalid value', async () => {
+  await typeGameLength('95', '0');
+
+  await pressControl('Back');
+
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+it('opens from a tap on the Match tile', async () => {
+  await pressControl('Back');
+
+  await pressControl('Match');
+
+  expect(await screen.findByRole('button', {name: 'Start match'})).toBeOnTheScreen();
 });
 
 it('starts a match with a typed team name without asking', async () => {

@@ -1,13 +1,10 @@
-import {compareStructural} from 'mobx';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 
-import {AdaptiveColumns} from '../../../components/AdaptiveColumns';
 import {Button} from '../../../components/Button';
+import {ColumnsScreen} from '../../../components/ColumnsScreen';
 import {IconButton} from '../../../components/IconButton';
-import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {SegmentedControl} from '../../../components/SegmentedControl';
-import {useScreenLayout} from '../../../components/useScreenLayout';
 import type {StoredSetups} from '../../../database/MatchSetupRepository';
 import {RULE_SETS} from '../../../domain/match/matchConfig';
 import {RULE_SET_LABELS} from '../../../domain/match/matchLabels';
@@ -19,10 +16,10 @@ import {
   type MatchSetup,
 } from '../../../domain/match/matchSetup';
 import {useServices} from '../../../services/ServicesContext';
-import {QueryView} from '../../common/QueryView';
+import {PendingScreen} from '../../common/PendingScreen';
 import {useDiscardGuard} from '../../common/useDiscardGuard';
 import {useQuery} from '../../common/useQuery';
-import type {ScreenProps} from '../../routes';
+import {useAppNavigation} from '../../routes';
 import {useMatchStart} from '../useMatchStart';
 import {DefaultsButtons} from './DefaultsButtons';
 import {LeagueRules} from './LeagueRules';
@@ -33,18 +30,37 @@ import {TimingFields} from './TimingFields';
 
 const RULE_SET_OPTIONS = RULE_SETS.map(value => ({value, label: RULE_SET_LABELS[value]}));
 
-export function MatchSetupScreen({navigation}: ScreenProps<'MatchSetup'>): ReactElement {
+export function MatchSetupScreen(): ReactElement {
   const {matchSetupRepository} = useServices();
-  const {hasColumns} = useScreenLayout();
   const query = useQuery(() => matchSetupRepository.observeSetups(), [matchSetupRepository]);
+  return query.value ? (
+    <SetupForm stored={query.value} />
+  ) : (
+    <PendingScreen title="Match Setup" query={query} />
+  );
+}
+
+function SetupForm({stored}: {stored: StoredSetups}): ReactElement {
+  const {matchStore} = useServices();
+  const navigation = useAppNavigation();
+  const startMatch = useMatchStart();
   const [editedSetup, setEditedSetup] = useState<MatchSetup | null>(null);
-  const initialSetup = query.value && clearDefaultTeamNames(query.value.lastSetup);
-  const setup = editedSetup ?? initialSetup;
-  const disableDiscardGuard = useDiscardGuard({
-    hasUnsavedChanges: !compareStructural(setup?.teamNames, initialSetup?.teamNames),
-    message: 'The team names you typed will be lost.',
+  const setup = editedSetup ?? clearDefaultTeamNames(stored.lastSetup);
+  const isValid = isMatchConfigValid(setup.config);
+  const formProps = {setup, stored, onChange: setEditedSetup};
+
+  useDiscardGuard({
+    hasUnsavedChanges: !isValid,
+    message: 'A value is out of range, so this setup cannot be kept.',
   });
-  const startMatch = useMatchStart(disableDiscardGuard);
+  // Going back keeps the setup for Home's "Start". A match that starts resets the stack, and stores its own setup.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', ({data}) => {
+        if (editedSetup && isValid && data.action.type !== 'RESET') matchStore.saveLastSetup(editedSetup);
+      }),
+    [navigation, matchStore, editedSetup, isValid],
+  );
 
   const historyButton = (
     <IconButton
@@ -53,36 +69,29 @@ export function MatchSetupScreen({navigation}: ScreenProps<'MatchSetup'>): React
       onPress={() => navigation.navigate('MatchHistory')}
     />
   );
+
   return (
-    <Screen
-      isFullWidth={hasColumns}
+    <ColumnsScreen
       header={<ScreenHeader title="Match Setup" onBack={navigation.goBack} actions={historyButton} />}
+      first={<MatchupFields {...formProps} />}
+      second={<RuleFields {...formProps} />}
       footer={
-        setup && (
-          <Button
-            label="Start match"
-            icon="play"
-            fill="accent"
-            size="large"
-            disabled={!isMatchConfigValid(setup.config)}
-            onPress={() => startMatch(setup)}
-          />
-        )
+        <Button
+          label="Start match"
+          icon="play"
+          fill="accent"
+          size="large"
+          disabled={!isValid}
+          onPress={() => startMatch(setup)}
+        />
       }
-    >
-      <QueryView query={query}>
-        {stored => setup && <SetupForm setup={setup} stored={stored} onChange={setEditedSetup} />}
-      </QueryView>
-    </Screen>
+      footerColumn="second"
+    />
   );
 }
 
 interface FormProps extends SetupSectionProps {
   stored: StoredSetups;
-}
-
-function SetupForm(props: FormProps): ReactElement {
-  return <AdaptiveColumns first={<MatchupFields {...props} />} second={<RuleFields {...props} />} />;
 }
 
 function MatchupFields({setup, stored, onChange}: FormProps): ReactElement {
@@ -108,7 +117,9 @@ function RuleFields({setup, stored, onChange}: FormProps): ReactElement {
       {MODE_TRAITS[setup.mode].hasLeagueRules && (
         <LeagueRules setup={setup} onChange={onChange} savedFormats={stored.savedFormats} />
       )}
-      {setup.formatName === null && <DefaultsButtons setup={setup} onChange={onChange} />}
+      {setup.formatName === null && (
+        <DefaultsButtons setup={setup} onChange={onChange} presets={stored.presets} />
+      )}
     </>
   );
 }

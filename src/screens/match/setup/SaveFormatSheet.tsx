@@ -1,17 +1,11 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {v4 as createUuid} from 'uuid';
 
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
-import {Sheet, SheetContent} from '../../../components/Sheet';
-import {TextField} from '../../../components/TextField';
 import {findFormatByName, validateFormatName} from '../../../domain/match/leagueFormats';
 import type {LeagueFormat, MatchConfig} from '../../../domain/match/matchConfig';
+import {reviseRecord} from '../../../domain/reviseRecord';
 import {useServices} from '../../../services/ServicesContext';
-import {useSave} from '../../common/useSave';
-import {useSheetDiscardGuard} from '../../common/useSheetDiscardGuard';
-
-const MAX_NAME_LENGTH = 40;
+import {NameSheet} from '../../common/NameSheet';
 
 interface Props {
   config: MatchConfig;
@@ -21,77 +15,29 @@ interface Props {
   onClose: () => void;
 }
 
-export function SaveFormatSheet(props: Props): ReactElement {
-  const {setEdited, requestClose} = useSheetDiscardGuard(props.onClose);
-  return (
-    <Sheet onDismiss={requestClose}>
-      <SaveFormatForm {...props} onEdit={setEdited} onClose={requestClose} />
-    </Sheet>
-  );
-}
-
-interface FormProps extends Props {
-  onEdit: (isEdited: boolean) => void;
-}
-
-function SaveFormatForm({
-  config,
-  description,
-  savedFormats,
-  onSaved,
-  onEdit,
-  onClose,
-}: FormProps): ReactElement {
+export function SaveFormatSheet({config, description, savedFormats, onSaved, onClose}: Props): ReactElement {
   const {matchSetupRepository, clock} = useServices();
-  const [name, setName] = useState('');
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const error = validateFormatName(name);
-  const replacedFormat = findFormatByName(savedFormats, name);
 
-  const saveFormat = useSave(async () => {
-    setHasSubmitted(true);
-    if (error) return;
-    const format = {
-      id: replacedFormat?.id ?? createUuid(),
-      updatedAt: clock.getWallTimeMs(),
-      name: name.trim(),
-      config,
-    };
+  async function saveFormat(name: string): Promise<void> {
+    const replacedFormat = findFormatByName(savedFormats, name);
+    const nowMs = clock.getWallTimeMs();
+    const format = replacedFormat
+      ? reviseRecord(replacedFormat, {name, config}, nowMs)
+      : {id: createUuid(), updatedAt: nowMs, name, config};
     await matchSetupRepository.saveFormat(format);
     onSaved(format);
-  });
-
-  function changeName(text: string): void {
-    setName(text);
-    onEdit(text.trim() !== '');
   }
 
   return (
-    <SheetContent
+    <NameSheet
       title="Name this format"
+      label="Format name"
+      initialName=""
+      hint={description}
+      getSubmitLabel={name => (findFormatByName(savedFormats, name) ? 'Replace format' : 'Save format')}
+      validateName={validateFormatName}
+      onSubmit={saveFormat}
       onClose={onClose}
-      footer={
-        <Button
-          label={replacedFormat ? 'Replace format' : 'Save format'}
-          fill="accent"
-          onPress={saveFormat}
-        />
-      }
-    >
-      <TextField
-        label="Format name"
-        value={name}
-        onChangeText={changeName}
-        onSubmitEditing={() => saveFormat()}
-        returnKeyType="done"
-        error={hasSubmitted ? error : undefined}
-        maxLength={MAX_NAME_LENGTH}
-        autoCapitalize="words"
-        autoFocus
-      />
-      <AppText variant="caption" color="secondaryText">
-        {description}
-      </AppText>
-    </SheetContent>
+    />
   );
 }

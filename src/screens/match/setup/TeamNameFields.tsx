@@ -4,12 +4,8 @@ import {layoutStyles} from '../../../components/layoutStyles';
 import {Row} from '../../../components/Row';
 import {TextField} from '../../../components/TextField';
 import {TEAM_SIDES, type TeamSide} from '../../../domain/match/matchRecord';
-import {
-  DEFAULT_TEAM_NAMES,
-  mapTeamNames,
-  type MatchIndex,
-  MAX_TEAM_NAME_LENGTH,
-} from '../../../domain/match/matchSetup';
+import {DEFAULT_TEAM_NAMES, mapTeamNames, type MatchIndex} from '../../../domain/match/matchSetup';
+import {MAX_NAME_LENGTH} from '../../../domain/text/names';
 import {getTeamColor} from '../teamColors';
 import type {SetupSectionProps} from './SetupSectionProps';
 
@@ -33,10 +29,9 @@ export function TeamNameFields({
           labelColor={getTeamColor(team)}
           value={setup.teamNames[matchIndex][team]}
           placeholder={DEFAULT_TEAM_NAMES[matchIndex][team]}
-          maxLength={MAX_TEAM_NAME_LENGTH}
+          maxLength={MAX_NAME_LENGTH}
           autoCapitalize="words"
           autoCorrect={false}
-          enterKeyHint="done"
           onChangeText={text => changeName(team, text)}
           style={layoutStyles.fill}
         />

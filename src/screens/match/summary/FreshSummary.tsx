@@ -4,20 +4,18 @@ import {StyleSheet} from 'react-native';
 
 import {Button} from '../../../components/Button';
 import {Row} from '../../../components/Row';
-import {Screen} from '../../../components/Screen';
-import {useScreenLayout} from '../../../components/useScreenLayout';
 import {useServices} from '../../../services/ServicesContext';
 import {useAppNavigation} from '../../routes';
 import {MatchSelector} from '../MatchSelector';
 import {UndoButton} from '../UndoButton';
 import {useMatchValue} from '../useMatchValue';
-import {SummaryBody, SummaryHeader} from './SummaryBody';
+import {SummaryLayout} from './SummaryLayout';
 
 /** The summary that replaces the clock at the end. Undo and Change can still alter the result. */
 export const FreshSummary = observer(function FreshSummary() {
   const {matchStore, tapGuard} = useServices();
   const navigation = useAppNavigation();
-  const {hasColumns} = useScreenLayout();
+
   const [matchIndex, setMatchIndex] = useState(useMatchValue(({deck}) => deck.lastPointIndex));
   const match = matchStore.finishedMatches[matchIndex];
   if (!match) return null;
@@ -39,15 +37,14 @@ export const FreshSummary = observer(function FreshSummary() {
     </Row>
   );
   return (
-    <Screen
-      backdropColor={match.winner ? `team${match.winner}` : 'accent'}
-      header={<SummaryHeader match={match} />}
+    <SummaryLayout
+      match={match}
+      changeableMatchIndex={matchIndex}
+      matchSelector={
+        matchStore.setup.isSplitDeck && <MatchSelector value={matchIndex} onChange={setMatchIndex} />
+      }
       footer={footer}
-      isFullWidth={hasColumns}
-    >
-      {matchStore.setup.isSplitDeck && <MatchSelector value={matchIndex} onChange={setMatchIndex} />}
-      <SummaryBody match={match} changeableMatchIndex={matchIndex} />
-    </Screen>
+    />
   );
 });
 

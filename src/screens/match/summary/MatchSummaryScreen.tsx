@@ -4,17 +4,15 @@ import {type ReactElement, useEffect} from 'react';
 import {Button} from '../../../components/Button';
 import {layoutStyles} from '../../../components/layoutStyles';
 import {Row} from '../../../components/Row';
-import {Screen} from '../../../components/Screen';
-import {useScreenLayout} from '../../../components/useScreenLayout';
 import type {MatchRecord} from '../../../domain/match/matchRecord';
 import {createRematchSetup} from '../../../domain/match/matchSetup';
 import {useServices} from '../../../services/ServicesContext';
-import {QueryView} from '../../common/QueryView';
+import {PendingScreen} from '../../common/PendingScreen';
 import {useQuery} from '../../common/useQuery';
 import type {ScreenProps} from '../../routes';
 import {useMatchDeletion} from '../useMatchDeletion';
 import {useMatchStart} from '../useMatchStart';
-import {SummaryBody, SummaryHeader} from './SummaryBody';
+import {SummaryLayout} from './SummaryLayout';
 
 /** The summary of a stored match. */
 export const MatchSummaryScreen = observer(function MatchSummaryScreen({
@@ -23,7 +21,7 @@ export const MatchSummaryScreen = observer(function MatchSummaryScreen({
 }: ScreenProps<'MatchSummary'>) {
   const {matchId} = route.params;
   const {matchRepository, matchStore, tapGuard} = useServices();
-  const {hasColumns} = useScreenLayout();
+
   const query = useQuery(() => matchRepository.observeMatch(matchId), [matchRepository, matchId]);
   // A match of the current run is read from the store, because its save may have failed.
   const matchIndex = matchStore.findMatchIndex(matchId);
@@ -35,27 +33,21 @@ export const MatchSummaryScreen = observer(function MatchSummaryScreen({
     if (match === null) navigation.goBack();
   }, [match, navigation]);
 
+  if (!match) return <PendingScreen title="Match summary" query={query} />;
+
+  const clockButton = (
+    <Button
+      label="Back to the clock"
+      fill="accent"
+      onPress={tapGuard.guardHandler(() => navigation.popTo('MatchClock'))}
+    />
+  );
   return (
-    <Screen
-      backdropColor={match?.winner ? `team${match.winner}` : 'accent'}
-      header={<SummaryHeader match={match} />}
-      footer={
-        isOtherMatchRunning ? (
-          <Button
-            label="Back to the clock"
-            fill="accent"
-            onPress={tapGuard.guardHandler(() => navigation.popTo('MatchClock'))}
-          />
-        ) : (
-          query.value && <RecordActions record={query.value} />
-        )
-      }
-      isFullWidth={hasColumns}
-    >
-      <QueryView query={query}>
-        {() => match && <SummaryBody match={match} changeableMatchIndex={matchIndex} />}
-      </QueryView>
-    </Screen>
+    <SummaryLayout
+      match={match}
+      changeableMatchIndex={matchIndex}
+      footer={isOtherMatchRunning ? clockButton : query.value && <RecordActions record={query.value} />}
+    />
   );
 });
 

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {ClockDigits} from '../../../components/ClockDigits';
+import {FittedLabel} from '../../../components/FittedLabel';
 import {Icon} from '../../../components/Icon';
 import {layoutStyles} from '../../../components/layoutStyles';
 import {Row} from '../../../components/Row';
@@ -56,9 +57,9 @@ function FinalScore({match, team}: {match: MatchSummary; team: TeamSide}): React
         color={match.winner === null || match.winner === team ? 'text' : 'secondaryText'}
         style={isShort ? styles.shortDigits : styles.digits}
       />
-      <AppText variant="titleSmall" color={getTeamColor(team)} isCentered numberOfLines={isShort ? 1 : 2}>
+      <FittedLabel variant="titleSmall" color={getTeamColor(team)} maxLineCount={3}>
         {name}
-      </AppText>
+      </FittedLabel>
     </View>
   );
 }

@@ -58,7 +58,7 @@ const TimeLimitProgress = observer(function TimeLimitProgress() {
   return (
     <>
       <ShareBar share={1 - progress.remainingMs / progress.timeLimitMs} />
-      <Row justify="space-between">
+      <Row justify="space-between" style={styles.timeLimit}>
         <AppText color="secondaryText">Time limit {formatCountdown(progress.timeLimitMs)}</AppText>
         <AppText variant="numberSmall">{formatCountdown(progress.remainingMs)} left</AppText>
       </Row>
@@ -68,5 +68,6 @@ const TimeLimitProgress = observer(function TimeLimitProgress() {
 
 const styles = StyleSheet.create({
   clock: {flexGrow: 1, justifyContent: 'center', gap: spacing.small},
+  timeLimit: {flexWrap: 'wrap'},
   digits: {flex: 1, minHeight: 96},
 });

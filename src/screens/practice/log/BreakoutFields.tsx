@@ -7,6 +7,7 @@ import {Row} from '../../../components/Row';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {TextField} from '../../../components/TextField';
 import {ToolButton} from '../../../components/ToolButton';
+import {useScreenLayout} from '../../../components/useScreenLayout';
 import {findLastTags, listRecentTags} from '../../../domain/practice/breakouts';
 import {useServices} from '../../../services/ServicesContext';
 import {MIN_TOUCH_SIZE, radius, spacing} from '../../../theme/layout';
@@ -14,6 +15,7 @@ import {fontFamilies} from '../../../theme/typography';
 import {useQuery} from '../../common/useQuery';
 
 const MAX_TAG_LENGTH = 24;
+const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
 const RECENT_POINT_LIMIT = 50;
 
 interface Props {
@@ -27,6 +29,8 @@ export function BreakoutFields({tags, onChange}: Props): ReactElement {
     () => practiceRepository.observeLatestPoints(RECENT_POINT_LIMIT),
     [practiceRepository],
   ).value;
+  const {fontScale} = useScreenLayout();
+  const cellStyle = [styles.cell, fontScale > MAX_THREE_COLUMN_FONT_SCALE && styles.wideCell];
   const lastTags = findLastTags(recentPoints ?? []);
   const emptySlotIndex = tags.findIndex(tag => tag.trim() === '');
 
@@ -47,9 +51,8 @@ export function BreakoutFields({tags, onChange}: Props): ReactElement {
             maxLength={MAX_TAG_LENGTH}
             autoCapitalize="words"
             autoCorrect={false}
-            returnKeyType="done"
             selectTextOnFocus
-            style={styles.cell}
+            style={cellStyle}
             inputStyle={styles.tagInput}
           />
         ))}
@@ -58,7 +61,7 @@ export function BreakoutFields({tags, onChange}: Props): ReactElement {
           icon="repeat"
           disabled={!lastTags}
           onPress={() => lastTags && onChange(lastTags)}
-          style={[styles.cell, styles.repeatButton]}
+          style={[cellStyle, styles.repeatButton]}
         />
       </Row>
       <RecentTags
@@ -109,6 +112,7 @@ function RecentTags({tags, disabled, onSelect}: RecentTagsProps): ReactElement {
 const styles = StyleSheet.create({
   grid: {flexWrap: 'wrap'},
   cell: {flexGrow: 1, flexBasis: '30%'},
+  wideCell: {flexBasis: '45%'},
   tagInput: {fontFamily: fontFamilies.condensedSemiBold, fontSize: 19},
   repeatButton: {borderRadius: radius.card},
   recentTags: {minHeight: MIN_TOUCH_SIZE, gap: spacing.small},

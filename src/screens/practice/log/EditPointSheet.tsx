@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 
 import {Button} from '../../../components/Button';
 import type {PointEntry, PracticePoint} from '../../../domain/practice/practicePoint';
+import {reviseRecord} from '../../../domain/reviseRecord';
 import {formatDuration} from '../../../domain/time/duration';
 import {useServices} from '../../../services/ServicesContext';
 import {useSheetDiscardGuard} from '../../common/useSheetDiscardGuard';
@@ -14,7 +15,7 @@ export function EditPointSheet({point, onClose}: {point: PracticePoint; onClose:
   const deletePoint = tapGuard.guardHandler(usePointDeletion(onClose));
 
   async function savePoint(entry: PointEntry): Promise<void> {
-    await practiceRepository.savePoint({...point, ...entry, updatedAt: clock.getWallTimeMs()});
+    await practiceRepository.savePoint(reviseRecord(point, entry, clock.getWallTimeMs()));
     onClose();
   }
 

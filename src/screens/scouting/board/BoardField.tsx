@@ -8,15 +8,17 @@ import {createLabelOptions} from '../../../components/scouting/pointLabels';
 import {PointLines} from '../../../components/scouting/PointLines';
 import type {FieldDrag, FieldTouch} from '../../../domain/field/hitTesting';
 import {computeMarkers} from '../../../domain/scouting/markers';
+import {useComputed} from '../../common/useComputed';
 import type {BoardViewportProps} from './BoardProps';
 import {DragOverlay} from './DragOverlay';
 import {SelectionRings} from './SelectionRings';
 
-/** In points per metre. On a smaller field, only the items that the marks use are named. */
+/** In points per meter. On a smaller field, only the items that the marks use are named. */
 const MIN_FULLY_LABELED_SCALE = 7;
 
 export const BoardField = observer(function BoardField({board: {editor}, viewport}: BoardViewportProps) {
   const {layout, entry} = editor;
+  const areGapsTargets = useComputed(() => editor.mode === 'lane' || editor.mode === 'elimination');
   const {projection} = viewport;
   const markers = computeMarkers(layout, projection, entry.players);
   const handleTap = useCallback(
@@ -37,8 +39,10 @@ export const BoardField = observer(function BoardField({board: {editor}, viewpor
       layout={layout}
       labels={{
         ...createLabelOptions(layout, projection, entry),
-        isPriorityOnly: projection.pointsPerMetre < MIN_FULLY_LABELED_SCALE,
+        namesGaps: areGapsTargets,
+        isPriorityOnly: projection.pointsPerMeter < MIN_FULLY_LABELED_SCALE,
       }}
+      areGapsHighlighted={areGapsTargets}
       marks={<PointLines layout={layout} projection={projection} markers={markers} lanes={entry.lanes} />}
       onTap={handleTap}
       onDragStart={handleDragStart}

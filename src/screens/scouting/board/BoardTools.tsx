@@ -1,12 +1,13 @@
 import {observer} from 'mobx-react-lite';
-import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
 import type {FieldViewport} from '../../../components/field/useFieldViewport';
 import {MIN_ZOOM} from '../../../components/field/viewTransform';
+import {FittedLabel} from '../../../components/FittedLabel';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
+import {layoutStyles} from '../../../components/layoutStyles';
 import {Touchable, type TouchableProps} from '../../../components/Touchable';
 import {isEntryEmpty} from '../../../domain/scouting/pointDraft';
 import {SIDE_LABELS} from '../../../domain/scouting/pointResults';
@@ -17,17 +18,15 @@ import {useComputed} from '../../common/useComputed';
 import type {BoardProps} from './BoardProps';
 
 const TOGGLE_ZOOM = 2;
-/** At font scale 1, two segments of this total width hold their longest word. */
-const MIN_PICKER_WIDTH = 96;
 
 type ToolProps = Pick<TouchableProps, 'style'>;
 
 /** Condensed, so that five labeled buttons fit a 320 pt screen. */
 export function ToolLabel({label, color}: {label: string; color?: ColorName}): ReactElement {
   return (
-    <AppText variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit style={styles.toolLabel}>
+    <FittedLabel variant="label" color={color} maxLineCount={1} style={styles.toolLabel}>
       {label}
-    </AppText>
+    </FittedLabel>
   );
 }
 
@@ -46,7 +45,13 @@ export const EndButton = observer(function EndButton({
       style={[styles.endButton, isWide && styles.wideEndButton, style]}
     >
       <Icon name={isWide ? 'swap-horizontal' : 'swap-vertical'} size={20} />
-      {isWide ? <AppText variant="bodyStrong">{label}</AppText> : <ToolLabel label={label} />}
+      {isWide ? (
+        <FittedLabel variant="bodyStrong" maxLineCount={1} style={layoutStyles.shrink}>
+          {label}
+        </FittedLabel>
+      ) : (
+        <ToolLabel label={label} />
+      )}
     </Touchable>
   );
 });
@@ -82,12 +87,6 @@ export const ClearButton = observer(function ClearButton({
   );
 });
 
-/** Sizes the SegmentedControl of an inspector. */
-export function PickerFrame({width, children}: {width: number; children: ReactNode}): ReactElement {
-  const {fontScale} = useWindowDimensions();
-  return <View style={{width: Math.max(width, MIN_PICKER_WIDTH * fontScale)}}>{children}</View>;
-}
-
 export function RemoveButton({label, onPress}: {label: string; onPress: () => void}): ReactElement {
   return <IconButton icon="trash-can-outline" accessibilityLabel={label} fill="control" onPress={onPress} />;
 }
@@ -101,5 +100,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   toolLabel: {fontFamily: fontFamilies.condensedSemiBold, fontSize: 13.5},
-  wideEndButton: {flexDirection: 'row', gap: 6},
+  wideEndButton: {flexShrink: 1, flexDirection: 'row', gap: 6},
 });

@@ -1,8 +1,9 @@
 import {observer} from 'mobx-react-lite';
+import {StyleSheet} from 'react-native';
 
-import {Icon} from '../../../components/Icon';
-import {MenuRow} from '../../../components/MenuRow';
-import {MenuSheet} from '../../../components/MenuSheet';
+import {Button} from '../../../components/Button';
+import {Row} from '../../../components/Row';
+import {Sheet, SheetContent} from '../../../components/Sheet';
 import type {Gap, LayoutItem} from '../../../domain/field/fieldLayout';
 import {formatItemName, isInFarHalf} from '../../../domain/field/mirroring';
 import {findSelectedPlayer} from '../../../domain/scouting/boardTaps';
@@ -10,6 +11,7 @@ import {updatePlayer} from '../../../domain/scouting/entryEdits';
 import type {PointEditor} from '../../../stores/scouting/PointEditor';
 import {useAppNavigation} from '../../routes';
 import type {BoardProps} from './BoardProps';
+import {GapOption} from './GapOption';
 
 export function formatGapName({layout, entry}: PointEditor, gap: LayoutItem | null): string {
   return gap ? formatItemName(layout, gap, entry.side) : 'No gap';
@@ -38,28 +40,40 @@ export const EliminationGapSheet = observer(function EliminationGapSheet({board}
     navigation.navigate('EventLayout', {eventId: board.data.event.id, initialTool: 'gap'});
   };
 
-  return (
-    <MenuSheet title={`Where was player ${player.slot} shot?`} onClose={closeSheet}>
-      {[null, ...listGaps(editor)].map(gap => {
-        const gapId = gap?.id ?? null;
-        const isSelected = gapId === player.elimGapId;
-        return (
-          <MenuRow
-            key={gapId}
-            role="radio"
-            aria-checked={isSelected}
-            label={formatGapName(editor, gap)}
-            trailing={isSelected && <Icon name="check-circle" color="accent" />}
-            onPress={() => selectGap(gapId)}
-          />
-        );
-      })}
-      <MenuRow
-        label="Add a missing gap"
-        description="This point waits on the board"
-        icon="plus"
-        onPress={openGapEditor}
-      />
-    </MenuSheet>
+  const addGapButton = (
+    <Button
+      label="Add a missing gap"
+      icon="plus"
+      accessibilityHint="This point waits on the board"
+      onPress={openGapEditor}
+    />
   );
+
+  return (
+    <Sheet onDismiss={closeSheet}>
+      <SheetContent
+        title={`Where was player ${player.slot} shot?`}
+        onClose={closeSheet}
+        footer={addGapButton}
+      >
+        <Row role="radiogroup" aria-label="Gap" align="stretch" style={styles.grid}>
+          {[null, ...listGaps(editor)].map(gap => (
+            <GapOption
+              key={gap?.id ?? 'none'}
+              layout={editor.layout}
+              nearEnd={editor.entry.side}
+              gap={gap}
+              label={formatGapName(editor, gap)}
+              isSelected={(gap?.id ?? null) === player.elimGapId}
+              onPress={() => selectGap(gap?.id ?? null)}
+            />
+          ))}
+        </Row>
+      </SheetContent>
+    </Sheet>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: {flexWrap: 'wrap'},
 });

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
+import {FittedLabel} from '../../../components/FittedLabel';
 import {Icon} from '../../../components/Icon';
 import {layoutStyles} from '../../../components/layoutStyles';
 import {SegmentedControl} from '../../../components/SegmentedControl';
@@ -11,7 +11,7 @@ import {findItem} from '../../../domain/field/fieldLayout';
 import {NOT_ELIMINATED, updatePlayer} from '../../../domain/scouting/entryEdits';
 import {radius, spacing} from '../../../theme/layout';
 import type {BoardProps, InspectorProps} from './BoardProps';
-import {PickerFrame, RemoveButton} from './BoardTools';
+import {RemoveButton} from './BoardTools';
 import {formatGapName} from './EliminationGapSheet';
 
 const PHASE_OPTIONS = [
@@ -24,7 +24,7 @@ export function EliminationInspector({board, editor, player}: InspectorProps & B
   const gapName = formatGapName(editor, findItem(editor.layout, player.elimGapId));
   return (
     <>
-      <PickerFrame width={120}>
+      <View style={styles.phasePicker}>
         <SegmentedControl
           accessibilityLabel={`When player ${player.slot} was eliminated`}
           options={PHASE_OPTIONS}
@@ -33,16 +33,16 @@ export function EliminationInspector({board, editor, player}: InspectorProps & B
             editor.setEntry(updatePlayer(editor.entry, player.slot, {elimPhase}), editor.selection)
           }
         />
-      </PickerFrame>
+      </View>
       <Touchable
         accessibilityLabel={`Gap, ${gapName}`}
         fill="control"
         onPress={() => board.setActiveSheet('eliminationGap')}
         style={styles.gapButton}
       >
-        <AppText variant={isShort ? 'label' : 'bodyStrong'} numberOfLines={2} style={layoutStyles.fill}>
+        <FittedLabel variant={isShort ? 'label' : 'bodyStrong'} isCentered={false} style={layoutStyles.fill}>
           {gapName}
-        </AppText>
+        </FittedLabel>
         <Icon name="menu-down" size={20} />
       </Touchable>
       <RemoveButton
@@ -54,6 +54,7 @@ export function EliminationInspector({board, editor, player}: InspectorProps & B
 }
 
 const styles = StyleSheet.create({
+  phasePicker: {width: 120},
   gapButton: {
     flex: 1,
     flexDirection: 'row',

@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import type {ComponentType, ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {findItem} from '../../../domain/field/fieldLayout';
@@ -7,7 +8,7 @@ import {formatItemName} from '../../../domain/field/mirroring';
 import type {BoardMode} from '../../../domain/scouting/boardModes';
 import {findLane, removeLane, removePlayer, setLane, updatePlayer} from '../../../domain/scouting/entryEdits';
 import type {BoardProps, InspectorProps} from './BoardProps';
-import {PickerFrame, RemoveButton} from './BoardTools';
+import {RemoveButton} from './BoardTools';
 import {EliminationInspector} from './EliminationInspector';
 import {getModeHint, getSelectedPositionHint} from './modeHints';
 import {StatusText} from './StatusText';
@@ -47,18 +48,24 @@ const LaneInspector = observer(function LaneInspector({editor, player}: Inspecto
   const {layout, entry, selection} = editor;
   const targetId = selection?.laneTargetId;
   const lane = targetId === undefined ? null : findLane(entry, {slot: player.slot, targetId});
-  if (!lane) return <PlayerStatus editor={editor} player={player} hint="Tap the bunker or gap they shot." />;
+  const target = findItem(layout, lane?.targetId ?? null);
+  if (!lane || !target)
+    return <PlayerStatus editor={editor} player={player} hint="Tap the bunker or gap they shot." />;
   return (
     <>
-      <PlayerStatus editor={editor} player={player} hint={`to ${findItem(layout, lane.targetId)?.name}`} />
-      <PickerFrame width={156}>
+      <PlayerStatus
+        editor={editor}
+        player={player}
+        hint={`to ${formatItemName(layout, target, entry.side)}`}
+      />
+      <View style={styles.outcomePicker}>
         <SegmentedControl
           accessibilityLabel="Lane outcome"
           options={OUTCOME_OPTIONS}
           value={lane.outcome}
           onChange={outcome => editor.setEntry(setLane(entry, {...lane, outcome}), selection)}
         />
-      </PickerFrame>
+      </View>
       <RemoveButton label="Remove lane" onPress={() => editor.setEntry(removeLane(entry, lane))} />
     </>
   );
@@ -97,3 +104,7 @@ export const MARK_INSPECTORS: Record<BoardMode, ComponentType<InspectorProps & B
   secondary: SecondaryInspector,
   elimination: EliminationInspector,
 };
+
+const styles = StyleSheet.create({
+  outcomePicker: {width: 150},
+});

@@ -6,7 +6,7 @@ import {Row} from '../../../components/Row';
 import {getContentColor, Touchable} from '../../../components/Touchable';
 import {useScreenLayout} from '../../../components/useScreenLayout';
 import {BOARD_MODES, type BoardMode} from '../../../domain/scouting/boardModes';
-import {radius, spacing} from '../../../theme/layout';
+import {MIN_TOUCH_SIZE, radius, spacing} from '../../../theme/layout';
 import type {BoardProps} from './BoardProps';
 import {ToolLabel} from './BoardTools';
 
@@ -19,7 +19,7 @@ const MODE_BUTTONS: Record<BoardMode, {label: string; icon: IconName}> = {
 };
 
 export const ModePicker = observer(function ModePicker({board: {editor}}: BoardProps) {
-  const {isShort} = useScreenLayout();
+  const {isShort, fontScale} = useScreenLayout();
   return (
     <Row role="radiogroup" aria-label="Mode" align="stretch" gap={isShort ? 3 : 6}>
       {BOARD_MODES.map(mode => {
@@ -33,7 +33,11 @@ export const ModePicker = observer(function ModePicker({board: {editor}}: BoardP
             accessibilityLabel={label}
             fill={fill}
             onPress={() => editor.setMode(mode)}
-            style={[styles.button, isShort && styles.shortButton]}
+            style={[
+              styles.button,
+              fontScale > 1 && {flexGrow: label.length, flexBasis: MIN_TOUCH_SIZE},
+              isShort && styles.shortButton,
+            ]}
           >
             <Icon name={icon} color={getContentColor(fill)} />
             <ToolLabel label={label} color={getContentColor(fill)} />

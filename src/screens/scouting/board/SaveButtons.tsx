@@ -24,6 +24,9 @@ export const SaveButtons = observer(function SaveButtons({board}: BoardProps) {
   });
 
   const savePoint = useSave(async (nextStep: 'leave' | 'nextPoint') => {
+    // The second tap of a double tap finds the next point, which has nothing to save.
+    if (board.isJustSaved) return nextStep === 'leave' ? navigation.goBack() : undefined;
+
     const isSaved = await board.savePoint();
     if (!isSaved) return;
     if (nextStep === 'nextPoint') return board.openNextPoint(game.id);
@@ -37,6 +40,7 @@ export const SaveButtons = observer(function SaveButtons({board}: BoardProps) {
       <Button label="Save" size={size} onPress={() => savePoint('leave')} style={styles.saveButton} />
       <Button
         label="Save and next point"
+        maxLineCount={1}
         size={size}
         fill="accent"
         onPress={() => savePoint('nextPoint')}

@@ -113,3 +113,31 @@ it('keeps the board when the disk is full', async () => {
   ).toBeOnTheScreen();
   expect(screen.getByText('1 · Home')).toBeOnTheScreen();
 });
+
+describe('after "Save and next point"', () => {
+  beforeEach(async () => {
+    await pressControl('Won', 'radio');
+    await pressControl('Save and next point');
+    await screen.findByText('Point 2 saved');
+  });
+
+  it('keeps the confirmation when that button is tapped again', async () => {
+    await pressControl('Save and next point');
+
+    expect(screen.getByText('Point 2 saved')).toBeOnTheScreen();
+  });
+
+  it('returns to the game on "Save", without asking for a result', async () => {
+    await pressControl('Save');
+
+    expect(await screen.findByRole('button', {name: 'Add Point'})).toBeOnTheScreen();
+  });
+});
+
+it('names a lane target in the opposing half as far', async () => {
+  await pressControl('Lane', 'radio');
+
+  await activateTargets('Home', 'Can (far)');
+
+  expect(screen.getByText('to Can (far)')).toBeOnTheScreen();
+});

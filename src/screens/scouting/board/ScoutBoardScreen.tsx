@@ -3,13 +3,11 @@ import {type ReactElement, useEffect, useState} from 'react';
 import {from} from 'rxjs';
 
 import {useFieldViewport} from '../../../components/field/useFieldViewport';
-import {Screen} from '../../../components/Screen';
-import {ScreenHeader} from '../../../components/ScreenHeader';
 import {useScreenLayout} from '../../../components/useScreenLayout';
 import {useServices} from '../../../services/ServicesContext';
 import {type BoardData, loadBoardData} from '../../../stores/scouting/loadBoardData';
 import {ScoutBoardStore} from '../../../stores/scouting/ScoutBoardStore';
-import {QueryView} from '../../common/QueryView';
+import {PendingScreen} from '../../common/PendingScreen';
 import {useComputed} from '../../common/useComputed';
 import {useQuery} from '../../common/useQuery';
 import type {ScreenProps} from '../../routes';
@@ -17,17 +15,13 @@ import {LandscapeLayout, PortraitLayout, ShortPortraitLayout} from './BoardLayou
 import {EliminationGapSheet} from './EliminationGapSheet';
 import {GameSwitcherSheet} from './GameSwitcherSheet';
 
-export function ScoutBoardScreen({navigation, route}: ScreenProps<'ScoutBoard'>): ReactElement {
+export function ScoutBoardScreen({route}: ScreenProps<'ScoutBoard'>): ReactElement {
   const services = useServices();
   const {gameId, pointId = null} = route.params;
   const query = useQuery(() => from(loadBoardData(services, {gameId, pointId})), [services, gameId, pointId]);
 
   if (query.status === 'ready') return <ScoutBoard data={query.value} />;
-  return (
-    <Screen isScrollable={false} header={<ScreenHeader title="Scout Board" onBack={navigation.goBack} />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <PendingScreen title="Scout Board" query={query} />;
 }
 
 /** Passes each correction of the event's layout to `board`. */

@@ -1,13 +1,13 @@
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useEffect} from 'react';
-import {AccessibilityInfo, useWindowDimensions} from 'react-native';
+import {AccessibilityInfo} from 'react-native';
 
-import {AppText, MAX_FONT_SCALE} from '../../../components/AppText';
+import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {Icon} from '../../../components/Icon';
 import {layoutStyles} from '../../../components/layoutStyles';
 import {Row} from '../../../components/Row';
-import {clampToRange} from '../../../domain/range';
+import {useScreenLayout} from '../../../components/useScreenLayout';
 import {findSelectedPlayer} from '../../../domain/scouting/boardTaps';
 import {MAX_PLAYER_COUNT} from '../../../domain/scouting/scoutPoint';
 import {MIN_TOUCH_SIZE} from '../../../theme/layout';
@@ -18,12 +18,12 @@ import {StatusText} from './StatusText';
 
 /** One row of constant height: a warning, the selected mark's controls, or the mode's hint. */
 export const StatusRow = observer(function StatusRow({board}: BoardProps) {
-  const {fontScale} = useWindowDimensions();
+  const {fontScale} = useScreenLayout();
   const {editor} = board;
   const player = findSelectedPlayer(editor);
   const MarkInspector = MARK_INSPECTORS[editor.mode];
   return (
-    <Row gap={6} style={{minHeight: MIN_TOUCH_SIZE * clampToRange(fontScale, {min: 1, max: MAX_FONT_SCALE})}}>
+    <Row gap={6} style={{minHeight: MIN_TOUCH_SIZE * fontScale}}>
       {editor.warning !== null && <Warning message={editor.warning} />}
       {player && <MarkInspector board={board} editor={editor} player={player} />}
       {editor.warning === null && !player && <ModeHint board={board} />}
@@ -51,10 +51,10 @@ function Warning({message}: {message: string}): ReactElement {
 }
 
 const ModeHint = observer(function ModeHint({board}: BoardProps) {
-  const {editor, lastSavedNumber} = board;
+  const {editor, lastSavedNumber, isJustSaved} = board;
   const {previousPoint} = board.data;
   const playerCount = editor.entry.players.length;
-  const isJustSaved = lastSavedNumber !== null && !editor.history.canUndo;
+
   const canRepeat = previousPoint !== null && playerCount === 0 && editor.mode === 'position';
   return (
     <>
@@ -71,6 +71,7 @@ const ModeHint = observer(function ModeHint({board}: BoardProps) {
           icon="repeat"
           size="small"
           color="accent"
+          style={layoutStyles.shrink}
           onPress={() => editor.repeatBreakout(previousPoint)}
         />
       )}

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
-import {layoutStyles} from '../../../components/layoutStyles';
+import {FittedLabel} from '../../../components/FittedLabel';
 import {useScreenLayout} from '../../../components/useScreenLayout';
 import type {ToneColor} from '../../../theme/createColors';
 import {fontFamilies} from '../../../theme/typography';
@@ -17,10 +17,16 @@ interface Props {
 export function StatusText({title, titleColor, hint}: Props): ReactElement {
   const {isNarrow} = useScreenLayout();
   return (
-    <View aria-live="polite" style={layoutStyles.fill}>
-      <AppText variant="bodyStrong" color={titleColor} numberOfLines={1} style={styles.title}>
+    <View aria-live="polite" style={styles.status}>
+      <FittedLabel
+        variant="bodyStrong"
+        color={titleColor}
+        isCentered={false}
+        maxLineCount={1}
+        style={styles.title}
+      >
         {title}
-      </AppText>
+      </FittedLabel>
       <AppText
         variant="caption"
         color="secondaryText"
@@ -35,6 +41,7 @@ export function StatusText({title, titleColor, hint}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  status: {flexGrow: 1, flexShrink: 1, flexBasis: '35%'},
   title: {fontSize: 15, lineHeight: 20},
   narrowHint: {fontFamily: fontFamilies.condensedSemiBold},
 });

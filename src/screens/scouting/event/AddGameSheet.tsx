@@ -6,9 +6,9 @@ import {Button} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
 import {Sheet, SheetContent} from '../../../components/Sheet';
 import {TextField} from '../../../components/TextField';
-import {findTeamByName, MAX_NAME_LENGTH, proposeGameLabel} from '../../../domain/scouting/eventEdits';
+import {findTeamByName, proposeGameLabel} from '../../../domain/scouting/eventEdits';
 import type {Team} from '../../../domain/scouting/scoutingEvent';
-import {normalizeName} from '../../../domain/text/names';
+import {MAX_NAME_LENGTH, normalizeName} from '../../../domain/text/names';
 import {useServices} from '../../../services/ServicesContext';
 import {spacing} from '../../../theme/layout';
 import {useSave} from '../../common/useSave';
@@ -46,16 +46,18 @@ function GameForm({
   const {eventRepository, clock} = useServices();
   const [teamName, setTeamName] = useState(initialTeam?.name ?? '');
   const [label, setLabel] = useState('');
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [hasRejectedSubmit, setHasRejectedSubmit] = useState(false);
   const existingTeam = findTeamByName(teams, teamName);
-  const defaultLabel = proposeGameLabel(games.filter(game => game.teamId === existingTeam?.id));
+  const teamGames = games.filter(game => game.teamId === existingTeam?.id);
+  const defaultLabel = proposeGameLabel(teamGames);
+  const isLabelTaken = teamGames.some(game => normalizeName(game.label) === normalizeName(label));
   const hasTeamName = teamName.trim() !== '';
   const isEdited = (hasTeamName && !existingTeam) || label.trim() !== '';
   useEffect(() => onEditedChange(isEdited), [onEditedChange, isEdited]);
 
   const createGame = useSave(async () => {
-    setHasSubmitted(true);
-    if (!hasTeamName) return;
+    if (!hasTeamName || isLabelTaken) return setHasRejectedSubmit(true);
+
     const common = {eventId: event.id, updatedAt: clock.getWallTimeMs()};
     const team = existingTeam ?? {...common, id: createUuid(), name: teamName.trim()};
     const game = {
@@ -74,7 +76,6 @@ function GameForm({
     maxLength: MAX_NAME_LENGTH,
     autoCapitalize: 'words',
     autoCorrect: false,
-    returnKeyType: 'done',
   } as const;
   return (
     <SheetContent
@@ -88,7 +89,7 @@ function GameForm({
         placeholder="The team you are scouting"
         value={teamName}
         onChangeText={setTeamName}
-        error={hasSubmitted && !hasTeamName ? 'Enter the team’s name.' : undefined}
+        error={hasRejectedSubmit && !hasTeamName ? 'Enter the team’s name.' : undefined}
         autoFocus={teams.length === 0}
       />
       <TeamSuggestions teams={teams} typedName={teamName} onSelect={setTeamName} />
@@ -98,6 +99,9 @@ function GameForm({
         placeholder={defaultLabel}
         value={label}
         onChangeText={setLabel}
+        error={
+          hasRejectedSubmit && isLabelTaken ? 'This team already has a game with that label.' : undefined
+        }
         onSubmitEditing={() => createGame()}
       />
     </SheetContent>

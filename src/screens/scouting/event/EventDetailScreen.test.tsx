@@ -86,3 +86,13 @@ it('returns to the empty list after the event is deleted', async () => {
 
   expect(await screen.findByText('No events yet')).toBeOnTheScreen();
 });
+
+it('refuses a game label that the team already has', async () => {
+  await pressControl('Add game');
+  await typeText('Opponent', ' northside ');
+  await typeText('Label', 'prelim 1 ');
+
+  await pressControl('Create game');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('This team already has a game with that label.');
+});

@@ -5,9 +5,9 @@ import {getLayoutDraftId} from '../../../database/scouting/EventRepository';
 import {reviseRecord} from '../../../domain/reviseRecord';
 import {listReferencedItemIds} from '../../../domain/scouting/itemReferences';
 import {useServices} from '../../../services/ServicesContext';
+import {PendingScreen} from '../../common/PendingScreen';
 import {useQuery} from '../../common/useQuery';
 import {FieldEditor} from '../../fields/editor/FieldEditor';
-import {PendingEditor} from '../../fields/editor/PendingEditor';
 import type {ScreenProps} from '../../routes';
 
 /** Corrects an event's own layout. An item that a saved or unsaved mark refers to cannot be deleted. */
@@ -22,7 +22,7 @@ export function EventLayoutScreen({route}: ScreenProps<'EventLayout'>): ReactEle
       ]),
     [eventRepository, pointDraftRepository, eventId],
   );
-  if (query.status !== 'ready') return <PendingEditor query={query} />;
+  if (query.status !== 'ready') return <PendingScreen title="Field Editor" query={query} />;
 
   const [{event, points}, drafts] = query.value;
   const draftEntries = drafts.filter(({game}) => game.eventId === eventId).map(draft => draft.entry);

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
+import {FittedLabel} from '../../../components/FittedLabel';
 import {FormCard} from '../../../components/FormCard';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
@@ -35,9 +36,14 @@ export function TeamCard({team, games, pointsByGameId, onAddGamePress, onMenuPre
       <FormCard>
         <Row gap={0} style={styles.header}>
           <View style={layoutStyles.fill}>
-            <AppText role="heading" variant={isNarrow ? 'titleSmall' : 'title'}>
+            <FittedLabel
+              isCentered={false}
+              role="heading"
+              variant={isNarrow ? 'titleSmall' : 'title'}
+              maxLineCount={4}
+            >
               {team.name}
-            </AppText>
+            </FittedLabel>
             <AppText variant="caption" color="secondaryText">
               {points.length === 0 ? 'No points yet' : formatResults(points)}
             </AppText>
@@ -79,9 +85,9 @@ function GameRow({team, game, points}: {team: Team; game: Game; points: ScoutPoi
       onPress={() => navigation.navigate('Game', {gameId: game.id})}
       style={styles.gameRow}
     >
-      <AppText numberOfLines={2} style={layoutStyles.fill}>
+      <FittedLabel isCentered={false} style={layoutStyles.fill}>
         {game.label}
-      </AppText>
+      </FittedLabel>
       <GameScore points={points} />
       <Icon name="chevron-right" color="secondaryText" />
     </Touchable>

@@ -2,9 +2,9 @@ import {type ReactElement, useCallback} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 
 import {useServices} from '../../../services/ServicesContext';
+import {useFocusedQuery} from '../../common/useFocusedQuery';
 import {useAppNavigation} from '../../routes';
 import {ResumeButton} from '../ResumeButton';
-import {useFocusedQuery} from '../useFocusedQuery';
 
 interface Props {
   eventId: string;

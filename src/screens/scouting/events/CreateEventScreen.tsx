@@ -1,16 +1,17 @@
 import {type ReactElement, useState} from 'react';
-import {Keyboard, ScrollView, StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 
 import {Button} from '../../../components/Button';
 import {FieldError} from '../../../components/FieldError';
 import {FormCard} from '../../../components/FormCard';
+import {FormScrollView} from '../../../components/FormScrollView';
 import {MenuRow} from '../../../components/MenuRow';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {SidePanelScreen, useHasSidePanel} from '../../../components/SidePanelScreen';
 import {TextField} from '../../../components/TextField';
-import {MAX_NAME_LENGTH} from '../../../domain/scouting/eventEdits';
+import {MAX_NAME_LENGTH} from '../../../domain/text/names';
 import {formatLocalDate, toLocalDate} from '../../../domain/time/localDate';
 import {useServices} from '../../../services/ServicesContext';
 import {spacing} from '../../../theme/layout';
@@ -82,7 +83,6 @@ export function CreateEventScreen({navigation}: ScreenProps<'CreateEvent'>): Rea
         error={hasSubmitted && !hasName ? 'Enter a name.' : undefined}
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="words"
-        returnKeyType="done"
         autoFocus={!hasName}
       />
       <FormCard>
@@ -101,7 +101,7 @@ export function CreateEventScreen({navigation}: ScreenProps<'CreateEvent'>): Rea
       header={<ScreenHeader title="New event" onBack={navigation.goBack} />}
       footer={<Button label="Create Event" fill="accent" size="large" onPress={createEvent} />}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <FormScrollView contentContainerStyle={styles.content}>
         {!hasSidePanel && inputs}
         <SectionHeader title="Field" detail="The event keeps its own copy" />
         <FieldError message={hasSubmitted && !template ? 'Draw a field for this event first.' : undefined} />
@@ -115,7 +115,7 @@ export function CreateEventScreen({navigation}: ScreenProps<'CreateEvent'>): Rea
             />
           )}
         </QueryView>
-      </ScrollView>
+      </FormScrollView>
       {isPickingDate && (
         <DateSheet date={date} onSelect={selectDate} onClose={() => setIsPickingDate(false)} />
       )}

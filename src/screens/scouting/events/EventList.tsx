@@ -6,9 +6,9 @@ import {ScoutingEmptyState} from '../../../components/scouting/ScoutingEmptyStat
 import {useServices} from '../../../services/ServicesContext';
 import {spacing} from '../../../theme/layout';
 import {QueryView} from '../../common/QueryView';
+import {useFocusedQuery} from '../../common/useFocusedQuery';
 import {useAppNavigation} from '../../routes';
 import {UnsavedPoints} from '../UnsavedPoints';
-import {useFocusedQuery} from '../useFocusedQuery';
 import {EventCard} from './EventCard';
 
 /** The content of the Events tab. */

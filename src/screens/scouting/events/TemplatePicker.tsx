@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {TouchableCard} from '../../../components/Card';
@@ -8,6 +8,7 @@ import {Icon} from '../../../components/Icon';
 import {layoutStyles} from '../../../components/layoutStyles';
 import {Row} from '../../../components/Row';
 import {useMeasuredSize} from '../../../components/useMeasuredSize';
+import {useScreenLayout} from '../../../components/useScreenLayout';
 import type {FieldTemplate} from '../../../domain/field/fieldLayout';
 import {formatCount} from '../../../domain/text/numbers';
 import {spacing} from '../../../theme/layout';
@@ -26,7 +27,7 @@ interface Props {
 
 export function TemplatePicker({templates, selectedId, onSelect, onCreate}: Props): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
-  const {fontScale} = useWindowDimensions();
+  const {fontScale} = useScreenLayout();
   const columnCount = size ? Math.ceil(size.width / (MAX_CARD_WIDTH * fontScale)) : 0;
   const width = size && Math.floor((size.width + spacing.gap) / columnCount - spacing.gap - 0.5);
   return (

@@ -30,7 +30,7 @@ export function GameSummaryCard({data: {game, points}}: {data: GameData}): React
       <ToolButton
         label="Export"
         icon="share-variant-outline"
-        onPress={() => navigation.navigate('Export', {kind: 'game', eventId, gameId})}
+        onPress={() => navigation.navigate('Export', {kind: 'game', gameId})}
         style={styles.action}
       />
     </Card>

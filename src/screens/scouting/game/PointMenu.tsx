@@ -10,7 +10,7 @@ import {useAppNavigation} from '../../routes';
 export function PointMenu({point, onClose}: {point: MarkedPoint; onClose: () => void}): ReactElement {
   const {pointRepository} = useServices();
   const navigation = useAppNavigation();
-  const {id: pointId, eventId, gameId, number, players, lanes} = point;
+  const {id: pointId, gameId, number, players, lanes} = point;
 
   function openBoard(): void {
     onClose();
@@ -19,7 +19,7 @@ export function PointMenu({point, onClose}: {point: MarkedPoint; onClose: () => 
 
   function openExport(): void {
     onClose();
-    navigation.navigate('Export', {kind: 'point', eventId, pointId});
+    navigation.navigate('Export', {kind: 'game', gameId, pointId});
   }
 
   return (

@@ -3,9 +3,9 @@ import {Image, StyleSheet, View} from 'react-native';
 
 import {version} from '../../../../package.json';
 import {AppText} from '../../../components/AppText';
+import {ColumnsScreen} from '../../../components/ColumnsScreen';
 import {FormCard} from '../../../components/FormCard';
 import {MenuRow} from '../../../components/MenuRow';
-import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {spacing} from '../../../theme/layout';
@@ -16,20 +16,30 @@ import licenses from './licenses.json';
 import {PrivacyStatement} from './PrivacyStatement';
 
 export function AboutScreen({navigation}: ScreenProps<'About'>): ReactElement {
+  const licensesCard = (
+    <FormCard>
+      <MenuRow
+        icon="scale-balance"
+        label="Licences"
+        description={`${licenses.fonts.length} fonts and ${licenses.libraries.length} open-source libraries`}
+        onPress={() => navigation.navigate('Licenses')}
+      />
+    </FormCard>
+  );
+
   return (
-    <Screen backdropColor="accent" header={<ScreenHeader title="About" onBack={navigation.goBack} />}>
-      <AppIdentity />
-      <SectionHeader title="Privacy" />
-      <PrivacyStatement />
-      <FormCard>
-        <MenuRow
-          icon="scale-balance"
-          label="Licences"
-          description={`${licenses.fonts.length} fonts and ${licenses.libraries.length} open-source libraries`}
-          onPress={() => navigation.navigate('Licenses')}
-        />
-      </FormCard>
-    </Screen>
+    <ColumnsScreen
+      backdropColor="accent"
+      header={<ScreenHeader title="About" onBack={navigation.goBack} />}
+      first={<AppIdentity />}
+      second={
+        <>
+          <SectionHeader title="Privacy" />
+          <PrivacyStatement />
+          {licensesCard}
+        </>
+      }
+    />
   );
 }
 

@@ -1,7 +1,7 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 
-import {AdaptiveColumns} from '../../../components/AdaptiveColumns';
 import {Card} from '../../../components/Card';
+import {ColumnsScreen} from '../../../components/ColumnsScreen';
 import {IconButton} from '../../../components/IconButton';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {SectionHeader} from '../../../components/SectionHeader';
@@ -12,48 +12,28 @@ import type {MatchSummary} from '../../../domain/match/matchResult';
 import type {MatchIndex} from '../../../domain/match/matchSetup';
 import {joinLabels} from '../../../domain/text/joinLabels';
 import {formatLocalDate, toLocalDate} from '../../../domain/time/localDate';
-import {useServices} from '../../../services/ServicesContext';
 import type {FinishedMatch} from '../../../stores/match/MatchRecordWriter';
 import {useAppNavigation} from '../../routes';
-import {ChangePointSheet} from '../ChangePointSheet';
 import {FlagHoldBar} from '../FlagHoldBar';
-import {LastPointRow} from '../LastPointRow';
+import {getTeamColor} from '../teamColors';
+import {PointChanges} from './PointChanges';
 import {PointLog} from './PointLog';
 import {ResultCard} from './ResultCard';
 
-export function SummaryHeader({match}: {match?: FinishedMatch | null}): ReactElement {
-  const navigation = useAppNavigation();
-  return (
-    <ScreenHeader
-      title="Match summary"
-      subtitle={
-        match ? joinLabels([formatMatchTitle(match), formatLocalDate(toLocalDate(match.startedAt))]) : ' '
-      }
-      onBack={navigation.goBack}
-      actions={
-        match && (
-          <IconButton
-            icon="share-variant-outline"
-            accessibilityLabel="Export"
-            onPress={() => navigation.navigate('Export', {kind: 'match', matchId: match.id})}
-          />
-        )
-      }
-    />
-  );
-}
-
 interface Props {
-  match: MatchSummary;
+  match: FinishedMatch;
   /** The match's index in the current run; null once its result is final. */
   changeableMatchIndex: MatchIndex | null;
+  /** Selects one match of a split deck. */
+  matchSelector?: ReactNode;
+  footer: ReactNode;
 }
 
-export function SummaryBody({match, changeableMatchIndex}: Props): ReactElement {
+export function SummaryLayout({match, changeableMatchIndex, matchSelector, footer}: Props): ReactElement {
   const {pointNoun} = MODE_LABELS[match.mode];
   const details = (
     <>
-      {changeableMatchIndex !== null && <LastPointChange matchIndex={changeableMatchIndex} />}
+      {changeableMatchIndex !== null && <PointChanges match={match} matchIndex={changeableMatchIndex} />}
       {MODE_TRAITS[match.mode].tracksFlag && <FlagHoldCard match={match} />}
       <StatsCard stats={listMatchStats(match)} />
       {match.points.length > 0 && (
@@ -64,7 +44,39 @@ export function SummaryBody({match, changeableMatchIndex}: Props): ReactElement 
       )}
     </>
   );
-  return <AdaptiveColumns first={<ResultCard match={match} />} second={details} />;
+
+  return (
+    <ColumnsScreen
+      backdropColor={match.winner ? getTeamColor(match.winner) : 'accent'}
+      header={<SummaryHeader match={match} />}
+      first={
+        <>
+          {matchSelector}
+          <ResultCard match={match} />
+        </>
+      }
+      second={details}
+      footer={footer}
+    />
+  );
+}
+
+function SummaryHeader({match}: {match: FinishedMatch}): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <ScreenHeader
+      title="Match summary"
+      subtitle={joinLabels([formatMatchTitle(match), formatLocalDate(toLocalDate(match.startedAt))])}
+      onBack={navigation.goBack}
+      actions={
+        <IconButton
+          icon="share-variant-outline"
+          accessibilityLabel="Export"
+          onPress={() => navigation.navigate('Export', {kind: 'match', matchId: match.id})}
+        />
+      }
+    />
+  );
 }
 
 function FlagHoldCard({match}: {match: MatchSummary}): ReactElement {
@@ -77,16 +89,5 @@ function FlagHoldCard({match}: {match: MatchSummary}): ReactElement {
         ]}
       />
     </Card>
-  );
-}
-
-function LastPointChange({matchIndex}: {matchIndex: MatchIndex}): ReactElement {
-  const {tapGuard} = useServices();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <LastPointRow matchIndex={matchIndex} onPress={tapGuard.guardHandler(() => setIsOpen(true))} />
-      {isOpen && <ChangePointSheet matchIndex={matchIndex} onClose={() => setIsOpen(false)} />}
-    </>
   );
 }

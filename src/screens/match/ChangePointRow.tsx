@@ -1,13 +1,12 @@
 import {observer} from 'mobx-react-lite';
-import {StyleSheet} from 'react-native';
+import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {TouchableCard} from '../../components/Card';
-import {layoutStyles} from '../../components/layoutStyles';
-import {useScreenLayout} from '../../components/useScreenLayout';
+import {FittedLabel} from '../../components/FittedLabel';
+import {Row} from '../../components/Row';
 import {getMatch} from '../../domain/match/deckState';
 import type {MatchIndex} from '../../domain/match/matchSetup';
-import {formatDuration} from '../../domain/time/duration';
 import {CLOCK_CONTROL_SIZE, spacing} from '../../theme/layout';
 import {getTeamColor} from './teamColors';
 import {useMatchValue} from './useMatchValue';
@@ -15,32 +14,41 @@ import {useMatchValue} from './useMatchValue';
 interface Props {
   /** Defaults to the match that played the last point. */
   matchIndex?: MatchIndex;
+  /** Defaults to the last point. */
+  pointIndex?: number;
+  isBuzzerPoint?: boolean;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export const LastPointRow = observer(function LastPointRow({matchIndex, onPress}: Props) {
+export const ChangePointRow = observer(function ChangePointRow({
+  matchIndex,
+  pointIndex = -1,
+  isBuzzerPoint,
+  onPress,
+  style,
+}: Props) {
   const {point, teamNames} = useMatchValue(({setup, deck}) => ({
-    point: getMatch(deck, matchIndex ?? deck.lastPointIndex).points.at(-1),
+    point: getMatch(deck, matchIndex ?? deck.lastPointIndex).points.at(pointIndex),
     teamNames: setup.teamNames[matchIndex ?? deck.lastPointIndex],
   }));
-  const {isNarrow} = useScreenLayout();
   if (!point) return null;
 
+  const pointName = isBuzzerPoint ? 'Buzzer point' : 'Last point';
   const winnerName = point.winner ? teamNames[point.winner] : 'nobody';
   return (
     <TouchableCard
-      accessibilityLabel="Change"
-      accessibilityHint={`Last point to ${winnerName}`}
+      accessibilityLabel={isBuzzerPoint ? 'Change buzzer point' : 'Change'}
+      accessibilityHint={`${pointName} to ${winnerName}`}
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, style]}
     >
-      <AppText numberOfLines={2} style={layoutStyles.fill}>
-        Last point to{' '}
-        <AppText variant="bodyStrong" color={getTeamColor(point.winner)}>
+      <Row gap={0} style={styles.summary}>
+        <FittedLabel maxLineCount={1}>{`${pointName} to`}</FittedLabel>
+        <FittedLabel variant="bodyStrong" color={getTeamColor(point.winner)} maxLineCount={1}>
           {winnerName}
-        </AppText>
-        {isNarrow ? null : ` in ${formatDuration(point.durationMs)}`}
-      </AppText>
+        </FittedLabel>
+      </Row>
       <AppText variant="button" color="accent" style={styles.action}>
         Change
       </AppText>
@@ -56,5 +64,6 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     paddingVertical: spacing.tiny,
   },
+  summary: {flex: 1, flexWrap: 'wrap', columnGap: spacing.tiny},
   action: {fontSize: 17},
 });
