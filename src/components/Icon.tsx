@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type {ReactElement} from 'react';
+import {memo} from 'react';
 
 import type {ColorName} from '../theme/createColors';
 import {useAppTheme} from '../theme/useAppTheme';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({name, size = 24, color = 'text'}: Props): ReactElement {
+export const Icon = memo(function Icon({name, size = 24, color = 'text'}: Props) {
   const {colors} = useAppTheme();
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 
 import type {ColorName} from '../theme/createColors';
@@ -11,13 +11,13 @@ interface Props extends Omit<TouchableProps, 'children'> {
   color?: ColorName;
 }
 
-export function IconButton({icon, color, style, ...touchableProps}: Props): ReactElement {
+export const IconButton = memo(function IconButton({icon, color, style, ...touchableProps}: Props) {
   return (
     <Touchable {...touchableProps} style={[styles.button, style]}>
       <Icon name={icon} color={color ?? getContentColor(touchableProps.fill)} size={26} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {alignItems: 'center', justifyContent: 'center', borderRadius: radius.control},

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -38,6 +38,8 @@ export function Screen({
 }: Props): ReactElement {
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
+  // A tap that changes the phase is answered first. The decoration follows in a later render.
+  const deferredBackdropColor = useDeferredValue(backdropColor);
   const frameStyle = {
     backgroundColor: colors[fill],
     paddingTop: insets.top,
@@ -49,7 +51,7 @@ export function Screen({
 
   return (
     <View style={[styles.frame, frameStyle]}>
-      {backdropColor && <Backdrop color={backdropColor} />}
+      {deferredBackdropColor && <Backdrop color={deferredBackdropColor} />}
       <ScreenBar style={columnStyle}>{header}</ScreenBar>
       {isScrollable ? (
         <FormScrollView contentContainerStyle={[columnStyle, styles.scrollContent]}>

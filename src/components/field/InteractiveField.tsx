@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
@@ -36,6 +36,13 @@ export function InteractiveField({
   const labels = isMeasured ? diagramProps.labels : undefined;
   const gesture = useFieldGestures(viewport, {onTap, onDragStart});
 
+  // These are invisible, so they follow a change in a later render.
+  const targetButtons = useDeferredValue(
+    useMemo(
+      () => <TargetButtons layout={layout} projection={projection} onTap={onTap} />,
+      [layout, projection, onTap],
+    ),
+  );
   const surroundStyle = {backgroundColor: fieldColors.surround};
   const liveStyle = useAnimatedStyle(() => {
     const {zoom, x, y} = clampTransform(liveTransform.get(), bounds);
@@ -65,7 +72,7 @@ export function InteractiveField({
             )}
             <View style={[styles.layer, surroundStyle, inverseStyle]}>
               <FieldDiagram {...diagramProps} labels={labels} projection={projection} borderRadius={0}>
-                <TargetButtons layout={layout} projection={projection} onTap={onTap} />
+                {targetButtons}
                 {children}
               </FieldDiagram>
             </View>

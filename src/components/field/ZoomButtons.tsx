@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo} from 'react';
 
 import {IconButton} from '../IconButton';
 import type {FieldViewport} from './useFieldViewport';
@@ -7,7 +7,7 @@ import {MAX_ZOOM, MIN_ZOOM} from './viewTransform';
 const ZOOM_STEP = 2;
 
 /** Two buttons for the caller's row or column. They sit outside the field, where they cannot cover a bunker. */
-export function ZoomButtons({viewport}: {viewport: FieldViewport}): ReactElement {
+export const ZoomButtons = memo(function ZoomButtons({viewport}: {viewport: FieldViewport}) {
   const {transform, multiplyZoom} = viewport;
   return (
     <>
@@ -27,4 +27,4 @@ export function ZoomButtons({viewport}: {viewport: FieldViewport}): ReactElement
       />
     </>
   );
-}
+});

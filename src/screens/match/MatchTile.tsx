@@ -1,6 +1,6 @@
 import {compareStructural} from 'mobx';
 import {observer} from 'mobx-react-lite';
-import type {ReactElement} from 'react';
+import {type ReactElement, useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
@@ -22,7 +22,7 @@ import {formatCountdown} from '../../domain/time/duration';
 import {useServices} from '../../services/ServicesContext';
 import {CLOCK_CONTROL_SIZE, radius, spacing} from '../../theme/layout';
 import {useAppTheme} from '../../theme/useAppTheme';
-import {useQuery} from '../common/useQuery';
+import {useFocusedQuery} from '../common/useFocusedQuery';
 import {useAppNavigation} from '../routes';
 import {ScoreLine} from './ScoreLine';
 import {useMatchStart} from './useMatchStart';
@@ -37,7 +37,9 @@ export const MatchTile = observer(function MatchTile() {
   const navigation = useAppNavigation();
   const startMatch = useMatchStart();
   const {isNarrow, isTall, fontScale} = useScreenLayout();
-  const query = useQuery(() => matchSetupRepository.observeSetups(), [matchSetupRepository]);
+  const query = useFocusedQuery(
+    useCallback(() => matchSetupRepository.observeSetups(), [matchSetupRepository]),
+  );
   const lastSetup = query.value?.lastSetup;
   // Without a basis, Yoga measures a row with a growing child at full width and always wraps it.
   const secondaryActionsWidth = CLOCK_CONTROL_SIZE + spacing.small + SET_UP_BUTTON_WIDTH * fontScale;

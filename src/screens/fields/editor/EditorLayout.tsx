@@ -9,9 +9,6 @@ import {useScreenLayout} from '../../../components/useScreenLayout';
 import type {FieldWriter} from '../../../stores/field/FieldDocument';
 import {spacing} from '../../../theme/layout';
 import {useComputed} from '../../common/useComputed';
-import {useDiscardGuard} from '../../common/useDiscardGuard';
-import {useSave} from '../../common/useSave';
-import {useAppNavigation} from '../../routes';
 import {EditorCanvas} from './EditorCanvas';
 import {EditorHeader} from './EditorHeader';
 import type {EditorProps} from './EditorProps';
@@ -29,24 +26,11 @@ interface Props extends EditorProps {
 }
 
 export const EditorLayout = observer(function EditorLayout({editor, isNameEditable, onSave}: Props) {
-  const navigation = useAppNavigation();
   const {isLandscape} = useScreenLayout();
   const length = useComputed(() => editor.layout.length);
   const width = useComputed(() => editor.layout.width);
   const viewport = useFieldViewport({length, width}, {isHorizontal: isLandscape});
   const [sheet, setSheet] = useState<EditorSheet | null>(null);
-
-  const disableGuard = useDiscardGuard({
-    hasUnsavedChanges: editor.hasUnsavedChanges,
-    message: 'Your changes to this field have not been saved.',
-    onDiscard: () => editor.fieldDocument.discardChanges(),
-  });
-  const saveField = useSave(async () => {
-    if (!editor.validateField()) return;
-    await editor.fieldDocument.saveField(onSave);
-    disableGuard();
-    navigation.goBack();
-  });
 
   const header = <EditorHeader editor={editor} onOpenSheet={setSheet} />;
   const controls = (
@@ -55,7 +39,7 @@ export const EditorLayout = observer(function EditorLayout({editor, isNameEditab
       {editor.tool === 'picture' ? <PictureControls editor={editor} /> : <ShapePalette editor={editor} />}
     </>
   );
-  const toolRow = <ToolRow editor={editor} onSave={saveField} />;
+  const toolRow = <ToolRow editor={editor} onSave={onSave} />;
 
   return (
     <Screen isScrollable={false} isFullWidth header={!isLandscape && header}>

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
@@ -26,7 +26,8 @@ interface Props extends EditorProps {
 
 /** The controls of the selected item, or else a hint or an error, beside the zoom buttons. */
 export const StatusRow = observer(function StatusRow({editor, viewport, onOpenSheet}: Props) {
-  const {selectedItem} = editor;
+  // The field answers a tap first, and the controls follow in a later render.
+  const selectedItem = useDeferredValue(editor.selectedItem);
   return (
     <Row gap={spacing.tiny}>
       {selectedItem ? (

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useDeferredValue, useState} from 'react';
 
 import {FormCard} from '../../../components/FormCard';
 import {HistoryLink} from '../../../components/HistoryLink';
@@ -40,8 +40,11 @@ export const PracticeClockScreen = observer(function PracticeClockScreen() {
 
   const {phase, isPaused} = practiceStore;
   const title = phase !== 'idle' && todayQuery.value ? `Rep ${todayQuery.value.length + 1}` : 'Practice';
+  // The clock stops on screen first, and the sheet follows in a later render.
+  const deferredPhase = useDeferredValue(phase);
   // The time limit can end the rep while another screen or the edit sheet is in front.
-  const isLogSheetOpen = phase === 'ended' && !isLogSheetClosed && isFocused && !editedPoint;
+  const isLogSheetOpen =
+    phase === 'ended' && deferredPhase === 'ended' && !isLogSheetClosed && isFocused && !editedPoint;
   if (phase === 'countdown' && !isPaused) return <RepCountdown title={title} />;
 
   return (

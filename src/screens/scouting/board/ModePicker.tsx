@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react-lite';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Icon, type IconName} from '../../../components/Icon';
@@ -7,6 +8,7 @@ import {getContentColor, Touchable} from '../../../components/Touchable';
 import {useScreenLayout} from '../../../components/useScreenLayout';
 import {BOARD_MODES, type BoardMode} from '../../../domain/scouting/boardModes';
 import {MIN_TOUCH_SIZE, radius, spacing} from '../../../theme/layout';
+import {useComputed} from '../../common/useComputed';
 import type {BoardProps} from './BoardProps';
 import {ToolLabel} from './BoardTools';
 
@@ -18,33 +20,36 @@ const MODE_BUTTONS: Record<BoardMode, {label: string; icon: IconName}> = {
   elimination: {label: 'Elimination', icon: 'close-circle-outline'},
 };
 
-export const ModePicker = observer(function ModePicker({board: {editor}}: BoardProps) {
-  const {isShort, fontScale} = useScreenLayout();
+export const ModePicker = memo(function ModePicker({board}: BoardProps) {
+  const {isShort} = useScreenLayout();
   return (
     <Row role="radiogroup" aria-label="Mode" align="stretch" gap={isShort ? 3 : 6}>
-      {BOARD_MODES.map(mode => {
-        const {label, icon} = MODE_BUTTONS[mode];
-        const fill = mode === editor.mode ? 'text' : 'control';
-        return (
-          <Touchable
-            key={mode}
-            role="radio"
-            aria-checked={mode === editor.mode}
-            accessibilityLabel={label}
-            fill={fill}
-            onPress={() => editor.setMode(mode)}
-            style={[
-              styles.button,
-              fontScale > 1 && {flexGrow: label.length, flexBasis: MIN_TOUCH_SIZE},
-              isShort && styles.shortButton,
-            ]}
-          >
-            <Icon name={icon} color={getContentColor(fill)} />
-            <ToolLabel label={label} color={getContentColor(fill)} />
-          </Touchable>
-        );
-      })}
+      {BOARD_MODES.map(mode => (
+        <ModeButton key={mode} board={board} mode={mode} />
+      ))}
     </Row>
+  );
+});
+
+const ModeButton = observer(function ModeButton({board, mode}: BoardProps & {mode: BoardMode}) {
+  const {isShort, fontScale} = useScreenLayout();
+  const isSelected = useComputed(() => board.editor.mode === mode);
+  const {label, icon} = MODE_BUTTONS[mode];
+  const fill = isSelected ? 'text' : 'control';
+  // Enlarged labels exceed the row, so they share it by their lengths and shrink to fit.
+  const shareStyle = fontScale > 1 && {flexGrow: label.length, flexBasis: MIN_TOUCH_SIZE};
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      accessibilityLabel={label}
+      fill={fill}
+      onPress={() => board.editor.setMode(mode)}
+      style={[styles.button, isShort && styles.shortButton, shareStyle]}
+    >
+      <Icon name={icon} color={getContentColor(fill)} />
+      <ToolLabel label={label} color={getContentColor(fill)} />
+    </Touchable>
   );
 });
 
