@@ -1,4 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 
 import {App} from '../src/app/App';
 import {createTestAdapters} from './createTestServices';
@@ -19,4 +20,11 @@ export async function pressControl(name, role = 'button') {
 
 export async function typeText(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Rotates the window and back. */
+export async function rotateWindow() {
+  const window = Dimensions.get('window');
+  await act(async () => Dimensions.set({window: {...window, width: window.height, height: window.width}}));
+  await act(async () => Dimensions.set({window}));
 }

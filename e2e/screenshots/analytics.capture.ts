@@ -27,8 +27,7 @@ test('analytics of a team', async ({app, page}) => {
 test('analytics cards', async ({app, page}) => {
   await openSampleTeam(app, 'Northside', 'Analytics');
   for (const [name, title] of Object.entries(CARD_TITLES)) {
-    await getCard(app, title).evaluate(card => card.scrollIntoView());
-    await captureScreen(page, `analytics-card-${name}`);
+    await captureScreen(page, `analytics-card-${name}`, getCard(app, title));
   }
 });
 

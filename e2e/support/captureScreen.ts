@@ -1,4 +1,4 @@
-import {type Page, test} from '@playwright/test';
+import {type Locator, type Page, test} from '@playwright/test';
 
 import {DEVICES, emulateDevice} from './devices';
 
@@ -11,11 +11,15 @@ export async function saveScreenshot(page: Page, name: string, deviceName: strin
   await page.screenshot({path: `screenshots/${scheme}/${name}-${deviceName}.png`});
 }
 
-/** Saves a screenshot on each device, or on those that the environment variable DEVICES lists. */
-export async function captureScreen(page: Page, name: string) {
+/** Saves a screenshot on each device, or on those that the environment variable DEVICES lists. `subject` is scrolled to the top. */
+export async function captureScreen(page: Page, name: string, subject?: Locator) {
   const selectedNames = process.env.DEVICES?.split(',') ?? Object.keys(DEVICES);
   for (const deviceName of selectedNames) {
     await emulateDevice(page, deviceName);
+    if (subject) {
+      await page.waitForTimeout(LAYOUT_SETTLE_MS);
+      await subject.evaluate(element => element.scrollIntoView());
+    }
     await saveScreenshot(page, name, deviceName);
   }
   if (selectedNames.at(-1) === 'phone') return;

@@ -1,5 +1,5 @@
 import {render, screen} from '@testing-library/react-native';
-import {StyleSheet} from 'react-native';
+import {PixelRatio, StyleSheet} from 'react-native';
 
 import {AppText} from './AppText';
 
@@ -11,6 +11,14 @@ it('omits the line height of text that shrinks to fit', async () => {
   );
 
   expect(StyleSheet.flatten(screen.getByText('Undo').props.style)).not.toHaveProperty('lineHeight');
+});
+
+it('omits the line height of text whose scale is capped', async () => {
+  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValueOnce(1.5);
+
+  await render(<AppText variant="display">Match</AppText>);
+
+  expect(StyleSheet.flatten(screen.getByText('Match').props.style)).not.toHaveProperty('lineHeight');
 });
 
 it.each([

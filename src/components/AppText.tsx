@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, Text, type TextProps, type TextStyle} from 'react-native';
+import {PixelRatio, StyleSheet, Text, type TextProps, type TextStyle} from 'react-native';
 
 import type {ColorName} from '../theme/createColors';
 import {getMaxFontScale, type TextVariant, textVariants} from '../theme/typography';
@@ -20,17 +20,20 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const {colors} = useAppTheme();
   const {lineHeight, ...textStyle} = StyleSheet.flatten<TextStyle>([textVariants[variant], style]);
+  const maxFontScale = getMaxFontScale(textStyle.fontSize ?? textVariants[variant].fontSize);
+  const isScaleCapped = textProps.allowFontScaling !== false && PixelRatio.getFontScale() > maxFontScale;
+  // Android does not cap a line height. iOS does not shrink one, and fits the text at 4 pt if it exceeds the view.
+  const usesNaturalLineHeight = isScaleCapped || textProps.adjustsFontSizeToFit;
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(textStyle.fontSize ?? textVariants[variant].fontSize)}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         styles.text,
         {color: colors[color]},
         isCentered && styles.centered,
         textStyle,
-        // A line height does not shrink. If rounding makes it exceed the view, iOS fits the text at 4 pt.
-        !textProps.adjustsFontSizeToFit && {lineHeight},
+        !usesNaturalLineHeight && {lineHeight},
       ]}
     />
   );

@@ -14,12 +14,13 @@ interface Props extends AppTextProps {
 /** A short label or name. Where a large system font would break a word or exceed `maxLineCount`, it shrinks instead. */
 export function FittedLabel({maxLineCount = 2, ...textProps}: Props): ReactElement {
   const {fontScale} = useScreenLayout();
+  const isFitted = fontScale > 1 && textProps.children.length <= MAX_FITTED_LENGTH;
   const wordCount = textProps.children.split(/\s/).length;
   return (
     <AppText
       isCentered
-      numberOfLines={Math.min(wordCount, maxLineCount)}
-      adjustsFontSizeToFit={fontScale > 1 && textProps.children.length <= MAX_FITTED_LENGTH}
+      numberOfLines={isFitted ? Math.min(wordCount, maxLineCount) : maxLineCount}
+      adjustsFontSizeToFit={isFitted}
       {...textProps}
     />
   );

@@ -16,6 +16,7 @@ export function FormScrollView({
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const [size, handleLayout] = useMeasuredSize();
+  const [contentSize, handleContentLayout] = useMeasuredSize();
   const [focusedField, setFocusedField] = useState<View | null>(null);
   const isKeyboardOpen = useKeyboardStatus() !== 'closed';
   const reportToOuterView = useContext(FieldFocusContext);
@@ -38,7 +39,7 @@ export function FormScrollView({
     // On iOS, the view reaches its final scroll range only at the end of the keyboard's animation.
     const subscription = Keyboard.addListener('keyboardDidShow', centerField);
     return () => subscription.remove();
-  }, [isKeyboardOpen, focusedField, size]);
+  }, [isKeyboardOpen, focusedField, size, contentSize]);
 
   return (
     <ScrollView
@@ -50,7 +51,7 @@ export function FormScrollView({
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
     >
-      <View ref={contentRef} collapsable={false} style={contentContainerStyle}>
+      <View ref={contentRef} collapsable={false} onLayout={handleContentLayout} style={contentContainerStyle}>
         <FieldFocusContext value={reportFocus}>{children}</FieldFocusContext>
       </View>
     </ScrollView>

@@ -8,8 +8,8 @@ import {useScreenLayout} from './useScreenLayout';
 /** The height of a header, one text field and a footer at font scale 1. */
 const MIN_FORM_HEIGHT = 280;
 
-/** "crowding" is an open keyboard that leaves less than MIN_FORM_HEIGHT, as on a phone in landscape. */
-type KeyboardStatus = 'closed' | 'open' | 'crowding';
+/** "openCompact" is an open keyboard that leaves less than MIN_FORM_HEIGHT, as on a phone in landscape. */
+type KeyboardStatus = 'closed' | 'open' | 'openCompact';
 
 const KeyboardStatusContext = createContext<KeyboardStatus>('closed');
 
@@ -25,7 +25,7 @@ export function KeyboardFrame({children}: {children: ReactNode}): ReactElement {
 
   function getStatus(): KeyboardStatus {
     if (!windowSize || !visibleSize || windowSize.height - visibleSize.height < 1) return 'closed';
-    return visibleSize.height < MIN_FORM_HEIGHT * fontScale ? 'crowding' : 'open';
+    return visibleSize.height < MIN_FORM_HEIGHT * fontScale ? 'openCompact' : 'open';
   }
 
   return (

@@ -83,6 +83,8 @@ export function NumberEntryForm({
             error={Number.isNaN(parseInputText(texts[index])) ? 'Use whole numbers only.' : undefined}
             placeholder="0"
             inputMode="numeric"
+            // With a return key type, iOS adds a second "Done" above the number pad.
+            returnKeyType={undefined}
             maxLength={4}
             autoFocus={index === 0}
             selectTextOnFocus

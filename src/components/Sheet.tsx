@@ -53,7 +53,7 @@ interface SheetContentProps {
 export function SheetContent({title, onClose, footer, children}: SheetContentProps): ReactElement {
   const {isLandscape} = useScreenLayout();
   // The footer stays, because a number pad has no return key.
-  const isFooterBeside = useKeyboardStatus() === 'crowding' && isLandscape;
+  const isFooterBeside = useKeyboardStatus() === 'openCompact' && isLandscape;
   return (
     <>
       <ScreenBar>

@@ -4,6 +4,7 @@ import {Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewSty
 import type {ColorName} from '../theme/createColors';
 import {MIN_TOUCH_SIZE} from '../theme/layout';
 import {useAppTheme} from '../theme/useAppTheme';
+import {layoutStyles} from './layoutStyles';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   accessibilityLabel: string;
@@ -38,7 +39,7 @@ export function Touchable({
         styles.touchable,
         fill && {backgroundColor: colors[fill]},
         style,
-        pressed && styles.pressed,
+        pressed && layoutStyles.pressed,
         disabled && styles.disabled,
       ]}
     />
@@ -47,6 +48,5 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   touchable: {minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE},
-  pressed: {opacity: 0.65},
   disabled: {opacity: 0.38},
 });

@@ -15,7 +15,7 @@ import {draftsTable} from './tables/appTables';
 import {leagueFormatsTable, ruleSetPresetsTable} from './tables/matchTables';
 
 export interface StoredSetups {
-  /** The default setup until a match has been started. */
+  /** The default setup until one has been stored. */
   lastSetup: MatchSetup;
   presets: RuleSetPreset[];
   savedFormats: LeagueFormat[];

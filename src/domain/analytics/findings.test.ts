@@ -16,7 +16,7 @@ describe('bunker', () => {
     ];
 
     expect(findSentence('bunker', points)).toBe(
-      'Takes Snake 1 off the break in 10 of 24 points, and loses 4 players on the way',
+      'Takes Snake 1 off the break in 10 of 24 points, and is shot on the way in 4 of them',
     );
   });
 

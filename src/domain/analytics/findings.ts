@@ -32,9 +32,7 @@ function findBunkerHabit({occupancy, breakLosses}: Analytics): Finding | null {
     );
   if (!bunker) return null;
   const outcome =
-    bunker.shotCount === 0
-      ? 'always gets there'
-      : `loses ${formatCount(bunker.shotCount, 'player')} on the way`;
+    bunker.shotCount === 0 ? 'always gets there' : `is shot on the way in ${bunker.shotCount} of them`;
   const suffix = ` off the break in ${formatPointShare(bunker)}, and ${outcome}`;
   return {kind: 'bunker', prefix: 'Takes ', subject: bunker.label, suffix};
 }

@@ -12,7 +12,7 @@ export interface DeckState {
   /** The match that is live or has the next horn. */
   activeIndex: MatchIndex;
   /** The match that played the last point. */
-  lastPointIndex: MatchIndex;
+  lastPlayedMatchIndex: MatchIndex;
   /** Null while a point is live. */
   timeToHornMs: number | null;
   isPaused: boolean;
@@ -30,7 +30,7 @@ export function createDeckState(setup: MatchSetup): DeckState {
     elapsedMs: 0,
     matches: listMatchIndexes(setup).map(() => createMatchState(setup)),
     activeIndex: 0,
-    lastPointIndex: 0,
+    lastPlayedMatchIndex: 0,
     timeToHornMs: COUNTDOWN_MS,
     isPaused: false,
     hasTimeout: false,
@@ -59,6 +59,10 @@ export function updateMatch(
     ...deck,
     matches: deck.matches.map((match, index) => (index === matchIndex ? getNextMatch(match) : match)),
   };
+}
+
+export function isBeforeFirstHorn(deck: DeckState): boolean {
+  return deck.lastHornMs === 0;
 }
 
 export function isDeckEnded(deck: DeckState): boolean {

@@ -48,7 +48,7 @@ function reopenMatch(rules: MatchRules, deck: DeckState, matchIndex: MatchIndex)
   const nextDeck = scheduleNextHorn(rules, {
     ...reopenedDeck,
     activeIndex: matchIndex,
-    lastPointIndex: matchIndex,
+    lastPlayedMatchIndex: matchIndex,
   });
   return {...nextDeck, isPaused: deck.isPaused || nextDeck.timeToHornMs === COUNTDOWN_MS};
 }
@@ -69,6 +69,10 @@ export function endPoint(rules: MatchRules, deck: DeckState, winner: TeamSide | 
   const scoredDeck = updateMatch(deck, activeIndex, match =>
     prepareNextPoint(rules, recordPoint(match, winner), elapsedMs),
   );
-  const breakDeck = scheduleNextHorn(rules, {...scoredDeck, isPaused: false, lastPointIndex: activeIndex});
+  const breakDeck = scheduleNextHorn(rules, {
+    ...scoredDeck,
+    isPaused: false,
+    lastPlayedMatchIndex: activeIndex,
+  });
   return updateResult(rules, setPhaseCue(breakDeck, 'pointEnd'), activeIndex);
 }

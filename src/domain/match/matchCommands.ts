@@ -9,6 +9,7 @@ import {
   adjustMatch,
   type Adjustment,
   changePointWinner,
+  LAST_POINT_OFFSET,
   recordPoint,
   restorePointStart,
   startPoint,
@@ -21,8 +22,8 @@ export type MatchAction =
   | {type: 'pause' | 'resume' | 'resumeWithCountdown' | 'resetPoint' | 'skipBreak'}
   | {type: 'scorePoint' | 'setFlag'; team: TeamSide | null}
   | {type: 'callTimeout'; team: TeamSide}
-  /** `pointIndex` defaults to the last point. */
-  | {type: 'changePoint'; matchIndex: MatchIndex; team: TeamSide | null; pointIndex?: number}
+  /** `pointOffset` counts from the end of the log, and defaults to LAST_POINT_OFFSET. */
+  | {type: 'changePoint'; matchIndex: MatchIndex; team: TeamSide | null; pointOffset?: number}
   | ({type: 'adjustMatch'; matchIndex: MatchIndex} & Adjustment)
   | {type: 'endMatch'; matchIndex: MatchIndex};
 
@@ -50,7 +51,10 @@ export function isActionAllowed(rules: MatchRules, deck: DeckState, action: Matc
     case 'callTimeout':
       return isBreak && match.remainingTimeouts[action.team] > 0;
     case 'changePoint':
-      return match.points.length > 0 && match.points.at(action.pointIndex ?? -1)?.winner !== action.team;
+      return (
+        match.points.length > 0 &&
+        match.points.at(action.pointOffset ?? LAST_POINT_OFFSET)?.winner !== action.team
+      );
     case 'adjustMatch':
     case 'endMatch':
       return match.result === null;
@@ -73,9 +77,10 @@ function callTimeout(deck: DeckState, team: TeamSide): DeckState {
 /** A point that has started is logged for nobody, so that "Change" on the summary can award it. */
 function endMatchEarly(rules: MatchRules, deck: DeckState, matchIndex: MatchIndex): DeckState {
   const isPointStarted = matchIndex === deck.activeIndex && getMatch(deck).pointStart !== null;
-  if (!isPointStarted) return finishMatch(rules, deck, matchIndex, 'endedEarly');
+  // Continuous play always ends with such a point, also after "Reset Point".
+  if (!isPointStarted && !isContinuousPlay(rules)) return finishMatch(rules, deck, matchIndex, 'endedEarly');
   // A null `timeToHornMs` cancels the countdown of "Resume with countdown", so that the changeover applies.
-  const liveDeck = {...deck, lastPointIndex: matchIndex, timeToHornMs: null};
+  const liveDeck = {...deck, lastPlayedMatchIndex: matchIndex, timeToHornMs: null};
   const stoppedDeck = updateMatch(liveDeck, matchIndex, match => recordPoint(match, null));
   return finishMatch(rules, stoppedDeck, matchIndex, 'endedEarly');
 }
@@ -106,7 +111,7 @@ export function applyAction(rules: MatchRules, deck: DeckState, action: MatchAct
       return callTimeout(deck, action.team);
     case 'changePoint': {
       const changedDeck = updateMatch(deck, action.matchIndex, match =>
-        changePointWinner(match, action.team, action.pointIndex),
+        changePointWinner(match, action.team, action.pointOffset),
       );
       return updateResult(rules, changedDeck, action.matchIndex);
     }

@@ -95,12 +95,14 @@ export function recordPoint(match: MatchState, winner: TeamSide | null): MatchSt
   };
 }
 
+export const LAST_POINT_OFFSET = -1;
+
 export function changePointWinner(
   match: MatchState,
   winner: TeamSide | null,
-  pointIndex = match.points.length - 1,
+  pointOffset = LAST_POINT_OFFSET,
 ): MatchState {
-  const point = match.points[pointIndex];
+  const point = match.points.at(pointOffset);
   if (!point) return match;
   return {
     ...match,

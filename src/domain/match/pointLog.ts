@@ -3,7 +3,6 @@ import {formatCountdown, formatDuration} from '../time/duration';
 import {getTeamNames, PERIOD_LABELS} from './matchLabels';
 import type {TeamSide} from './matchRecord';
 import type {MatchSummary} from './matchResult';
-import {isContinuousPlay} from './matchSetup';
 import type {Score} from './matchState';
 
 export interface PointLogEntry {
@@ -31,13 +30,6 @@ export function buildPointLog(match: MatchSummary): PointLogEntry[] {
       score: {...score},
     };
   });
-}
-
-/** Continuous play ends with the stretch from the last score to the buzzer. Returns null if the log has none. */
-export function findBuzzerPointIndex(match: MatchSummary): number | null {
-  const lastPoint = match.points.at(-1);
-  const isAtBuzzer = lastPoint?.winner === null || lastPoint?.gameRemainingMs === 0;
-  return isContinuousPlay(match) && isAtBuzzer ? match.points.length - 1 : null;
 }
 
 /** Returns whether the final score differs from the points in the log. */

@@ -26,7 +26,6 @@ export function DeleteAllSheet(props: Props): ReactElement {
 
 function DeleteAllForm({onDeleted, onClose}: Props): ReactElement {
   const {dataEraser, noticeStore} = useServices();
-
   const {isExporting, exportFile} = useFileExport();
   const [confirmationText, setConfirmationText] = useState('');
   const [isDeleting, setIsDeleting] = useState(false);
@@ -40,28 +39,27 @@ function DeleteAllForm({onDeleted, onClose}: Props): ReactElement {
     onDeleted();
   });
 
-  // The field is in the footer, so that it stays in view beside its button while the keyboard is open.
-  const confirmation = (
-    <>
-      <TextField
-        label={`Type ${CONFIRMATION_WORD} to confirm`}
-        value={confirmationText}
-        onChangeText={setConfirmationText}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="off"
-      />
-      <Button
-        label={isDeleting ? 'Deleting…' : 'Delete everything'}
-        icon="trash-can-outline"
-        fill="error"
-        disabled={!isConfirmed || isBusy}
-        onPress={deleteAllData}
-      />
-    </>
+  const confirmationField = (
+    <TextField
+      label={`Type ${CONFIRMATION_WORD} to confirm`}
+      value={confirmationText}
+      onChangeText={setConfirmationText}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      autoComplete="off"
+    />
+  );
+  const deleteButton = (
+    <Button
+      label={isDeleting ? 'Deleting…' : 'Delete everything'}
+      icon="trash-can-outline"
+      fill="error"
+      disabled={!isConfirmed || isBusy}
+      onPress={deleteAllData}
+    />
   );
   return (
-    <SheetContent title="Delete all data?" onClose={onClose} footer={confirmation}>
+    <SheetContent title="Delete all data?" onClose={onClose} footer={deleteButton}>
       <AppText color="secondaryText">
         Every match, practice point, drill, field, event and setting on this phone is erased, and a running
         timer stops. This cannot be undone.
@@ -73,6 +71,7 @@ function DeleteAllForm({onDeleted, onClose}: Props): ReactElement {
         disabled={isBusy}
         onPress={() => exportFile({kind: 'all'})}
       />
+      {confirmationField}
     </SheetContent>
   );
 }

@@ -67,7 +67,6 @@ const styles = StyleSheet.create({
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small},
   tile: {
     flexGrow: 1,
-
     paddingHorizontal: spacing.gap,
     paddingVertical: spacing.small,
     borderRadius: radius.control,

@@ -1,7 +1,7 @@
 import {distinctUntilChanged, NEVER, Observable, switchMap} from 'rxjs';
 
-import {type QueryResult, useQuery} from '../common/useQuery';
 import {useAppNavigation} from '../routes';
+import {type QueryResult, useQuery} from './useQuery';
 
 /**
  * Like `useQuery`, but paused while another screen covers this one, so that a write from the Scout Board

@@ -122,3 +122,21 @@ it('shares only the point that is picked under the preview of a game', async () 
 
   expect(await shareImages(app)).toEqual(['northside-prelim-point-2.png']);
 });
+
+it('shares nothing when another point is picked during the capture', async () => {
+  const app = await renderGameExport(3);
+  const {finishCapture} = await startCapture(app);
+
+  await pressControl('Point 2', 'radio');
+  await finishCapture();
+
+  expect(app.fileSharer.shareImages).not.toHaveBeenCalled();
+});
+
+it('opens the picker at the selected point', async () => {
+  const data = buildEventData(repeatPoint(12, POINT));
+
+  await renderAnalyticsRoute([data], 'Export', {...GAME_SUBJECT, pointId: data.points[8].id});
+
+  expect(await screen.findByRole('radio', {name: 'Point 9'})).toBeChecked();
+});

@@ -46,12 +46,13 @@ export function ExportScreen({navigation, route: {params: subject}}: ScreenProps
   const actions =
     query.value && (images.length > 0 ? <ShareFooter images={images} sharing={sharing} /> : backButton);
 
+  function selectPoint(pointId: string | undefined): void {
+    sharing.cancelSharing();
+    navigation.setParams({pointId});
+  }
+
   const pointPicker = subject.kind === 'game' && (
-    <PointPicker
-      gameId={subject.gameId}
-      pointId={subject.pointId}
-      onSelect={pointId => navigation.setParams({pointId})}
-    />
+    <PointPicker gameId={subject.gameId} pointId={subject.pointId} onSelect={selectPoint} />
   );
 
   return (

@@ -6,11 +6,13 @@ import {TouchableCard} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {PointDiagram} from '../../components/scouting/PointDiagram';
 import {useScreenLayout} from '../../components/useScreenLayout';
+import type {MarkedPoint} from '../../domain/scouting/scoutPoint';
 import {useServices} from '../../services/ServicesContext';
 import {radius, spacing} from '../../theme/layout';
 import {useAppTheme} from '../../theme/useAppTheme';
 import {useQuery} from '../common/useQuery';
 
+const MIN_OPTION_WIDTH = 82;
 const THUMBNAIL_SIZE = {width: 64, maxHeight: 80};
 
 interface Props {
@@ -24,37 +26,41 @@ interface Props {
 export function PointPicker({gameId, pointId, onSelect}: Props): ReactElement | null {
   const {pointRepository} = useServices();
   const data = useQuery(() => pointRepository.observeGameData(gameId), [pointRepository, gameId]).value;
+  const {fontScale} = useScreenLayout();
   if (!data || data.points.length < 2) return null;
+
+  const options = [undefined, ...data.points];
+  const optionWidth = MIN_OPTION_WIDTH * fontScale;
+
+  const renderOption = ({item: point}: {item: MarkedPoint | undefined}): ReactElement => (
+    <View style={[styles.cell, {width: optionWidth}]}>
+      <PickerOption
+        label={point ? `Point ${point.number}` : 'All points'}
+        isSelected={point?.id === pointId}
+        onPress={() => onSelect(point?.id)}
+      >
+        {point ? (
+          <PointDiagram layout={data.event.layout} marks={point} {...THUMBNAIL_SIZE} />
+        ) : (
+          <Icon name="view-grid" size={40} color="accent" />
+        )}
+      </PickerOption>
+    </View>
+  );
 
   return (
     <FlatList
       horizontal
       role="radiogroup"
       aria-label="Points to export"
-      data={data.points}
-      keyExtractor={point => point.id}
+      data={options}
+      keyExtractor={point => point?.id ?? 'all'}
+      renderItem={renderOption}
+      getItemLayout={(_data, index) => ({index, length: optionWidth, offset: index * optionWidth})}
+      initialScrollIndex={Math.max(0, options.findIndex(point => point?.id === pointId) - 2)}
       initialNumToRender={5}
       showsHorizontalScrollIndicator={false}
-      ListHeaderComponent={
-        <PickerOption
-          label="All points"
-          isSelected={pointId === undefined}
-          onPress={() => onSelect(undefined)}
-        >
-          <Icon name="view-grid" size={40} color="accent" />
-        </PickerOption>
-      }
-      renderItem={({item: point}) => (
-        <PickerOption
-          label={`Point ${point.number}`}
-          isSelected={point.id === pointId}
-          onPress={() => onSelect(point.id)}
-        >
-          <PointDiagram layout={data.event.layout} marks={point} {...THUMBNAIL_SIZE} />
-        </PickerOption>
-      )}
       style={styles.list}
-      contentContainerStyle={styles.options}
     />
   );
 }
@@ -88,9 +94,8 @@ function PickerOption({label, isSelected, onPress, children}: OptionProps): Reac
 
 const styles = StyleSheet.create({
   list: {flexGrow: 0, flexShrink: 0},
-  options: {gap: 6},
+  cell: {paddingRight: 6},
   option: {
-    minWidth: 76,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {pressControl, renderApp, typeText} from '../../../test/renderApp';
+import {pressControl, renderApp, rotateWindow, typeText} from '../../../test/renderApp';
 
 let app;
 
@@ -77,4 +77,15 @@ it('explains a picture that cannot be opened', async () => {
   await pressControl('Trace a picture');
 
   expect(await screen.findByText('That picture could not be opened. Try another one.')).toBeOnTheScreen();
+});
+
+it('keeps "Retry" of a failed save after a rotation', async () => {
+  await deleteHome();
+  await app.storage.setFull(true);
+  await pressControl('Save');
+  await screen.findByRole('button', {name: 'Retry'});
+
+  await rotateWindow();
+
+  expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
 });

@@ -1,54 +1,50 @@
 import {observer} from 'mobx-react-lite';
-import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {TouchableCard} from '../../components/Card';
 import {FittedLabel} from '../../components/FittedLabel';
-import {Row} from '../../components/Row';
 import {getMatch} from '../../domain/match/deckState';
 import type {MatchIndex} from '../../domain/match/matchSetup';
 import {CLOCK_CONTROL_SIZE, spacing} from '../../theme/layout';
+import {type ChangeablePoint, LAST_POINT} from './changeablePoints';
 import {getTeamColor} from './teamColors';
 import {useMatchValue} from './useMatchValue';
 
 interface Props {
   /** Defaults to the match that played the last point. */
   matchIndex?: MatchIndex;
-  /** Defaults to the last point. */
-  pointIndex?: number;
-  isBuzzerPoint?: boolean;
+  target?: ChangeablePoint;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 export const ChangePointRow = observer(function ChangePointRow({
   matchIndex,
-  pointIndex = -1,
-  isBuzzerPoint,
+  target = LAST_POINT,
   onPress,
   style,
 }: Props) {
   const {point, teamNames} = useMatchValue(({setup, deck}) => ({
-    point: getMatch(deck, matchIndex ?? deck.lastPointIndex).points.at(pointIndex),
-    teamNames: setup.teamNames[matchIndex ?? deck.lastPointIndex],
+    point: getMatch(deck, matchIndex ?? deck.lastPlayedMatchIndex).points.at(target.offset),
+    teamNames: setup.teamNames[matchIndex ?? deck.lastPlayedMatchIndex],
   }));
   if (!point) return null;
 
-  const pointName = isBuzzerPoint ? 'Buzzer point' : 'Last point';
   const winnerName = point.winner ? teamNames[point.winner] : 'nobody';
   return (
     <TouchableCard
-      accessibilityLabel={isBuzzerPoint ? 'Change buzzer point' : 'Change'}
-      accessibilityHint={`${pointName} to ${winnerName}`}
+      accessibilityLabel={target.controlName}
+      accessibilityHint={`${target.name} to ${winnerName}`}
       onPress={onPress}
       style={[styles.row, style]}
     >
-      <Row gap={0} style={styles.summary}>
-        <FittedLabel maxLineCount={1}>{`${pointName} to`}</FittedLabel>
+      <View style={styles.summary}>
+        <FittedLabel maxLineCount={1}>{`${target.name} to`}</FittedLabel>
         <FittedLabel variant="bodyStrong" color={getTeamColor(point.winner)} maxLineCount={1}>
           {winnerName}
         </FittedLabel>
-      </Row>
+      </View>
       <AppText variant="button" color="accent" style={styles.action}>
         Change
       </AppText>
@@ -64,6 +60,6 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     paddingVertical: spacing.tiny,
   },
-  summary: {flex: 1, flexWrap: 'wrap', columnGap: spacing.tiny},
+  summary: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.tiny},
   action: {fontSize: 17},
 });

@@ -11,26 +11,30 @@ import type {TeamSide} from '../../domain/match/matchRecord';
 import type {MatchIndex} from '../../domain/match/matchSetup';
 import {useServices} from '../../services/ServicesContext';
 import {CLOCK_CONTROL_SIZE} from '../../theme/layout';
+import {type ChangeablePoint, LAST_POINT} from './changeablePoints';
 import {getTeamColor} from './teamColors';
 import {useMatchValue} from './useMatchValue';
 
 interface Props {
   matchIndex: MatchIndex;
-  /** Defaults to the last point. */
-  pointIndex?: number;
+  target?: ChangeablePoint;
   onClose: () => void;
 }
 
-export const ChangePointSheet = observer(function ChangePointSheet({matchIndex, pointIndex, onClose}: Props) {
+export const ChangePointSheet = observer(function ChangePointSheet({
+  matchIndex,
+  target = LAST_POINT,
+  onClose,
+}: Props) {
   const {matchStore, tapGuard} = useServices();
   const {isNarrow} = useScreenLayout();
   const currentWinner = useMatchValue(
-    ({deck}) => getMatch(deck, matchIndex).points.at(pointIndex ?? -1)?.winner,
+    ({deck}) => getMatch(deck, matchIndex).points.at(target.offset)?.winner,
   );
   const teamNames = matchStore.setup.teamNames[matchIndex];
   const closeSheet = tapGuard.guardHandler(onClose);
   const changePoint = tapGuard.guardHandler((team: TeamSide | null) => {
-    matchStore.sendAction({type: 'changePoint', matchIndex, pointIndex, team});
+    matchStore.sendAction({type: 'changePoint', matchIndex, pointOffset: target.offset, team});
     onClose();
   });
 
@@ -51,7 +55,7 @@ export const ChangePointSheet = observer(function ChangePointSheet({matchIndex, 
 
   return (
     <Sheet onDismiss={closeSheet}>
-      <SheetContent title="Give last point to" onClose={closeSheet}>
+      <SheetContent title={`Give ${target.name.toLowerCase()} to`} onClose={closeSheet}>
         <Row align="stretch">
           {renderOption('A')}
           {renderOption('B')}

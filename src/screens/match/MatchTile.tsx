@@ -1,14 +1,14 @@
 import {compareStructural} from 'mobx';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useCallback} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
+import {layoutStyles} from '../../components/layoutStyles';
 import {Row} from '../../components/Row';
-import {Touchable} from '../../components/Touchable';
 import {useScreenLayout} from '../../components/useScreenLayout';
 import {
   formatMatchTitle,
@@ -65,25 +65,25 @@ export const MatchTile = observer(function MatchTile() {
       >
         10
       </AppText>
-      <Touchable
-        accessibilityLabel="Match"
-        accessibilityHint={setupText}
-        // During a match, a screen reader reads the score inside instead.
-        accessible={isIdle}
+      <Pressable
+        // A screen reader reads the text inside, and has the buttons below for the same actions.
+        accessible={false}
+        focusable={false}
+        importantForAccessibility="no"
         onPress={isIdle ? openSetup : openClock}
-        style={styles.body}
+        style={({pressed}) => [styles.body, pressed && layoutStyles.pressed]}
       >
         {!isNarrow && (
           <View style={styles.icon}>
             <Icon name="timer-outline" size={30} color="onFill" />
           </View>
         )}
-        <AppText variant="display" color="onFill" style={isTall && styles.largeTitle}>
+        <AppText role="heading" variant="display" color="onFill" style={isTall && styles.largeTitle}>
           Match
         </AppText>
         {isIdle ? <AppText color="onFill">{setupText}</AppText> : <CurrentScore />}
         {isIdle && lastSetup && <Matchup teamNames={lastSetup.teamNames[0]} />}
-      </Touchable>
+      </Pressable>
       <Row align="stretch" style={styles.actions}>
         <Button
           label={PRIMARY_LABELS[matchStore.status]}
@@ -145,7 +145,6 @@ const CurrentScore = observer(function CurrentScore() {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-
     padding: spacing.margin,
     borderRadius: radius.card,
     overflow: 'hidden',

@@ -12,7 +12,6 @@ export function useMatchStart(): (setup: MatchSetup) => void {
   return setup =>
     startTimer(() => {
       matchStore.startMatch(setup);
-
       const homeKey = navigation.getState().routes[0]?.key;
       navigation.reset({routes: [{name: 'Home', key: homeKey}, {name: 'MatchClock'}]});
     });

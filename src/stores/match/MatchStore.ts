@@ -3,7 +3,13 @@ import {v4 as createUuid} from 'uuid';
 
 import type {MatchRepository} from '../../database/MatchRepository';
 import type {MatchSetupRepository} from '../../database/MatchSetupRepository';
-import {type DeckState, getMatch, getPhase, isDeckEnded} from '../../domain/match/deckState';
+import {
+  type DeckState,
+  getMatch,
+  getPhase,
+  isBeforeFirstHorn,
+  isDeckEnded,
+} from '../../domain/match/deckState';
 import {isActionAllowed, type MatchAction, type MatchCommand} from '../../domain/match/matchCommands';
 import {listMatchCues} from '../../domain/match/matchCues';
 import {summarizeMatch} from '../../domain/match/matchResult';
@@ -154,7 +160,7 @@ export class MatchStore {
   /** Discards the match without a record. Has no effect after the first horn. */
   cancelMatch(): void {
     this.timer.updateElapsedTime();
-    if (this.deck.lastHornMs === 0) this.timer.discardRun();
+    if (isBeforeFirstHorn(this.deck)) this.timer.discardRun();
   }
 
   /** Makes the result final. Has no effect while a match is running. */

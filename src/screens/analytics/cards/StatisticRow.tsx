@@ -64,6 +64,5 @@ export function StatisticRow({label, value, counts, note, fraction, color, onPre
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.tiny, paddingVertical: spacing.small},
   description: {flex: 1, gap: 3, paddingRight: spacing.tiny},
-
   figure: {minWidth: 48, textAlign: 'right'},
 });

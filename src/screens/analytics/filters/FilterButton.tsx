@@ -66,7 +66,6 @@ export function FilterButton<Value extends string | undefined>(props: Props<Valu
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-
     justifyContent: 'center',
     paddingLeft: spacing.small,
     paddingRight: spacing.tiny,

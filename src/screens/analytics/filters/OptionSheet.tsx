@@ -34,7 +34,6 @@ export function OptionSheet<Value extends string | undefined>({
           isSelected={option.value === value}
           label={option.label}
           description={option.description}
-
           onPress={() => {
             onClose();
             onSelect(option.value);

@@ -6,7 +6,6 @@ import {useFieldViewport} from '../../../components/field/useFieldViewport';
 import {layoutStyles} from '../../../components/layoutStyles';
 import {Screen} from '../../../components/Screen';
 import {useScreenLayout} from '../../../components/useScreenLayout';
-import type {FieldWriter} from '../../../stores/field/FieldDocument';
 import {spacing} from '../../../theme/layout';
 import {useComputed} from '../../common/useComputed';
 import {EditorCanvas} from './EditorCanvas';
@@ -22,7 +21,7 @@ const SIDE_PANEL_WIDTH = 296;
 
 interface Props extends EditorProps {
   isNameEditable: boolean;
-  onSave: FieldWriter;
+  onSave: () => void;
 }
 
 export const EditorLayout = observer(function EditorLayout({editor, isNameEditable, onSave}: Props) {

@@ -1,3 +1,4 @@
+import {observer} from 'mobx-react-lite';
 import {type ReactElement, useState} from 'react';
 import {from} from 'rxjs';
 
@@ -5,8 +6,12 @@ import {useServices} from '../../../services/ServicesContext';
 import type {FieldWriter} from '../../../stores/field/FieldDocument';
 import type {FieldEditorOptions} from '../../../stores/field/openFieldEditor';
 import {PendingScreen} from '../../common/PendingScreen';
+import {useDiscardGuard} from '../../common/useDiscardGuard';
 import {useQuery} from '../../common/useQuery';
+import {useSave} from '../../common/useSave';
+import {useAppNavigation} from '../../routes';
 import {EditorLayout} from './EditorLayout';
+import type {EditorProps} from './EditorProps';
 
 interface Props extends FieldEditorOptions {
   isNameEditable: boolean;
@@ -19,5 +24,26 @@ export function FieldEditor({isNameEditable, onSave, ...options}: Props): ReactE
   const [initialOptions] = useState(options);
   const query = useQuery(() => from(openFieldEditor(initialOptions)), [openFieldEditor, initialOptions]);
   if (query.status !== 'ready') return <PendingScreen title="Field Editor" query={query} />;
-  return <EditorLayout editor={query.value} isNameEditable={isNameEditable} onSave={onSave} />;
+  return <LoadedEditor editor={query.value} isNameEditable={isNameEditable} onSave={onSave} />;
 }
+
+const LoadedEditor = observer(function LoadedEditor({
+  editor,
+  isNameEditable,
+  onSave,
+}: EditorProps & Pick<Props, 'isNameEditable' | 'onSave'>) {
+  const navigation = useAppNavigation();
+  const disableGuard = useDiscardGuard({
+    hasUnsavedChanges: editor.hasUnsavedChanges,
+    message: 'Your changes to this field have not been saved.',
+    onDiscard: () => editor.fieldDocument.discardChanges(),
+  });
+  const saveField = useSave(async () => {
+    if (!editor.validateField()) return;
+    await editor.fieldDocument.saveField(onSave);
+    disableGuard();
+    navigation.goBack();
+  });
+
+  return <EditorLayout editor={editor} isNameEditable={isNameEditable} onSave={saveField} />;
+});

@@ -1,12 +1,11 @@
 import {observer} from 'mobx-react-lite';
 import {StyleSheet} from 'react-native';
 
+import {Button} from '../../../components/Button';
 import {Row} from '../../../components/Row';
 import {ToolButton} from '../../../components/ToolButton';
-import type {FieldWriter} from '../../../stores/field/FieldDocument';
 import {CLOCK_CONTROL_SIZE, spacing} from '../../../theme/layout';
 import type {EditorProps} from './EditorProps';
-import {PrimaryButton} from './PrimaryButton';
 
 const TOOLS = [
   {tool: 'select', label: 'Select', icon: 'cursor-default-outline'},
@@ -14,18 +13,12 @@ const TOOLS = [
   {tool: 'zone', label: 'Zone', icon: 'vector-polygon'},
 ] as const;
 
-export const ToolRow = observer(function ToolRow({editor, onSave}: EditorProps & {onSave: FieldWriter}) {
+export const ToolRow = observer(function ToolRow({editor, onSave}: EditorProps & {onSave: () => void}) {
+  if (editor.tool === 'picture') {
+    return <Button label="Place bunkers" fill="accent" onPress={() => editor.selectTool('bunker')} />;
+  }
   return (
     <Row gap={spacing.tiny} align="stretch" style={styles.row}>
-      {editor.tool !== 'picture' && <ToolButtons editor={editor} />}
-      <PrimaryButton editor={editor} onSave={onSave} />
-    </Row>
-  );
-});
-
-const ToolButtons = observer(function ToolButtons({editor}: EditorProps) {
-  return (
-    <>
       {TOOLS.map(({tool, label, icon}) => (
         <ToolButton
           key={tool}
@@ -47,11 +40,13 @@ const ToolButtons = observer(function ToolButtons({editor}: EditorProps) {
         onPress={editor.toggleMirror}
         style={styles.tool}
       />
-    </>
+      <Button label="Save" fill="accent" onPress={onSave} style={styles.save} />
+    </Row>
   );
 });
 
 const styles = StyleSheet.create({
   row: {flexWrap: 'wrap'},
   tool: {minHeight: CLOCK_CONTROL_SIZE},
+  save: {flexGrow: 4},
 });

@@ -1,17 +1,15 @@
 import {observer} from 'mobx-react-lite';
-import {memo, type ReactElement} from 'react';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Button, type ButtonProps} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
-import {Row} from '../../../components/Row';
 import {ToolButton, type ToolButtonProps} from '../../../components/ToolButton';
 import {formatMatchup} from '../../../domain/match/matchLabels';
 import {MODE_TRAITS} from '../../../domain/match/matchModes';
 import {useServices} from '../../../services/ServicesContext';
 import type {ColorName} from '../../../theme/createColors';
 import {MuteButton} from '../../common/MuteButton';
-import {UndoButton} from '../UndoButton';
 import {useMatchValue} from '../useMatchValue';
 import {useMatchAction} from './useMatchAction';
 
@@ -118,26 +116,7 @@ export const EndTool = observer(function EndTool() {
   return <ToolButton label="End" icon="stop" onPress={endMatch} />;
 });
 
-/** The bottom row of every portrait phase, so that "Pause" never moves under the finger. */
-export const PauseRow = memo(function PauseRow({
-  isOnBoard,
-  lastTool = <EndTool />,
-}: {
-  isOnBoard?: boolean;
-  lastTool?: ReactElement;
-}) {
-  const boardColors = isOnBoard && ({fill: 'onFill', color: 'board'} as const);
-  return (
-    <Row align="stretch">
-      <UndoButton fill={isOnBoard ? 'accentControl' : 'control'} />
-      <PauseButton {...boardColors} size="large" style={styles.pauseButton} />
-      {lastTool}
-    </Row>
-  );
-});
-
 const styles = StyleSheet.create({
   wideTool: {flexBasis: 84},
   pauseTool: {flexGrow: 0, flexBasis: 60},
-  pauseButton: {flexGrow: 3, flexShrink: 1, flexBasis: 80},
 });

@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react-lite';
-import type {ReactElement} from 'react';
 
 import {AppText} from '../../../components/AppText';
 import {BoardCountdown} from '../../../components/BoardCountdown';
@@ -9,12 +8,12 @@ import {ToolButton} from '../../../components/ToolButton';
 import {getMatch} from '../../../domain/match/deckState';
 import {formatPointLabel, MODE_LABELS} from '../../../domain/match/matchLabels';
 import {formatCountdown, getCountdownSeconds} from '../../../domain/time/duration';
-import {useServices} from '../../../services/ServicesContext';
 import {useAppNavigation} from '../../routes';
 import {ScoreLine} from '../ScoreLine';
 import {useMatchValue} from '../useMatchValue';
-import {HeaderButtons, PauseRow} from './ClockButtons';
+import {HeaderButtons} from './ClockButtons';
 import type {ClockLayoutProps} from './ClockLayoutProps';
+import {PauseRow} from './PauseRow';
 import {WaitingMatchStrip} from './WaitingMatchStrip';
 
 export const CountdownLayout = observer(function CountdownLayout({onLock, onChangePoint}: ClockLayoutProps) {
@@ -24,8 +23,7 @@ export const CountdownLayout = observer(function CountdownLayout({onLock, onChan
     pointLabel: formatPointLabel(setup, match),
     clockLabel: `${MODE_LABELS[setup.mode].clockNoun} clock`,
     gameTime: formatCountdown(match.gameRemainingMs),
-    isFirstHorn: deck.lastHornMs === 0,
-    hasLastPoint: getMatch(deck, deck.lastPointIndex).points.length > 0,
+    hasLastPoint: getMatch(deck, deck.lastPlayedMatchIndex).points.length > 0,
     score: match.score,
     teamNames,
   }));
@@ -60,19 +58,7 @@ export const CountdownLayout = observer(function CountdownLayout({onLock, onChan
       </Row>
       <ScoreLine teamNames={board.teamNames} score={board.score} color="onFill" />
       <WaitingMatchStrip />
-      <PauseRow isOnBoard lastTool={board.isFirstHorn ? <CancelTool /> : changeTool} />
+      <PauseRow isOnBoard lastTool={changeTool} />
     </BoardCountdown>
   );
 });
-
-function CancelTool(): ReactElement {
-  const {matchStore, tapGuard} = useServices();
-  return (
-    <ToolButton
-      label="Cancel"
-      icon="close"
-      fill="accentControl"
-      onPress={tapGuard.guardHandler(() => matchStore.cancelMatch())}
-    />
-  );
-}

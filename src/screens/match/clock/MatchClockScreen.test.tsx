@@ -235,3 +235,22 @@ describe('a Big Game that expires 3 s after "Point A"', () => {
     expect(screen.getByLabelText('Points played, 1')).toBeOnTheScreen();
   });
 });
+
+it('offers "Cancel" while the first countdown is paused', async () => {
+  await startMatch(3000);
+
+  await pressControl('Pause');
+
+  expect(screen.getByRole('button', {name: 'Cancel'})).toBeOnTheScreen();
+});
+
+it('keeps the last score of an ended Big Game changeable after a buzzer point is awarded', async () => {
+  const app = await startMatch(55_000, 'Big Game: Domination');
+
+  for (const name of ['Point A', 'End', 'End match', 'Change buzzer point', 'Team B']) {
+    await pressControl(name);
+    await app.advanceTime(1000);
+  }
+
+  expect(screen.getByHintText('Last point to Team A')).toBeOnTheScreen();
+});

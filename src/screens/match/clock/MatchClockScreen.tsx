@@ -43,7 +43,7 @@ const RunningClock = observer(function RunningClock({onLock}: Pick<ClockLayoutPr
   const layoutProps: ClockLayoutProps = {
     onLock,
     onAdjust: tapGuard.guardHandler(() => setIsAdjusting(true)),
-    onChangePoint: tapGuard.guardHandler(() => setChangedMatchIndex(matchStore.deck.lastPointIndex)),
+    onChangePoint: tapGuard.guardHandler(() => setChangedMatchIndex(matchStore.deck.lastPlayedMatchIndex)),
   };
 
   function renderLayout(): ReactElement {

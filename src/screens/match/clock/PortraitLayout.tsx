@@ -17,7 +17,6 @@ import {
   AdjustTool,
   HeaderButtons,
   NoPointTool,
-  PauseRow,
   ResetPointTool,
   RestartTool,
   SkipBreakButton,
@@ -28,6 +27,7 @@ import type {ClockLayoutProps} from './ClockLayoutProps';
 import {formatClockStatus, getPhaseStyle} from './clockStatus';
 import {FlagPanel} from './FlagPanel';
 import {MainClock, MatchPhasePill} from './MainClock';
+import {PauseRow} from './PauseRow';
 import {PointButton, TimeoutButton} from './TeamButtons';
 import {CompactPointPanel, ScoreCard} from './TeamPanels';
 import {WaitingMatchStrip} from './WaitingMatchStrip';

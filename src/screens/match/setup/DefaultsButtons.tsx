@@ -6,7 +6,7 @@ import {Row} from '../../../components/Row';
 import {getPresetId, type RuleSetPreset} from '../../../domain/match/matchConfig';
 import {formatMatchTitle} from '../../../domain/match/matchLabels';
 import {isMatchConfigValid, loadDefaults} from '../../../domain/match/matchSetup';
-import {getRevisionTime} from '../../../domain/reviseRecord';
+import {reviseRecord} from '../../../domain/reviseRecord';
 import {useServices} from '../../../services/ServicesContext';
 import {useSave} from '../../common/useSave';
 import type {SetupSectionProps} from './SetupSectionProps';
@@ -22,8 +22,10 @@ export function DefaultsButtons({setup, onChange, presets}: Props): ReactElement
   const saveDefaults = useSave(async () => {
     const storedPreset = presets.find(({id}) => id === getPresetId(setup));
     const nowMs = clock.getWallTimeMs();
-    const updatedAt = storedPreset ? getRevisionTime(storedPreset, nowMs) : nowMs;
-    await matchSetupRepository.savePreset({mode, ruleSet, defaults: config, updatedAt});
+    const preset = {mode, ruleSet, defaults: config};
+    await matchSetupRepository.savePreset(
+      storedPreset ? reviseRecord(storedPreset, preset, nowMs) : {...preset, updatedAt: nowMs},
+    );
     noticeStore.showNotice(`Saved as the default for ${formatMatchTitle(setup)}`);
   });
 

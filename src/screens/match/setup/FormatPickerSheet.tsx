@@ -75,7 +75,6 @@ export function FormatPickerSheet({setup, onChange, savedFormats, onClose}: Prop
                   isSelected={format.name === setup.formatName}
                   label={format.name}
                   description={describeConfig(format.config)}
-
                   onPress={() => selectFormat(format)}
                 />
               </View>

@@ -61,7 +61,7 @@ it('asks before "Back" discards a setup with an invalid value', async () => {
 it('opens from a tap on the Match tile', async () => {
   await pressControl('Back');
 
-  await pressControl('Match');
+  await pressControl('Match', 'heading');
 
   expect(await screen.findByRole('button', {name: 'Start match'})).toBeOnTheScreen();
 });

@@ -16,7 +16,7 @@ export const FreshSummary = observer(function FreshSummary() {
   const {matchStore, tapGuard} = useServices();
   const navigation = useAppNavigation();
 
-  const [matchIndex, setMatchIndex] = useState(useMatchValue(({deck}) => deck.lastPointIndex));
+  const [matchIndex, setMatchIndex] = useState(useMatchValue(({deck}) => deck.lastPlayedMatchIndex));
   const match = matchStore.finishedMatches[matchIndex];
   if (!match) return null;
 

@@ -21,7 +21,6 @@ export const MatchSummaryScreen = observer(function MatchSummaryScreen({
 }: ScreenProps<'MatchSummary'>) {
   const {matchId} = route.params;
   const {matchRepository, matchStore, tapGuard} = useServices();
-
   const query = useQuery(() => matchRepository.observeMatch(matchId), [matchRepository, matchId]);
   // A match of the current run is read from the store, because its save may have failed.
   const matchIndex = matchStore.findMatchIndex(matchId);

@@ -14,9 +14,10 @@ import {joinLabels} from '../../../domain/text/joinLabels';
 import {formatLocalDate, toLocalDate} from '../../../domain/time/localDate';
 import type {FinishedMatch} from '../../../stores/match/MatchRecordWriter';
 import {useAppNavigation} from '../../routes';
+import {listChangeablePoints} from '../changeablePoints';
 import {FlagHoldBar} from '../FlagHoldBar';
 import {getTeamColor} from '../teamColors';
-import {PointChanges} from './PointChanges';
+import {PointChange} from './PointChange';
 import {PointLog} from './PointLog';
 import {ResultCard} from './ResultCard';
 
@@ -33,7 +34,10 @@ export function SummaryLayout({match, changeableMatchIndex, matchSelector, foote
   const {pointNoun} = MODE_LABELS[match.mode];
   const details = (
     <>
-      {changeableMatchIndex !== null && <PointChanges match={match} matchIndex={changeableMatchIndex} />}
+      {changeableMatchIndex !== null &&
+        listChangeablePoints(match).map(target => (
+          <PointChange key={target.name} matchIndex={changeableMatchIndex} target={target} />
+        ))}
       {MODE_TRAITS[match.mode].tracksFlag && <FlagHoldCard match={match} />}
       <StatsCard stats={listMatchStats(match)} />
       {match.points.length > 0 && (

@@ -8,15 +8,17 @@ import {Screen} from '../../../components/Screen';
 import {spacing} from '../../../theme/layout';
 import {BoardField} from './BoardField';
 import {BoardHeader} from './BoardHeader';
-import type {BoardViewportProps} from './BoardProps';
+import type {BoardSaveProps, BoardViewportProps} from './BoardProps';
 import {ClearButton, EndButton, ZoomToggle} from './BoardTools';
 import {ModePicker} from './ModePicker';
 import {ResultPicker} from './ResultPicker';
 import {SaveButtons} from './SaveButtons';
 import {StatusRow} from './StatusRow';
 
+type LayoutProps = BoardViewportProps & BoardSaveProps;
+
 /** The field takes the whole width. No control lies over it, where it would cover a bunker. */
-export function PortraitLayout({board, viewport}: BoardViewportProps): ReactElement {
+export function PortraitLayout({board, viewport, onSave}: LayoutProps): ReactElement {
   return (
     <Screen
       isScrollable={false}
@@ -33,14 +35,14 @@ export function PortraitLayout({board, viewport}: BoardViewportProps): ReactElem
             <ResultPicker board={board} />
           </View>
         </Row>
-        <SaveButtons board={board} />
+        <SaveButtons onSave={onSave} />
       </View>
     </Screen>
   );
 }
 
 /** The height limits the field, so the tools use the width beside it. */
-export function ShortPortraitLayout({board, viewport}: BoardViewportProps): ReactElement {
+export function ShortPortraitLayout({board, viewport, onSave}: LayoutProps): ReactElement {
   return (
     <Screen isScrollable={false} header={<BoardHeader board={board} />}>
       <View style={[styles.column, styles.shortColumn]}>
@@ -55,13 +57,13 @@ export function ShortPortraitLayout({board, viewport}: BoardViewportProps): Reac
         <StatusRow board={board} />
         <ModePicker board={board} />
         <ResultPicker board={board} />
-        <SaveButtons board={board} />
+        <SaveButtons onSave={onSave} />
       </View>
     </Screen>
   );
 }
 
-export function LandscapeLayout({board, viewport}: BoardViewportProps): ReactElement {
+export function LandscapeLayout({board, viewport, onSave}: LayoutProps): ReactElement {
   return (
     <Screen isScrollable={false} isFullWidth>
       <Row align="stretch" gap={spacing.tiny} style={layoutStyles.fill}>
@@ -80,7 +82,7 @@ export function LandscapeLayout({board, viewport}: BoardViewportProps): ReactEle
           </View>
           <ModePicker board={board} />
           <ResultPicker board={board} />
-          <SaveButtons board={board} />
+          <SaveButtons onSave={onSave} />
         </ScrollView>
       </Row>
     </Screen>

@@ -4,6 +4,7 @@ import type {Marker} from '../../../domain/scouting/markers';
 import type {Player} from '../../../domain/scouting/scoutPoint';
 import type {PointEditor} from '../../../stores/scouting/PointEditor';
 import type {ScoutBoardStore} from '../../../stores/scouting/ScoutBoardStore';
+import type {StepAfterSave} from './useBoardSave';
 
 export interface BoardProps {
   board: ScoutBoardStore;
@@ -23,4 +24,8 @@ export interface InspectorProps {
   editor: PointEditor;
   /** The selected player. */
   player: Player;
+}
+
+export interface BoardSaveProps {
+  onSave: (nextStep: StepAfterSave) => void;
 }

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {pressControl, renderApp, typeText} from '../../../../test/renderApp';
+import {pressControl, renderApp, rotateWindow, typeText} from '../../../../test/renderApp';
 import {buildPoint, prepareEvent} from '../../../../test/scoutingBuilders';
 
 let app;
@@ -140,4 +140,15 @@ it('names a lane target in the opposing half as far', async () => {
   await activateTargets('Home', 'Can (far)');
 
   expect(screen.getByText('to Can (far)')).toBeOnTheScreen();
+});
+
+it('keeps "Retry" of a failed save after a rotation', async () => {
+  await pressControl('Won', 'radio');
+  await app.storage.setFull(true);
+  await pressControl('Save');
+  await screen.findByRole('button', {name: 'Retry'});
+
+  await rotateWindow();
+
+  expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
 });

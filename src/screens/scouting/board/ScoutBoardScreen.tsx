@@ -12,8 +12,10 @@ import {useComputed} from '../../common/useComputed';
 import {useQuery} from '../../common/useQuery';
 import type {ScreenProps} from '../../routes';
 import {LandscapeLayout, PortraitLayout, ShortPortraitLayout} from './BoardLayouts';
+import type {BoardProps, BoardSaveProps} from './BoardProps';
 import {EliminationGapSheet} from './EliminationGapSheet';
 import {GameSwitcherSheet} from './GameSwitcherSheet';
+import {useBoardSave} from './useBoardSave';
 
 export function ScoutBoardScreen({route}: ScreenProps<'ScoutBoard'>): ReactElement {
   const services = useServices();
@@ -33,21 +35,29 @@ function useLayoutUpdates(board: ScoutBoardStore, eventId: string): void {
   }, [board, event]);
 }
 
+/** Holds what must outlive a rotation: the store, and a failed save with its "Retry". */
 const ScoutBoard = observer(function ScoutBoard({data}: {data: BoardData}) {
   const services = useServices();
-  const {isLandscape, isShort} = useScreenLayout();
   const [board] = useState(() => new ScoutBoardStore(services, data));
+  const savePoint = useBoardSave(board);
+
+  useEffect(() => board.startAutosave(), [board]);
+  useLayoutUpdates(board, data.event.id);
+
+  return <BoardContent board={board} onSave={savePoint} />;
+});
+
+const BoardContent = observer(function BoardContent({board, onSave}: BoardProps & BoardSaveProps) {
+  const {isLandscape, isShort} = useScreenLayout();
   const nearEnd = useComputed(() => board.editor.entry.side);
   const layout = useComputed(() => board.editor.layout);
   const viewport = useFieldViewport(layout, {nearEnd, isHorizontal: isLandscape});
-  useEffect(() => board.startAutosave(), [board]);
-  useLayoutUpdates(board, data.event.id);
 
   const UprightLayout = isShort ? ShortPortraitLayout : PortraitLayout;
   const Layout = isLandscape ? LandscapeLayout : UprightLayout;
   return (
     <>
-      <Layout board={board} viewport={viewport} />
+      <Layout board={board} viewport={viewport} onSave={onSave} />
       {board.activeSheet === 'gameSwitcher' && <GameSwitcherSheet board={board} />}
       {board.activeSheet === 'eliminationGap' && <EliminationGapSheet board={board} />}
     </>

@@ -54,7 +54,6 @@ const ModeHint = observer(function ModeHint({board}: BoardProps) {
   const {editor, lastSavedNumber, isJustSaved} = board;
   const {previousPoint} = board.data;
   const playerCount = editor.entry.players.length;
-
   const canRepeat = previousPoint !== null && playerCount === 0 && editor.mode === 'position';
   return (
     <>
