@@ -28,13 +28,7 @@ export const NoticeHost = observer(function NoticeHost() {
             {backgroundColor: colors.text},
           ]}
         >
-          <AppText
-            aria-live="polite"
-            variant="bodyStrong"
-            color="onFill"
-            numberOfLines={3}
-            style={styles.message}
-          >
+          <AppText aria-live="polite" variant="bodyStrong" color="onFill" style={styles.message}>
             {notice.message}
           </AppText>
           {notice.revertChange && (

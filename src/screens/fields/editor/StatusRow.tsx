@@ -48,9 +48,11 @@ export const StatusRow = observer(function StatusRow({editor, viewport, onOpenSh
 const StatusMessage = observer(function StatusMessage({editor}: EditorProps) {
   const {feedback} = editor;
   const message = feedback ? getFeedbackMessage(editor, feedback) : getToolHint(editor);
-  if (feedback && feedback !== 'draftRestored') return <FieldError message={message} />;
+  // More lines would take the field's height.
+  const fitProps = {numberOfLines: 3, adjustsFontSizeToFit: true};
+  if (feedback && feedback !== 'draftRestored') return <FieldError {...fitProps} message={message} />;
   return (
-    <AppText aria-live="polite" variant="label" color={feedback ? 'text' : 'secondaryText'}>
+    <AppText {...fitProps} aria-live="polite" variant="label" color={feedback ? 'text' : 'secondaryText'}>
       {message}
     </AppText>
   );
