@@ -16,7 +16,7 @@ describe('bunker', () => {
     ];
 
     expect(findSentence('bunker', points)).toBe(
-      'Takes Snake 1 off the break in 10 of 24 points, and is shot on the way in 4 of them',
+      'Takes Snake 1 off the break in 10 of 24 points, and is shot on the way 4 times',
     );
   });
 

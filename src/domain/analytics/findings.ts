@@ -32,7 +32,9 @@ function findBunkerHabit({occupancy, breakLosses}: Analytics): Finding | null {
     );
   if (!bunker) return null;
   const outcome =
-    bunker.shotCount === 0 ? 'always gets there' : `is shot on the way in ${bunker.shotCount} of them`;
+    bunker.shotCount === 0
+      ? 'always gets there'
+      : `is shot on the way ${formatCount(bunker.shotCount, 'time')}`;
   const suffix = ` off the break in ${formatPointShare(bunker)}, and ${outcome}`;
   return {kind: 'bunker', prefix: 'Takes ', subject: bunker.label, suffix};
 }

@@ -14,6 +14,8 @@ const CELL_PADDING = 5;
 /** Divisors of the theme count, so that the last row is full. */
 const COLUMN_COUNTS = [5, 3];
 const MIN_COLUMN_COUNT = 2;
+/** Fills a phone's first viewport. The other tiles follow in a later render. */
+const INITIAL_TILE_COUNT = 12;
 
 function useColumnCount(maxWidth: number): number {
   const {fontScale} = useScreenLayout();
@@ -27,6 +29,7 @@ export const ThemeGallery = observer(function ThemeGallery({maxWidth}: {maxWidth
   const {themeId, darkMode} = settingsStore.settings;
   // The switch answers first, and the 30 previews follow in a render that a tap can interrupt.
   const isDark = useDeferredValue(darkMode);
+  const tileCount = useDeferredValue(PALETTES.length, INITIAL_TILE_COUNT);
   // Slightly under an equal share, so that rounding never wraps a row early. Cells grow to fill the rest.
   const cellWidth = `${99 / useColumnCount(maxWidth)}%` as const;
   const selectTheme = useCallback(
@@ -38,7 +41,7 @@ export const ThemeGallery = observer(function ThemeGallery({maxWidth}: {maxWidth
     <View>
       <SectionHeader title="Theme" detail={`${PALETTES.length} themes`} />
       <View role="radiogroup" aria-label="Theme" style={styles.grid}>
-        {PALETTES.map(palette => (
+        {PALETTES.slice(0, tileCount).map(palette => (
           <View key={palette.id} style={[styles.cell, {width: cellWidth}]}>
             <ThemeTile
               palette={palette}
