@@ -73,3 +73,15 @@ for (const teamName of ['Łódź "A/B" <1> 🎯', 'W'.repeat(40)]) {
     ]);
   });
 }
+
+test('the export of a game\'s last point also offers "All points"', async ({app}) => {
+  await openSampleEvent(app, ['Northside, Prelim 2', 'Point 3 options', 'Export point']);
+
+  await expect(app.getControl('All points', 'radio')).toBeInViewport();
+});
+
+test('the export of a later point scrolls the picker to it', async ({app}) => {
+  await openSampleEvent(app, ['Static, Scrimmage', 'Point 6 options', 'Export point']);
+
+  await expect(app.getControl('Point 6', 'radio')).toBeInViewport({ratio: 0.99});
+});

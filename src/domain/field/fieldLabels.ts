@@ -1,8 +1,8 @@
 import {type FieldLayout, isBunker, isGap, isZone, type LayoutItem, listItems} from './fieldLayout';
 import {getBounds, getCircleBounds, isPointInRect, type Rect} from './geometry';
 import {getItemCenter, getItemOutline} from './itemGeometry';
-import {computeLabelPositions, type PlacedLabel} from './labelPlacement';
-import {isInFarHalf} from './mirroring';
+import {computeLabelPositions, type LabelRequest, type PlacedLabel} from './labelPlacement';
+import {formatItemName, isInFarHalf} from './mirroring';
 import {type FieldProjection, toViewPoint} from './projection';
 
 /** From this ratio of points per meter to font size there is room to name gaps and the far half too. */
@@ -65,12 +65,15 @@ export function computeFieldLabels(
   const requests = entries
     .filter(({rank, center}) => rank < Infinity && isPointInRect(center, {x: 0, y: 0, ...viewSize}))
     .sort((first, second) => first.rank - second.rank)
-    .map(({item, rank, center, bounds}) => ({
-      id: item.id,
-      text: item.name,
-      anchor: mergeRects([bounds, ...obstacles.filter(obstacle => isPointInRect(center, obstacle))]),
-      isPriority: rank < priorityIds.length,
-    }));
+    .map(({item, rank, center, bounds}): LabelRequest => {
+      const anchor = mergeRects([bounds, ...obstacles.filter(obstacle => isPointInRect(center, obstacle))]);
+      const isPriority = rank < priorityIds.length;
+      // A mark can be on either of two mirrors, so its label says which.
+      const texts = isPriority
+        ? {text: formatItemName(layout, item, nearEnd), shortText: item.name}
+        : {text: item.name};
+      return {id: item.id, ...texts, anchor, isPriority};
+    });
   const softObstacles = entries.filter(({item}) => isBunker(item)).map(({bounds}) => bounds);
   return computeLabelPositions(requests, {viewSize, fontSize, obstacles, softObstacles});
 }

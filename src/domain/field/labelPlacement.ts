@@ -12,6 +12,8 @@ const TALL_ANCHOR_RATIO = 1.5;
 export interface LabelRequest {
   id: string;
   text: string;
+  /** Replaces `text` when that has no free position. */
+  shortText?: string;
   /** The box beside which the label goes. */
   anchor: Rect;
   /** Lets the label cover a soft obstacle when no position is free. */
@@ -65,16 +67,24 @@ export function computeLabelPositions(
 ): PlacedLabel[] {
   const labels: PlacedLabel[] = [];
   const occupiedRects = [...obstacles];
-  for (const request of requests) {
+
+  function placeLabel(request: LabelRequest): PlacedLabel | null {
     const size = estimateLabelSize(request.text, fontSize);
     const candidates = listCandidates(request.anchor, size, viewSize).filter(candidate =>
       isClearOf(candidate, occupiedRects),
     );
     const fallback = request.isPriority ? candidates[0] : undefined;
     const bounds = candidates.find(candidate => isClearOf(candidate, softObstacles)) ?? fallback;
-    if (bounds) {
-      labels.push({...request, bounds});
-      occupiedRects.push(bounds);
+    if (bounds) return {...request, bounds};
+    const {shortText, ...shortRequest} = request;
+    return shortText === undefined ? null : placeLabel({...shortRequest, text: shortText});
+  }
+
+  for (const request of requests) {
+    const label = placeLabel(request);
+    if (label) {
+      labels.push(label);
+      occupiedRects.push(label.bounds);
     }
   }
   return labels;

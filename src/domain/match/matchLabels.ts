@@ -60,6 +60,7 @@ export function formatTiming({mode, config}: MatchRules): string {
 /** Names the point that is live or next: "Point 6", "Round 2/3" or "Overtime". */
 export function formatPointLabel(rules: MatchRules, match: MatchState): string {
   if (isContinuousPlay(rules)) return 'Domination';
+  if (rules.mode === 'duel') return 'One point';
   const total = MODE_TRAITS[rules.mode].resetsClockEachPoint ? `/${rules.config.roundCount}` : '';
   return (
     PERIOD_LABELS[match.period] ?? `${MODE_LABELS[rules.mode].pointNoun} ${match.points.length + 1}${total}`

@@ -1,15 +1,14 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useRef} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
-import {TouchableCard} from '../../components/Card';
 import {Icon} from '../../components/Icon';
+import {RadioCard} from '../../components/RadioCard';
 import {PointDiagram} from '../../components/scouting/PointDiagram';
 import {useScreenLayout} from '../../components/useScreenLayout';
 import type {MarkedPoint} from '../../domain/scouting/scoutPoint';
 import {useServices} from '../../services/ServicesContext';
 import {radius, spacing} from '../../theme/layout';
-import {useAppTheme} from '../../theme/useAppTheme';
 import {useQuery} from '../common/useQuery';
 
 const MIN_OPTION_WIDTH = 82;
@@ -27,10 +26,17 @@ export function PointPicker({gameId, pointId, onSelect}: Props): ReactElement | 
   const {pointRepository} = useServices();
   const data = useQuery(() => pointRepository.observeGameData(gameId), [pointRepository, gameId]).value;
   const {fontScale} = useScreenLayout();
+  const listRef = useRef<FlatList>(null);
   if (!data || data.points.length < 2) return null;
 
   const options = [undefined, ...data.points];
   const optionWidth = MIN_OPTION_WIDTH * fontScale;
+
+  // With `initialScrollIndex`, a list that is too short to scroll never renders the earlier options.
+  function scrollToSelection(): void {
+    const index = options.findIndex(point => point?.id === pointId);
+    if (index > 0) listRef.current?.scrollToIndex({index, viewOffset: optionWidth, animated: false});
+  }
 
   const renderOption = ({item: point}: {item: MarkedPoint | undefined}): ReactElement => (
     <View style={[styles.cell, {width: optionWidth}]}>
@@ -50,6 +56,7 @@ export function PointPicker({gameId, pointId, onSelect}: Props): ReactElement | 
 
   return (
     <FlatList
+      ref={listRef}
       horizontal
       role="radiogroup"
       aria-label="Points to export"
@@ -57,7 +64,7 @@ export function PointPicker({gameId, pointId, onSelect}: Props): ReactElement | 
       keyExtractor={point => point?.id ?? 'all'}
       renderItem={renderOption}
       getItemLayout={(_data, index) => ({index, length: optionWidth, offset: index * optionWidth})}
-      initialScrollIndex={Math.max(0, options.findIndex(point => point?.id === pointId) - 2)}
+      onContentSizeChange={scrollToSelection}
       initialNumToRender={5}
       showsHorizontalScrollIndicator={false}
       style={styles.list}
@@ -74,21 +81,14 @@ interface OptionProps {
 }
 
 function PickerOption({label, isSelected, onPress, children}: OptionProps): ReactElement {
-  const {colors} = useAppTheme();
   const {isShort, isLandscape} = useScreenLayout();
   return (
-    <TouchableCard
-      role="radio"
-      aria-checked={isSelected}
-      accessibilityLabel={label}
-      onPress={onPress}
-      style={[styles.option, isSelected && {borderColor: colors.accent}]}
-    >
+    <RadioCard isSelected={isSelected} accessibilityLabel={label} onPress={onPress} style={styles.option}>
       {(!isShort || isLandscape) && <View style={styles.picture}>{children}</View>}
       <AppText variant="label" color={isSelected ? 'text' : 'secondaryText'}>
         {label}
       </AppText>
-    </TouchableCard>
+    </RadioCard>
   );
 }
 

@@ -3,9 +3,9 @@ import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
-import {TouchableCard} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {layoutStyles} from '../../../components/layoutStyles';
+import {RadioCard} from '../../../components/RadioCard';
 import {Row} from '../../../components/Row';
 import {PointDiagram} from '../../../components/scouting/PointDiagram';
 import {RESULT_COLORS} from '../../../components/scouting/resultColors';
@@ -18,7 +18,6 @@ import {joinLabels} from '../../../domain/text/joinLabels';
 import {formatCount} from '../../../domain/text/numbers';
 import type {ImportPreview} from '../../../stores/backup/ImportPreview';
 import {spacing} from '../../../theme/layout';
-import {useAppTheme} from '../../../theme/useAppTheme';
 
 const SOURCES: PointSource[] = ['stored', 'incoming'];
 const SOURCE_LABELS: Record<PointSource, string> = {stored: 'Mine', incoming: 'From file'};
@@ -72,7 +71,6 @@ interface PointOptionProps {
 }
 
 function PointOption({game, point, label, isSelected, onSelect}: PointOptionProps): ReactElement {
-  const {colors} = useAppTheme();
   const maxHeight = useWindowDimensions().height * MAX_DIAGRAM_HEIGHT_FRACTION;
   const [size, handleLayout] = useMeasuredSize();
   const markCounts = joinLabels([
@@ -80,13 +78,12 @@ function PointOption({game, point, label, isSelected, onSelect}: PointOptionProp
     formatCount(point.lanes.length, 'lane'),
   ]);
   return (
-    <TouchableCard
-      role="radio"
-      aria-checked={isSelected}
+    <RadioCard
+      isSelected={isSelected}
       accessibilityLabel={`Point ${point.number}, ${label}`}
       accessibilityHint={joinLabels([RESULT_LABELS[point.result], markCounts])}
       onPress={onSelect}
-      style={[styles.option, isSelected && {borderColor: colors.accent}]}
+      style={styles.option}
     >
       <Row gap={spacing.tiny}>
         <AppText variant="bodyStrong" style={layoutStyles.fill}>
@@ -110,7 +107,7 @@ function PointOption({game, point, label, isSelected, onSelect}: PointOptionProp
           {markCounts}
         </AppText>
       </View>
-    </TouchableCard>
+    </RadioCard>
   );
 }
 

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {memo} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Button, type ButtonProps} from '../../../components/Button';
@@ -93,9 +93,21 @@ export const ResetPointTool = observer(function ResetPointTool() {
   return <ToolButton label="Reset Point" icon="restart" onPress={resetPoint} />;
 });
 
-export const AdjustTool = memo(function AdjustTool(props: Pick<ToolButtonProps, 'onPress' | 'style'>) {
+export function AdjustTool(props: Pick<ToolButtonProps, 'onPress' | 'style'>): ReactElement {
   return <ToolButton {...props} label="Adjust" icon="tune-variant" />;
-});
+}
+
+export function CancelTool({fill}: Pick<ToolButtonProps, 'fill'>): ReactElement {
+  const {matchStore, tapGuard} = useServices();
+  return (
+    <ToolButton
+      label="Cancel"
+      icon="close"
+      fill={fill}
+      onPress={tapGuard.guardHandler(() => matchStore.cancelMatch())}
+    />
+  );
+}
 
 export const EndTool = observer(function EndTool() {
   const {matchStore, confirmationStore, tapGuard} = useServices();

@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react-lite';
-import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
@@ -7,6 +6,7 @@ import {IconButton} from '../../../components/IconButton';
 import {layoutStyles} from '../../../components/layoutStyles';
 import {Row} from '../../../components/Row';
 import {Screen} from '../../../components/Screen';
+import {isBeforeFirstHorn} from '../../../domain/match/deckState';
 import {MODE_TRAITS} from '../../../domain/match/matchModes';
 import type {TeamSide} from '../../../domain/match/matchRecord';
 import {spacing} from '../../../theme/layout';
@@ -16,6 +16,7 @@ import {UndoButton} from '../UndoButton';
 import {useMatchValue} from '../useMatchValue';
 import {
   AdjustTool,
+  CancelTool,
   EndTool,
   HeaderButtons,
   NoPointTool,
@@ -55,7 +56,7 @@ export const LandscapeLayout = observer(function LandscapeLayout({
           {isLive && (tracksFlag ? <FlagPanel isCompact /> : <LiveDetails />)}
           {!isLive && <BreakDetails />}
           {!isLive && <ChangePointRow onPress={onChangePoint} />}
-          <Tools isLive={isLive} onAdjust={onAdjust} />
+          <Tools onAdjust={onAdjust} />
         </View>
         <TeamColumn team="B" />
       </Row>
@@ -64,7 +65,11 @@ export const LandscapeLayout = observer(function LandscapeLayout({
 });
 
 /** Two groups of equal width keep "Pause" at the center in every phase. */
-function Tools({isLive, onAdjust}: {isLive: boolean; onAdjust: () => void}): ReactElement {
+const Tools = observer(function Tools({onAdjust}: Pick<ClockLayoutProps, 'onAdjust'>) {
+  const {isLive, canCancel} = useMatchValue(({phase, deck}) => ({
+    isLive: phase === 'live',
+    canCancel: isBeforeFirstHorn(deck),
+  }));
   return (
     <Row gap={spacing.tiny} align="stretch">
       <Row gap={spacing.tiny} align="stretch" style={styles.toolGroup}>
@@ -77,11 +82,11 @@ function Tools({isLive, onAdjust}: {isLive: boolean; onAdjust: () => void}): Rea
       <Row gap={spacing.tiny} align="stretch" style={styles.toolGroup}>
         <NoPointTool />
         <AdjustTool onPress={onAdjust} />
-        <EndTool />
+        {canCancel ? <CancelTool /> : <EndTool />}
       </Row>
     </Row>
   );
-}
+});
 
 const StatusRow = observer(function StatusRow({onLock}: {onLock: () => void}) {
   const navigation = useAppNavigation();

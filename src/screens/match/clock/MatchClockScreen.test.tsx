@@ -175,17 +175,27 @@ it('offers no "Cancel" in a later countdown', async () => {
   expect(screen.queryByRole('button', {name: 'Cancel'})).toBeNull();
 });
 
-it('shows the phase "Timeout" for the rest of that break only', async () => {
-  const app = await startMatch(55_000);
-  await pressControl('Point A');
-  await app.advanceTime(1000);
+describe('after "Timeout B"', () => {
+  let app;
 
-  await pressControl('Timeout B');
-  expect(screen.getByText('Timeout')).toBeOnTheScreen();
+  beforeEach(async () => {
+    app = await startMatch(55_000);
+    await pressControl('Point A');
+    await app.advanceTime(1000);
+    await pressControl('Timeout B');
+  });
 
-  await app.advanceTime(130_000);
-  await pressControl('Point A');
-  expect(screen.getByText('Point break')).toBeOnTheScreen();
+  it('shows the phase "Timeout"', () => {
+    expect(screen.getByText('Timeout')).toBeOnTheScreen();
+  });
+
+  it('shows "Point break" in the next break', async () => {
+    await app.advanceTime(130_000);
+
+    await pressControl('Point A');
+
+    expect(screen.getByText('Point break')).toBeOnTheScreen();
+  });
 });
 
 it('adjusts the game clock by a minute in one step', async () => {
@@ -253,4 +263,10 @@ it('keeps the last score of an ended Big Game changeable after a buzzer point is
   }
 
   expect(screen.getByHintText('Last point to Team A')).toBeOnTheScreen();
+});
+
+it('names the only point of a Duel without a count', async () => {
+  await startMatch(20_000, 'Duel');
+
+  expect(screen.getByText('One point')).toBeOnTheScreen();
 });

@@ -3,12 +3,10 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Row} from '../../../components/Row';
-import {ToolButton} from '../../../components/ToolButton';
 import {isBeforeFirstHorn} from '../../../domain/match/deckState';
-import {useServices} from '../../../services/ServicesContext';
 import {UndoButton} from '../UndoButton';
 import {useMatchValue} from '../useMatchValue';
-import {EndTool, PauseButton} from './ClockButtons';
+import {CancelTool, EndTool, PauseButton} from './ClockButtons';
 
 interface Props {
   isOnBoard?: boolean;
@@ -18,20 +16,14 @@ interface Props {
 
 /** The bottom row of every portrait phase, so that "Pause" never moves under the finger. */
 export const PauseRow = observer(function PauseRow({isOnBoard, lastTool = <EndTool />}: Props) {
-  const {matchStore, tapGuard} = useServices();
   const canCancel = useMatchValue(({deck}) => isBeforeFirstHorn(deck));
   const toolFill = isOnBoard ? 'accentControl' : 'control';
   const pauseColors = isOnBoard && ({fill: 'onFill', color: 'board'} as const);
-  const cancelMatch = tapGuard.guardHandler(() => matchStore.cancelMatch());
   return (
     <Row align="stretch">
       <UndoButton fill={toolFill} />
       <PauseButton {...pauseColors} size="large" style={styles.pauseButton} />
-      {canCancel ? (
-        <ToolButton label="Cancel" icon="close" fill={toolFill} onPress={cancelMatch} />
-      ) : (
-        lastTool
-      )}
+      {canCancel ? <CancelTool fill={toolFill} /> : lastTool}
     </Row>
   );
 });

@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
-import {TouchableCard} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {layoutStyles} from '../../../components/layoutStyles';
+import {RadioCard} from '../../../components/RadioCard';
 import {GameScore} from '../../../components/scouting/GameScore';
 import {groupBy} from '../../../domain/groupBy';
 import {type EventOverview, sortGamesByActivity} from '../../../domain/scouting/eventData';
@@ -13,7 +13,6 @@ import type {ScoutPoint} from '../../../domain/scouting/scoutPoint';
 import {joinLabels} from '../../../domain/text/joinLabels';
 import {useServices} from '../../../services/ServicesContext';
 import {spacing} from '../../../theme/layout';
-import {useAppTheme} from '../../../theme/useAppTheme';
 import {useQuery} from '../../common/useQuery';
 
 interface Props {
@@ -59,16 +58,14 @@ interface OptionProps {
 }
 
 function GameOption({teamName, gameLabel, points, hasDraft, isSelected, onPress}: OptionProps): ReactElement {
-  const {colors} = useAppTheme();
   const draftLabel = hasDraft && 'Unsaved point';
   return (
-    <TouchableCard
-      role="radio"
-      aria-checked={isSelected}
+    <RadioCard
+      isSelected={isSelected}
       accessibilityLabel={joinLabels([teamName, gameLabel])}
       accessibilityHint={joinLabels([formatResults(points), draftLabel])}
       onPress={onPress}
-      style={[styles.option, isSelected && {borderColor: colors.accent}]}
+      style={styles.option}
     >
       {isSelected && <Icon name="check-circle" color="accent" />}
       <View style={layoutStyles.fill}>
@@ -80,7 +77,7 @@ function GameOption({teamName, gameLabel, points, hasDraft, isSelected, onPress}
         </AppText>
       </View>
       <GameScore points={points} />
-    </TouchableCard>
+    </RadioCard>
   );
 }
 

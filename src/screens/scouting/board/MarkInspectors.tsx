@@ -106,5 +106,5 @@ export const MARK_INSPECTORS: Record<BoardMode, ComponentType<InspectorProps & B
 };
 
 const styles = StyleSheet.create({
-  outcomePicker: {width: 150},
+  outcomePicker: {width: 156},
 });

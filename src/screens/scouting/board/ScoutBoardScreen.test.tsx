@@ -152,3 +152,12 @@ it('keeps "Retry" of a failed save after a rotation', async () => {
 
   expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
 });
+
+it('labels a lane target in the opposing half as far on the field', async () => {
+  await fireEvent(screen.getByTestId('field'), 'layout', {nativeEvent: {layout: {width: 358, height: 448}}});
+  await pressControl('Lane', 'radio');
+
+  await activateTargets('Home', 'Can (far)');
+
+  expect(screen.getByText('Can (far)', {includeHiddenElements: true})).toBeOnTheScreen();
+});

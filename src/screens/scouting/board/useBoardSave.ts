@@ -19,7 +19,10 @@ export function useBoardSave(board: ScoutBoardStore): (nextStep: StepAfterSave) 
 
   return useSave(async (nextStep: StepAfterSave) => {
     // The second tap of a double tap finds the next point, which has nothing to save.
-    if (board.isJustSaved) return nextStep === 'leave' ? navigation.goBack() : undefined;
+    if (board.isJustSaved) {
+      if (nextStep === 'leave') navigation.goBack();
+      return;
+    }
 
     const isSaved = await board.savePoint();
     if (!isSaved) return;

@@ -6,13 +6,13 @@ import {TouchableCard} from '../../../components/Card';
 import {FieldThumbnail} from '../../../components/field/FieldThumbnail';
 import {Icon} from '../../../components/Icon';
 import {layoutStyles} from '../../../components/layoutStyles';
+import {RadioCard} from '../../../components/RadioCard';
 import {Row} from '../../../components/Row';
 import {useMeasuredSize} from '../../../components/useMeasuredSize';
 import {useScreenLayout} from '../../../components/useScreenLayout';
 import type {FieldTemplate} from '../../../domain/field/fieldLayout';
 import {formatCount} from '../../../domain/text/numbers';
 import {spacing} from '../../../theme/layout';
-import {useAppTheme} from '../../../theme/useAppTheme';
 
 const MAX_CARD_WIDTH = 200;
 const CARD_PADDING = 6;
@@ -61,17 +61,15 @@ interface OptionProps {
 }
 
 function TemplateOption({template: {name, layout}, width, isSelected, onPress}: OptionProps): ReactElement {
-  const {colors} = useAppTheme();
   const bunkerCount = formatCount(layout.bunkers.length, 'bunker');
   const thumbnailWidth = width - 2 * (CARD_PADDING + CARD_BORDER_WIDTH);
   return (
-    <TouchableCard
-      role="radio"
-      aria-checked={isSelected}
+    <RadioCard
+      isSelected={isSelected}
       accessibilityLabel={name}
       accessibilityHint={bunkerCount}
       onPress={onPress}
-      style={[styles.option, {width}, isSelected && {borderColor: colors.accent}]}
+      style={[styles.option, {width}]}
     >
       <FieldThumbnail layout={layout} maxWidth={thumbnailWidth} maxHeight={thumbnailWidth} isHorizontal />
       <Row gap={spacing.tiny} style={styles.caption}>
@@ -85,7 +83,7 @@ function TemplateOption({template: {name, layout}, width, isSelected, onPress}: 
         </View>
         {isSelected && <Icon name="check-circle" color="accent" />}
       </Row>
-    </TouchableCard>
+    </RadioCard>
   );
 }
 
